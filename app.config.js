@@ -1,0 +1,71 @@
+const {version} = require("./package.json");
+const {light, dark} = require("./src/shared/styles/palette.json");
+
+const APP_ID = process.env.APP_ID ?? "app.birthdayreminder";
+
+module.exports = {
+  name: "Birthday Reminder",
+  slug: "birthday-name-day-reminder",
+  version,
+  // Google's sign-in returns to the app through this scheme.
+  scheme: APP_ID,
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  web: {favicon: "./assets/favicon.png", output: "single"},
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: {
+      RCTAsyncStorageExcludeFromBackup: false,
+      LSApplicationQueriesSchemes: ["whatsapp"],
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: true,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      backgroundColor: light["accent-soft"],
+    },
+    permissions: ["POST_NOTIFICATIONS", "SCHEDULE_EXACT_ALARM", "RECEIVE_BOOT_COMPLETED"],
+    blockedPermissions: [
+      "RECORD_AUDIO",
+      "CAMERA",
+      "WRITE_CONTACTS",
+      "SYSTEM_ALERT_WINDOW",
+      "USE_EXACT_ALARM",
+      "READ_EXTERNAL_STORAGE",
+      "WRITE_EXTERNAL_STORAGE",
+      "USE_BIOMETRIC",
+      "USE_FINGERPRINT",
+    ].map((name) => `android.permission.${name}`),
+  },
+  plugins: [
+    ["./plugins/withStorageSize", {megabytes: 512}],
+    [
+      "expo-build-properties",
+      {
+        android: {
+          extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"],
+          manifestQueries: {intent: [{action: "VIEW", data: {scheme: "whatsapp"}}]},
+        },
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 160,
+        backgroundColor: light.page,
+        dark: {backgroundColor: dark.page},
+      },
+    ],
+    // Its own backup rules would leave the records and photos out of Android's device backup.
+    ["expo-secure-store", {configureAndroidBackup: false, faceIDPermission: false}],
+    ["expo-image-picker", {cameraPermission: false, microphonePermission: false}],
+    "expo-contacts",
+    "expo-background-task",
+    "expo-localization",
+    "expo-iap",
+  ],
+};

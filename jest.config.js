@@ -1,0 +1,30 @@
+const untranspiled = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "@notifee",
+  "@exodus",
+  "@gorhom",
+  "@shopify/flash-list",
+  "standard-navigation",
+  "nativewind",
+  "pretendard",
+];
+
+module.exports = {
+  preset: "jest-expo",
+  resolver: "react-native-worklets/jest/resolver",
+  roots: ["<rootDir>/src", "<rootDir>/test"],
+  testMatch: ["**/*.test.{js,jsx}"],
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
+  moduleNameMapper: {
+    "^lucide-react-native/icons/(.*)$":
+      "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+    "\\.svg$": "<rootDir>/test/support/Picture.jsx",
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${untranspiled.join("|")}))`],
+  testTimeout: 60000,
+};
