@@ -1,0 +1,35 @@
+// The one format of the JSON export, the Drive backup and the spare copy on the phone.
+import {UserError} from "../lib/userError";
+import {FORMAT_VERSION} from "./constants";
+import {assertWithinLimits, readRecords} from "./records";
+
+/** `photos` maps a person's `photoUri` to a base64 JPEG. */
+export function writeDataFile(records, photos) {
+  return JSON.stringify({formatVersion: FORMAT_VERSION, ...records, photos});
+}
+
+export const isDataFile = (value) => value?.formatVersion !== undefined;
+
+export function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new UserError("errors.damagedFile");
+  }
+}
+
+/** Takes the parsed JSON and gives `{records, photos}`, whole or not at all. */
+export function readDataFile(file) {
+  if (!Number.isInteger(file?.formatVersion) || file.formatVersion < 1) {
+    throw new UserError("errors.notDataFile");
+  }
+  if (file.formatVersion > FORMAT_VERSION) throw new UserError("errors.newerFormat");
+  assertWithinLimits(file);
+  const {records, rejected} = readRecords(file);
+  if (rejected.length > 0) {
+    const {collection, position, field} = rejected[0];
+    throw new UserError("errors.invalidRecord", {collection, position, field});
+  }
+  const photos = Object.entries(file.photos ?? {}).filter(([, data]) => typeof data === "string");
+  return {records, photos: Object.fromEntries(photos)};
+}

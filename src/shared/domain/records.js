@@ -1,0 +1,76 @@
+// "Records" is everything the user keeps: the collections below, and `settings`.
+import {UserError} from "../lib/userError";
+import {MAX_EVENTS, MAX_PEOPLE} from "./constants";
+import {
+  budgetSchema,
+  christmasSettingsSchema,
+  eventSchema,
+  giftSchema,
+  groupSchema,
+  notableDaySchema,
+  personSchema,
+  reminderRuleSchema,
+  settingsSchema,
+  wishLogSchema,
+  wishTemplateSchema,
+} from "./schemas";
+
+const idOf = (record) => record.id;
+
+export const COLLECTIONS = {
+  people: {schema: personSchema, keyOf: idOf},
+  events: {schema: eventSchema, keyOf: idOf},
+  reminderRules: {schema: reminderRuleSchema, keyOf: (rule) => rule.eventType},
+  groups: {schema: groupSchema, keyOf: idOf},
+  notableDays: {schema: notableDaySchema, keyOf: idOf},
+  wishLogs: {schema: wishLogSchema, keyOf: idOf},
+  wishTemplates: {schema: wishTemplateSchema, keyOf: idOf},
+  gifts: {schema: giftSchema, keyOf: idOf},
+  budgets: {schema: budgetSchema, keyOf: (budget) => `${budget.year} ${budget.kind}`},
+  christmasSettings: {schema: christmasSettingsSchema, keyOf: (entry) => entry.year},
+};
+
+/**
+ * Validates untrusted collections and settings. Whatever fails comes back whole in `rejected`, as
+ * `{collection, position, field, value}`, and does not stop the rest.
+ */
+export function readRecords(source) {
+  const records = {};
+  const rejected = [];
+  const reject = (collection, position, value, field) =>
+    rejected.push({collection, position, field, value});
+  const firstField = (error) => error.issues[0].path.join(".");
+
+  for (const [name, {schema, keyOf}] of Object.entries(COLLECTIONS)) {
+    const values = source[name] ?? [];
+    const accepted = new Map();
+    if (!Array.isArray(values)) reject(name, 1, values, name);
+    else {
+      values.forEach((value, index) => {
+        const {success, data, error} = schema.safeParse(value);
+        if (!success) reject(name, index + 1, value, firstField(error) || name);
+        else if (accepted.has(keyOf(data))) reject(name, index + 1, value, "id");
+        else accepted.set(keyOf(data), data);
+      });
+    }
+    records[name] = [...accepted.values()];
+  }
+
+  const settings = settingsSchema.safeParse(source.settings ?? {});
+  if (settings.success) records.settings = settings.data;
+  else {
+    reject("settings", 1, source.settings, firstField(settings.error) || "settings");
+    const usable = Object.entries(source.settings).filter(
+      ([key, value]) => settingsSchema.safeParse({[key]: value}).success,
+    );
+    records.settings = settingsSchema.parse(Object.fromEntries(usable));
+  }
+  return {records, rejected};
+}
+
+export const emptyRecords = (settings) => readRecords({settings}).records;
+
+export function assertWithinLimits({people, events}) {
+  if (people?.length > MAX_PEOPLE) throw new UserError("errors.tooManyPeople", {limit: MAX_PEOPLE});
+  if (events?.length > MAX_EVENTS) throw new UserError("errors.tooManyEvents", {limit: MAX_EVENTS});
+}

@@ -1,0 +1,66 @@
+// Dates, times and numbers in the app's language. Intl gives the local order and month cases.
+import {DAY_MS, dayOf} from "../domain/days";
+import i18n from "./i18n";
+
+const DAY_STYLES = {
+  dayMonth: {day: "numeric", month: "long"},
+  short: {day: "numeric", month: "short"},
+  full: {day: "numeric", month: "long", year: "numeric"},
+  weekdayDate: {weekday: "long", day: "numeric", month: "long"},
+  shortWeekdayDate: {weekday: "short", day: "numeric", month: "short"},
+  month: {month: "long"},
+  monthShort: {month: "short"},
+  monthNarrow: {month: "narrow"},
+  weekday: {weekday: "long"},
+  weekdayNarrow: {weekday: "narrow"},
+};
+const LEAP_YEAR = 2000;
+const A_SUNDAY = 3;
+
+const formatters = new Map();
+
+function remembered(name, build) {
+  const key = `${i18n.language} ${name}`;
+  if (!formatters.has(key)) formatters.set(key, build(i18n.language));
+  return formatters.get(key);
+}
+
+const dateFormat = (name, options) =>
+  remembered(name, (locale) => new Intl.DateTimeFormat(locale, {...options, timeZone: "UTC"}));
+
+export const formatDay = (day, style = "dayMonth") =>
+  dateFormat(style, DAY_STYLES[style]).format(day * DAY_MS);
+
+/** A stored date, with its year when it has one. */
+export const formatDate = ({year, month, day}) =>
+  formatDay(dayOf(year ?? LEAP_YEAR, month, day), year ? "full" : "dayMonth");
+
+/** `month` runs from 1 to 12. */
+export const formatMonth = (month, style = "month") => formatDay(dayOf(LEAP_YEAR, month, 1), style);
+
+/** Sunday is weekday 0. */
+export const formatWeekday = (weekday, style = "weekday") => formatDay(A_SUNDAY + weekday, style);
+
+export const isAmerican = () => i18n.language === "en-US";
+
+export const firstWeekday = () => (isAmerican() ? 0 : 1);
+
+export function formatTime(minutes) {
+  const hour12 = isAmerican();
+  const options = {
+    hour: hour12 ? "numeric" : "2-digit",
+    minute: "2-digit",
+    ...(hour12 && {hour12}),
+  };
+  return dateFormat("time", options).format(minutes * 60000);
+}
+
+export const formatNumber = (value, options = {}) =>
+  remembered(JSON.stringify(options), (locale) => new Intl.NumberFormat(locale, options)).format(
+    value,
+  );
+
+export function sortByName(records) {
+  const collator = remembered("collator", (locale) => new Intl.Collator(locale));
+  return [...records].sort((a, b) => collator.compare(a.name, b.name));
+}

@@ -1,0 +1,17 @@
+import {File, Paths} from "expo-file-system";
+import Share from "react-native-share";
+
+async function openShareSheet(content) {
+  const {dismissedAction} = await Share.open({...content, failOnCancel: false});
+  return dismissedAction ? "cancelled" : "shared";
+}
+
+/** Resolves to "shared" or "cancelled". "Shared" does not prove that anything was sent. */
+export const shareText = (message) => openShareSheet({message});
+
+/** `content` is text or bytes. Android shares only from the cache folder. */
+export async function shareFile({name, type, content}) {
+  const file = new File(Paths.cache, name);
+  file.write(content);
+  return openShareSheet({url: file.uri, type, filename: name});
+}

@@ -1,0 +1,22 @@
+import * as z from "zod/mini";
+import {entitlementSchema} from "../domain/schemas";
+import {FREE_ENTITLEMENT} from "../domain/tiers";
+import {createSavedStore} from "../lib/storage/savedStore";
+
+/** What belongs to this phone, and so is never exported or restored. */
+export const useDevice = createSavedStore(
+  "device",
+  z.object({
+    onboarded: z._default(z.boolean(), false),
+    permissionAsked: z._default(z.boolean(), false),
+    lastOpenedAt: z.optional(z.number()),
+    seenUnreadable: z._default(z.number(), 0),
+    entitlement: z._default(entitlementSchema, FREE_ENTITLEMENT),
+  }),
+);
+
+// The tier changes only when the store says so. `expiresAt` is not held against the clock, because
+// a renewal may have happened while the phone was offline.
+export const useTier = () => useDevice((device) => device.entitlement.tier);
+
+export const currentTier = () => useDevice.getState().entitlement.tier;
