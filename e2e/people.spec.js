@@ -1,0 +1,59 @@
+import {
+  expect,
+  expectAccessible,
+  fillDate,
+  launch,
+  openTab,
+  screenshot,
+  tap,
+  test,
+  type,
+} from "./support/app";
+
+for (const colorScheme of ["light", "dark"]) {
+  test(`from onboarding to a person and their events, ${colorScheme}`, async ({page}) => {
+    const check = async (name) => {
+      await screenshot(page, `${name}-${colorScheme}`);
+      await expectAccessible(page);
+    };
+    await page.emulateMedia({colorScheme});
+    await launch(page, {fresh: true});
+    await check("onboarding");
+    await tap(page, /^Language/);
+    await check("choice-sheet");
+    await tap(page, "English (UK)", "radio");
+    await tap(page, "Continue");
+    await check("permission");
+    await tap(page, "Allow notifications");
+    await check("empty");
+    await tap(page, "Load a sample family");
+    await check("upcoming");
+
+    await tap(page, "Add person");
+    await type(page, "Name", "Olga Bílá");
+    await fillDate(page, "Birthday", {day: 10, month: "March", year: 1990});
+    await check("person-edit");
+    await tap(page, "Back");
+    await check("discard");
+    await tap(page, "Cancel");
+    await tap(page, "Save");
+    await tap(page, /Olga Bílá/);
+    await expect(page.getByText("36 years old · 10 March 1990")).toBeVisible();
+    await check("person");
+    await tap(page, /^Birthday/);
+    await check("event-edit");
+    await tap(page, /Its own reminder/, "switch");
+    await check("rule-sheet");
+    await tap(page, "Close");
+    await tap(page, "Back");
+    await tap(page, "Back");
+
+    await tap(page, "People");
+    await page.getByRole("button", {name: /Olga/}).click({delay: 800});
+    await expect(page.getByText("Selected: 1")).toBeVisible();
+    await check("people");
+    await tap(page, "Back");
+    await openTab(page, "Settings");
+    await check("settings");
+  });
+}

@@ -1,0 +1,93 @@
+// Drives the built web app. Every test also fails on a logged error or warning, or a request that
+// leaves the app.
+import {AxeBuilder} from "@axe-core/playwright";
+import {test as base, expect} from "@playwright/test";
+
+export {expect};
+
+export const test = base.extend({
+  page: async ({page, baseURL}, provide) => {
+    const faults = [];
+    page.on("pageerror", (error) => faults.push(error.stack));
+    page.on("console", (message) => {
+      if (["error", "warning"].includes(message.type())) faults.push(message.text());
+    });
+    page.on("request", (request) => {
+      const url = request.url();
+      if (/^(http|ws)/.test(url) && !url.startsWith(baseURL)) faults.push(`Request to ${url}`);
+    });
+    await provide(page);
+    expect(faults).toEqual([]);
+  },
+});
+
+/** The storage entries of an app that holds `data`. */
+export function storageOf({settings, ...collections} = {}, tier = "free") {
+  const lists = {...collections, settings: [{locale: "en-GB", country: "GB", ...settings}]};
+  const pages = Object.entries(lists).map(([name, items], at) => [
+    `records/page/${name}/${at + 1}`,
+    items,
+  ]);
+  const entitlement =
+    tier === "pro" ? {tier, productId: "pro_lifetime", lifetime: true} : undefined;
+  return [
+    ...pages,
+    ["records/index", {formatVersion: 1, pages: pages.map(([key]) => key), damaged: []}],
+    ["device", {onboarded: true, permissionAsked: true, entitlement}],
+  ].map(([key, value]) => [key, JSON.stringify(value)]);
+}
+
+/** Opens the app at `now` with `data` stored. With `fresh`, nothing is stored and onboarding shows. */
+export async function launch(
+  page,
+  {now = "2027-03-05T08:00:00+01:00", tier, data, fresh, textScale} = {},
+) {
+  if (now) await page.clock.install({time: new Date(now)});
+  await page.addInitScript(
+    ({entries, scale}) => {
+      if (localStorage.length === 0)
+        entries.forEach(([key, text]) => localStorage.setItem(key, text));
+      addEventListener(
+        "DOMContentLoaded",
+        () => (document.documentElement.style.fontSize = `${scale * 100}%`),
+      );
+    },
+    {entries: fresh ? [] : storageOf(data, tier), scale: textScale ?? 1},
+  );
+  await page.goto("/");
+  await page.getByRole("heading").first().waitFor();
+}
+
+const exactly = (name) => ({name, exact: typeof name === "string"});
+
+/** The last match is the one on top: a sheet or a dialog comes after the screen. */
+export const tap = (page, name, role = "button") =>
+  page.getByRole(role, exactly(name)).last().click();
+
+export const type = (page, label, text) =>
+  page.getByRole("textbox", exactly(label)).last().fill(text);
+
+/** `route` is Upcoming, Calendar, Stats or Settings. */
+export const openTab = (page, route) => page.getByTestId(`tab-${route}`).click();
+
+export async function fillDate(page, label, {day, month, year}) {
+  await type(page, `${label}: Day`, `${day}`);
+  if (year) await type(page, `${label}: Year`, `${year}`);
+  await page.getByRole("group", exactly(label)).getByRole("button").click();
+  await tap(page, month, "radio");
+}
+
+export async function expectAccessible(page) {
+  const {violations} = await new AxeBuilder({page}).analyze();
+  const grave = violations.filter(({impact}) => ["serious", "critical"].includes(impact));
+  expect(
+    grave.flatMap(({id, nodes}) => nodes.map(({html}) => `${id}: ${html.slice(0, 300)}`)),
+  ).toEqual([]);
+}
+
+/** Saves a picture when SCREENSHOTS names a folder. */
+export async function screenshot(page, name) {
+  if (!process.env.SCREENSHOTS) return;
+  await page.waitForTimeout(600);
+  await page.screenshot({path: `${process.env.SCREENSHOTS}/${name}.png`});
+}

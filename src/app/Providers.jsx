@@ -1,0 +1,54 @@
+import {StatusBar} from "expo-status-bar";
+import {setBackgroundColorAsync} from "expo-system-ui";
+import {useEffect} from "react";
+import {I18nextProvider} from "react-i18next";
+import {Platform, useColorScheme} from "react-native";
+import {GestureHandlerRootView} from "react-native-gesture-handler";
+import {SafeAreaProvider} from "react-native-safe-area-context";
+import DialogHost from "../shared/components/DialogHost";
+import ThemeScope from "../shared/components/ThemeScope";
+import ToastHost from "../shared/components/ToastHost";
+import i18n from "../shared/i18n/i18n";
+import {useSetting} from "../shared/stores/recordStore";
+import {THEME_BY_SCHEME, ThemeContext} from "../shared/styles/theme";
+
+// Tablets and browsers show the phone's layout in a column.
+const COLUMN = {
+  flex: 1,
+  width: "100%",
+  maxWidth: 640,
+  marginHorizontal: "auto",
+  overflow: "hidden",
+};
+
+export default function Providers({children}) {
+  const chosen = useSetting("theme");
+  const locale = useSetting("locale");
+  const system = useColorScheme() === "dark" ? "dark" : "light";
+  const theme = THEME_BY_SCHEME[chosen === "system" ? system : chosen];
+
+  useEffect(() => {
+    setBackgroundColorAsync(theme.colors.page);
+  }, [theme]);
+
+  useEffect(() => {
+    if (Platform.OS === "web") document.documentElement.setAttribute("lang", locale);
+  }, [locale]);
+
+  return (
+    <GestureHandlerRootView style={COLUMN}>
+      <SafeAreaProvider>
+        <I18nextProvider i18n={i18n}>
+          <ThemeContext value={theme}>
+            <ThemeScope>
+              <StatusBar style={theme.scheme === "dark" ? "light" : "dark"} />
+              {children}
+              <ToastHost />
+              <DialogHost />
+            </ThemeScope>
+          </ThemeContext>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,52 @@
+import {useTranslation} from "react-i18next";
+import {View} from "react-native";
+import Avatar from "../../../shared/components/Avatar";
+import Pill from "../../../shared/components/Pill";
+import Typography from "../../../shared/components/Typography";
+import {byId} from "../../../shared/domain/lookups";
+import {completedYears} from "../../../shared/domain/occurrences";
+import {formatDate} from "../../../shared/i18n/format";
+import {useToday} from "../../../shared/lib/clock";
+import {photoSource} from "../../../shared/lib/photos/photoFiles";
+import {useRecords} from "../../../shared/stores/recordStore";
+
+export default function PersonSummary({person, birthday}) {
+  const {t} = useTranslation();
+  const today = useToday();
+  const group = useRecords(({groups}) => byId(groups).get(person.groupId));
+  const age = birthday && !person.deceased ? completedYears(birthday, today) : null;
+  const facts = [
+    person.deceased && t("person.inMemory"),
+    age !== null && t("person.age", {count: age}),
+    birthday?.year && formatDate(birthday),
+  ];
+  const lines = [person.nickname, facts.filter(Boolean).join(" · "), person.phone].filter(Boolean);
+  return (
+    <View className="items-center gap-1">
+      <Avatar
+        name={person.name}
+        source={person.photoUri && photoSource(person.photoUri)}
+        size={88}
+      />
+      <Typography variant="title" role="heading" className="mt-2 max-w-full text-center">
+        {person.name}
+      </Typography>
+      {lines.map((line, index) => (
+        <Typography
+          key={index}
+          variant="detail"
+          tone="secondary"
+          className="max-w-full text-center"
+        >
+          {line}
+        </Typography>
+      ))}
+      <View className="mt-1 max-w-full flex-row flex-wrap justify-center gap-2">
+        {group && <Pill small kind="ink" label={group.name} />}
+        {person.labels.map((label, index) => (
+          <Pill key={index} small label={label} />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import {useNavigation} from "@react-navigation/native";
+import {byId, byPerson} from "../../../shared/domain/lookups";
+import {isAtPeopleLimit} from "../../../shared/hooks/useAddPerson";
+import {useDraft} from "../../../shared/hooks/useDraft";
+import {useToday} from "../../../shared/lib/clock";
+import {useRecords} from "../../../shared/stores/recordStore";
+import {personDraftOf, readPersonDraft} from "../lib/personForm";
+import {savePerson} from "../stores/peopleActions";
+import {useSubmit} from "./useSubmit";
+
+export function usePersonEditor({personId, ...prefill} = {}) {
+  const navigation = useNavigation();
+  const form = useDraft(() => {
+    const {people, events} = useRecords.getState();
+    const own = (personId && byPerson(events).get(personId)) || [];
+    return personDraftOf(byId(people).get(personId), own, prefill);
+  });
+  const {errors, ...values} = readPersonDraft(form.draft, useToday());
+
+  async function save(release) {
+    if (!personId && isAtPeopleLimit()) {
+      navigation.navigate("Paywall", {feature: "unlimited"});
+      return;
+    }
+    await savePerson(personId, values, form.draft.newPhoto);
+    release();
+    navigation.goBack();
+  }
+
+  return {...form, ...useSubmit({changed: form.changed, errors, save}), isNew: !personId};
+}

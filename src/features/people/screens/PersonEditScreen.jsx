@@ -1,0 +1,72 @@
+import {useTranslation} from "react-i18next";
+import Button from "../../../shared/components/Button";
+import DateField from "../../../shared/components/DateField";
+import Page from "../../../shared/components/Page";
+import RowGroup from "../../../shared/components/RowGroup";
+import SwitchRow from "../../../shared/components/SwitchRow";
+import TextField from "../../../shared/components/TextField";
+import {MAX_LENGTH} from "../../../shared/domain/constants";
+import GroupField from "../components/GroupField";
+import NameDayField from "../components/NameDayField";
+import PhotoField from "../components/PhotoField";
+import {usePersonEditor} from "../hooks/usePersonEditor";
+
+export default function PersonEditScreen({route}) {
+  const {t} = useTranslation();
+  const {draft, edit, bind, errorOf, submit, isNew} = usePersonEditor(route.params);
+  const nameProps = {maxLength: MAX_LENGTH.name, autoCapitalize: "words", autoCorrect: false};
+  return (
+    <Page
+      title={t(isNew ? "person.new" : "person.edit")}
+      footer={<Button label={t("common.save")} onPress={submit} />}
+    >
+      <TextField
+        label={t("person.name")}
+        autoFocus={isNew}
+        error={errorOf("name")}
+        {...nameProps}
+        {...bind("name")}
+      />
+      <DateField
+        label={t("types.birthday")}
+        hint={t("dateField.yearOptional")}
+        error={errorOf("birthday")}
+        value={draft.birthday}
+        onChange={(birthday) => edit({birthday})}
+      />
+      <NameDayField
+        name={draft.name}
+        nickname={draft.nickname}
+        birthday={draft.birthday}
+        error={errorOf("nameDay")}
+        value={draft.nameDay}
+        onChange={(nameDay) => edit({nameDay})}
+      />
+      <TextField
+        label={t("person.phone")}
+        inputMode="tel"
+        maxLength={MAX_LENGTH.phone}
+        {...bind("phone")}
+      />
+      <TextField label={t("person.nickname")} {...nameProps} {...bind("nickname")} />
+      <TextField
+        label={t("person.labels")}
+        hint={t("person.labelsHint")}
+        error={errorOf("labels")}
+        {...bind("labels")}
+      />
+      <GroupField value={draft.groupId} onChange={(groupId) => edit({groupId})} />
+      <PhotoField draft={draft} edit={edit} />
+      <TextField label={t("person.note")} multiline maxLength={MAX_LENGTH.text} {...bind("note")} />
+      {!isNew && (
+        <RowGroup note={t("person.deceasedHelp")}>
+          <SwitchRow
+            label={t("person.deceased")}
+            value={draft.deceased}
+            onChange={(deceased) => edit({deceased})}
+          />
+        </RowGroup>
+      )}
+    </Page>
+  );
+}

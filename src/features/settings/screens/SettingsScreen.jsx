@@ -1,0 +1,83 @@
+import Bell from "lucide-react-native/icons/bell";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import FileUp from "lucide-react-native/icons/file-up";
+import Flower from "lucide-react-native/icons/flower-2";
+import Gift from "lucide-react-native/icons/gift";
+import Info from "lucide-react-native/icons/info";
+import PenLine from "lucide-react-native/icons/pen-line";
+import Star from "lucide-react-native/icons/star";
+import Tags from "lucide-react-native/icons/tags";
+import TreePine from "lucide-react-native/icons/tree-pine";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import {useTranslation} from "react-i18next";
+import FeatureRow from "../../../shared/components/FeatureRow";
+import RegionRows from "../../../shared/components/RegionRows";
+import Row from "../../../shared/components/Row";
+import RowGroup from "../../../shared/components/RowGroup";
+import ScrollArea from "../../../shared/components/ScrollArea";
+import SwitchRow from "../../../shared/components/SwitchRow";
+import TabPage from "../../../shared/components/TabPage";
+import {NAME_DAY_COUNTRIES} from "../../../shared/domain/constants";
+import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
+import {changeSettings, useStorageStatus} from "../../../shared/stores/recordStore";
+import ProRows from "../components/ProRows";
+
+export default function SettingsScreen({navigation}) {
+  const {t} = useTranslation();
+  const {settings, gifts, budgets, groups, wishTemplates, christmasSettings} =
+    useVisibleRecords().records;
+  const hasSetAside = useStorageStatus(
+    ({setAside, damagedKeys}) => setAside.length + damagedKeys.length > 0,
+  );
+  const link = (route, icon) => (
+    <Row
+      icon={icon}
+      label={t(`settings.rows.${route}`)}
+      onPress={() => navigation.navigate(route)}
+    />
+  );
+  const proLink = (route, icon, feature, ...kept) => (
+    <FeatureRow
+      icon={icon}
+      label={t(`settings.rows.${route}`)}
+      route={route}
+      feature={feature}
+      hasData={kept.some(({length}) => length > 0)}
+    />
+  );
+
+  return (
+    <TabPage caption={t("app.name")} title={t("tabs.Settings")} ground="bg-form">
+      <ScrollArea>
+        <RowGroup>
+          {link("Reminders", Bell)}
+          {link("NotableDays", Star)}
+          {NAME_DAY_COUNTRIES.includes(settings.country) && (
+            <SwitchRow
+              icon={Flower}
+              label={t("settings.todayCard")}
+              value={settings.todayCard}
+              onChange={(todayCard) => changeSettings({todayCard})}
+            />
+          )}
+        </RowGroup>
+        <ProRows />
+        <RowGroup>
+          <RegionRows />
+        </RowGroup>
+        <RowGroup>
+          {proLink("Gifts", Gift, "gifts", gifts, budgets)}
+          {proLink("Christmas", TreePine, "christmas", christmasSettings, gifts)}
+          {proLink("Templates", PenLine, "wishes", wishTemplates)}
+          {proLink("Groups", Tags, "groups", groups)}
+        </RowGroup>
+        <RowGroup>
+          {proLink("Transfer", FileUp, "transfer")}
+          {proLink("Backup", CloudUpload, "backup")}
+          {hasSetAside && link("SetAside", TriangleAlert)}
+          {link("About", Info)}
+        </RowGroup>
+      </ScrollArea>
+    </TabPage>
+  );
+}

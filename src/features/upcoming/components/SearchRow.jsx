@@ -1,0 +1,43 @@
+import ListFilter from "lucide-react-native/icons/list-filter";
+import X from "lucide-react-native/icons/x";
+import {useTranslation} from "react-i18next";
+import {View} from "react-native";
+import Button from "../../../shared/components/Button";
+import IconButton from "../../../shared/components/IconButton";
+import SearchField from "../../../shared/components/SearchField";
+import FilterSheet from "./FilterSheet";
+
+export default function SearchRow({query, onQuery, filter}) {
+  const {t} = useTranslation();
+  const {group, groupId, type} = filter;
+  const summary = [group?.name, type && t(`types.${type}`)].filter(Boolean).join(" · ");
+  return (
+    <View className="gap-2 pb-2 pl-5 pr-4">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <SearchField value={query} onChangeText={onQuery} />
+        </View>
+        <IconButton
+          icon={ListFilter}
+          tone={filter.active ? "accent-ink" : "ink"}
+          label={t("filter.title")}
+          onPress={filter.open}
+        />
+      </View>
+      {filter.active && (
+        <Button
+          compact
+          kind="outline"
+          icon={X}
+          label={summary}
+          aria-label={`${t("filter.clear")}: ${summary}`}
+          onPress={filter.clear}
+          className="max-w-full self-start"
+        />
+      )}
+      {filter.editing && (
+        <FilterSheet filter={{groupId, type}} onChange={filter.change} onClose={filter.close} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import {useTranslation} from "react-i18next";
+import {View} from "react-native";
+import {formatMonth, isAmerican} from "../i18n/format";
+import Field from "./Field";
+import Input from "./Input";
+import Select from "./Select";
+
+/** Day, month and year as `readDateInput` reads them. The system's picker cannot leave a year out. */
+export default function DateField({label, value, onChange, error, hint, withYear = true}) {
+  const {t, i18n} = useTranslation();
+  const months = Array.from({length: 12}, (_, at) => ({value: at + 1, label: formatMonth(at + 1)}));
+  const invalid = Boolean(error);
+  const digits = (part, maxLength, size) => (
+    <View key={part} className={`grow ${size}`}>
+      <Input
+        label={`${label}: ${t(`dateField.parts.${part}`)}`}
+        placeholder={t(`dateField.parts.${part}`)}
+        inputMode="numeric"
+        maxLength={maxLength}
+        invalid={invalid}
+        value={value[part]}
+        onChangeText={(text) => onChange({...value, [part]: text})}
+      />
+    </View>
+  );
+  const day = digits("day", 2, "basis-[4.5rem]");
+  const year = withYear && digits("year", 4, "basis-[5rem]");
+  const month = (
+    <View key="month" className="grow-[2] basis-[8.5rem]">
+      <Select
+        label={t("dateField.parts.month")}
+        options={months}
+        invalid={invalid}
+        value={value.month}
+        onChange={(chosen) => onChange({...value, month: chosen})}
+      />
+    </View>
+  );
+  const usual = isAmerican() ? [month, day, year] : [day, month, year];
+  return (
+    <Field label={label} error={error} hint={hint}>
+      <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
+        {i18n.language === "hu" ? [year, month, day] : usual}
+      </View>
+    </Field>
+  );
+}

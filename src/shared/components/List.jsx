@@ -1,0 +1,18 @@
+import {FlashList} from "@shopify/flash-list";
+
+const MARGINS = {paddingHorizontal: 20, paddingBottom: 24};
+// With it on, a row added at the top, or a search, would leave the list scrolled past its start.
+const FIXED_START = {disabled: true};
+
+/** A virtualised list with the screen's margins. */
+export default function List(props) {
+  return (
+    <FlashList
+      contentContainerStyle={MARGINS}
+      maintainVisibleContentPosition={FIXED_START}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import {View} from "react-native";
+import Button from "./Button";
+import Icon from "./Icon";
+import Typography from "./Typography";
+
+/** A banner that says what is wrong or worth knowing, with the button that deals with it. */
+export default function Notice({icon, title, message, actionLabel, onAction, quiet}) {
+  return (
+    <View
+      role={quiet ? undefined : "alert"}
+      className={`flex-row gap-3 rounded-card p-4 ${quiet ? "border border-line bg-card" : "bg-accent-soft"}`}
+    >
+      {icon && <Icon as={icon} tone={quiet ? "secondary" : "accent-ink"} size={22} />}
+      <View className="flex-1 gap-1">
+        {title ? <Typography variant="heading">{title}</Typography> : null}
+        {message ? (
+          <Typography variant="detail" tone="secondary">
+            {message}
+          </Typography>
+        ) : null}
+        {onAction && (
+          <Button
+            compact
+            kind={quiet ? "outline" : "primary"}
+            label={actionLabel}
+            onPress={onAction}
+            className="mt-2 max-w-full self-start"
+          />
+        )}
+      </View>
+    </View>
+  );
+}

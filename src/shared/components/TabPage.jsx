@@ -1,0 +1,27 @@
+import {View} from "react-native";
+import {useSafeAreaInsets} from "react-native-safe-area-context";
+import Typography from "./Typography";
+
+/** The frame of a tab: a grey caption over the title, and icon buttons at the right. */
+export default function TabPage({caption, title, actions, ground = "bg-page", children}) {
+  const {top, left, right} = useSafeAreaInsets();
+  return (
+    <View
+      className={`flex-1 ${ground}`}
+      style={{paddingTop: top, paddingLeft: left, paddingRight: right}}
+    >
+      <View className="flex-row items-center gap-1 py-3 pl-5 pr-4">
+        <View className="flex-1">
+          <Typography variant="caption" tone="caption" maxFontSizeMultiplier={1.5}>
+            {caption}
+          </Typography>
+          <Typography variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+            {title}
+          </Typography>
+        </View>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import {useNavigation} from "@react-navigation/native";
+import {byId} from "../domain/lookups";
+import {useRecords} from "../stores/recordStore";
+
+/** The screen behind an event, as the arguments of `navigate`. */
+export function routeOfEvent(event) {
+  if (event.type === "notable") return ["NotableDays"];
+  if (event.type === "christmas") return ["Christmas", {year: event.season}];
+  const hasPerson = byId(useRecords.getState().people).has(event.personId);
+  return hasPerson ? ["Person", {personId: event.personId}] : ["EventEdit", {eventId: event.id}];
+}
+
+export function useOpenEvent() {
+  const navigation = useNavigation();
+  return (event) => navigation.navigate(...routeOfEvent(event));
+}

@@ -1,0 +1,30 @@
+import {useFocusEffect} from "@react-navigation/native";
+import {useCallback, useState} from "react";
+import {BackHandler, Platform} from "react-native";
+
+/** Multi-select. `chosen` is a Set of ids, or null until a long press starts it through `toggle`. */
+export function useSelection() {
+  const [chosen, setChosen] = useState(null);
+  const active = chosen !== null;
+  const stop = useCallback(() => setChosen(null), []);
+  const toggle = useCallback(({id}) => {
+    setChosen((old) => {
+      const next = new Set(old);
+      if (!next.delete(id)) next.add(id);
+      return next;
+    });
+  }, []);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!active || Platform.OS !== "android") return undefined;
+      const back = BackHandler.addEventListener("hardwareBackPress", () => {
+        stop();
+        return true;
+      });
+      return () => back.remove();
+    }, [active, stop]),
+  );
+
+  return {chosen, active, toggle, stop, choose: (ids) => setChosen(new Set(ids))};
+}
