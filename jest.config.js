@@ -1,3 +1,6 @@
+const {readdirSync} = require("node:fs");
+
+const mocks = `${__dirname}/test/support/mocks`;
 const untranspiled = [
   "(jest-)?react-native",
   "@react-native",
@@ -19,7 +22,7 @@ module.exports = {
   roots: ["<rootDir>/src", "<rootDir>/test"],
   testMatch: ["**/*.test.{js,jsx}"],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
-  setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
+  setupFilesAfterEnv: readdirSync(mocks).map((file) => `${mocks}/${file}`),
   moduleNameMapper: {
     "^lucide-react-native/icons/(.*)$":
       "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",

@@ -4,10 +4,10 @@ delete Intl.RelativeTimeFormat;
 delete Intl.ListFormat;
 
 jest.mock("@react-native-async-storage/async-storage", () =>
-  require("./fakeStorage").createFakeStorage(),
+  require("../fakeStorage").createFakeStorage(),
 );
-jest.mock("expo-file-system", () => require("./fakeFileSystem"));
-jest.mock("expo-localization", () => require("./phone").localization);
+jest.mock("expo-file-system", () => require("../fakeFileSystem"));
+jest.mock("expo-localization", () => require("../phone").localization);
 jest.mock("expo-crypto", () => ({randomUUID: require("node:crypto").randomUUID}));
 jest.mock("expo-font", () => ({useFonts: () => [true, null]}));
 jest.mock("react-native-share", () => ({open: jest.fn(async () => ({success: true}))}));
