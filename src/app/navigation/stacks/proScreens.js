@@ -1,1 +1,3 @@
-export const PRO_SCREENS = {};
+export const PRO_SCREENS = {
+  Paywall: () => require("../../../features/pro/screens/PaywallScreen"),
+};
