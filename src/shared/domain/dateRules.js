@@ -54,3 +54,11 @@ export function parseNameDayKey(key) {
   const [country, name, rule] = key.split("/");
   return {country, name, rule};
 }
+
+export const isMovable = (rule) => !rule.startsWith("fixed:");
+
+/** The `{month, day}` under which a printed calendar lists the rule, or null when it has none. */
+export function writtenDateOf(rule) {
+  const [, month, day] = rule.match(/^(?:fixed|leapShift):(\d\d)-(\d\d)$/) ?? [];
+  return month ? {month: Number(month), day: Number(day)} : null;
+}

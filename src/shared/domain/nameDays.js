@@ -1,0 +1,88 @@
+// From a person's name to the name days that a country's calendar has for it.
+import {partsOf} from "./days";
+import {groupBy} from "./lookups";
+import {calendarOf, nameDayOf} from "./nameDayCalendars";
+import {rememberEach} from "./remember";
+import {fold} from "./text";
+
+const FAMILY_NAME_FIRST = new Set(["HU"]);
+
+const keyOf = (text) => fold(text).replace(/-/g, " ");
+
+const indexOf = rememberEach(({names, aliases}) => {
+  // A whole list is folded at once: normalising is a slow call on a phone.
+  const withKeys = (list) => {
+    const keys = keyOf(list).split(",");
+    return list.split(",").map((name, at) => ({name, key: keys[at]}));
+  };
+  const entries = Object.entries(names).flatMap(([rule, list]) =>
+    withKeys(list).map(({name, key}) => ({name, key, rule})),
+  );
+  return {
+    entriesByKey: groupBy(entries, ({key}) => key),
+    aliasesByKey: groupBy(withKeys(Object.keys(aliases).join()), ({key}) => key),
+  };
+});
+
+/** The calendar's names for one word: as it is spelt, then without accents, then as a nickname. */
+function namesLike(word, calendar) {
+  const {entriesByKey, aliasesByKey} = indexOf(calendar);
+  const key = keyOf(word);
+  const own = (entriesByKey.get(key) ?? []).map(({name}) => name);
+  const spelling = word.normalize().toLowerCase();
+  const full = (aliasesByKey.get(key) ?? []).flatMap(
+    ({name}) => calendar.aliases[name]?.split(",") ?? [],
+  );
+  return [...own.filter((name) => name.toLowerCase() === spelling), ...own, ...full];
+}
+
+const wordsOf = (text) => (text ?? "").split(/[\s,.()"„“”/&+]+/).filter(Boolean);
+
+/** Double names such as Maria Magdalena or Anne-Kathrin come before their parts. */
+function namesAmong(words, calendar) {
+  const parts = words.flatMap((word) => word.split("-"));
+  const pairs = parts.slice(1).map((part, at) => `${parts[at]} ${part}`);
+  return [...pairs, ...parts].flatMap((word) => namesLike(word, calendar));
+}
+
+/** The family name can be a given name too, so it counts only when no other word does. */
+function givenNames(fullName, country) {
+  const calendar = calendarOf(country);
+  const words = wordsOf(fullName);
+  const whole = namesLike(words.join(" "), calendar);
+  const family = words.splice(FAMILY_NAME_FIRST.has(country) ? 0 : -1, 1);
+  const given = namesAmong(words, calendar);
+  return [...whole, ...(given.length > 0 ? given : namesAmong(family, calendar))];
+}
+
+const placeInYear = ({month, day}) => month * 32 + day;
+const PLACES = placeInYear({month: 13, day: 0});
+
+function datesOfName(name, {country, birthday, today}) {
+  const calendar = calendarOf(country);
+  const start = birthday ? placeInYear(birthday) : 0;
+  const rank = (nameDay) => {
+    if (calendar.main[name] === nameDay.rule) return -1;
+    const date = nameDay.movable ? partsOf(nameDay.nextDay) : nameDay;
+    return (placeInYear(date) - start + PLACES) % PLACES;
+  };
+  return indexOf(calendar)
+    .entriesByKey.get(keyOf(name))
+    .filter((entry) => entry.name === name)
+    .map(({rule}) => nameDayOf({country, name, rule}, today))
+    .sort((a, b) => rank(a) - rank(b));
+}
+
+/**
+ * Every name day that fits a person, likeliest first, each as `nameDayOf` gives it. Of a name's
+ * several dates, the calendar's main one leads, and the others follow in turn from `birthday`, a
+ * `{month, day}`. `nickname` and `birthday` are optional.
+ */
+export function nameDaysFor({country, name, nickname, birthday, today}) {
+  const names = new Set([
+    ...givenNames(name, country),
+    ...namesAmong(wordsOf(nickname), calendarOf(country)),
+  ]);
+  const found = [...names].flatMap((each) => datesOfName(each, {country, birthday, today}));
+  return [...groupBy(found, ({rule}) => rule).values()].map(([first]) => first);
+}
