@@ -5,8 +5,8 @@ export const notableDaysOf = (country) => catalog.filter((entry) => entry.countr
 
 /** A catalog entry in the shape of an event, so that it goes the way of every other date. */
 export function notableEventOf(entry, rank = 0) {
-  const {id, country, key, rule} = entry;
-  return {id, type: "notable", repeat: "yearly", country, key, dateRule: rule, rank};
+  const {id, country, key, localName, rule} = entry;
+  return {id, type: "notable", repeat: "yearly", country, key, localName, dateRule: rule, rank};
 }
 
 /** In the order chosen. A change of country leaves them on, so no reminder stops unasked. */

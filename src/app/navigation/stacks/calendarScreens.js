@@ -1,1 +1,4 @@
-export const CALENDAR_SCREENS = {};
+export const CALENDAR_SCREENS = {
+  NotableDays: () => require("../../../features/notableDays/screens/NotableDaysScreen"),
+  About: () => require("../../../features/settings/screens/AboutScreen"),
+};

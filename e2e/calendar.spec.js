@@ -1,0 +1,94 @@
+import {eventOn, family} from "../test/support/records";
+import {sampleData} from "../test/support/sampleData";
+import {
+  expect,
+  expectAccessible,
+  launch,
+  openTab,
+  screenshot,
+  tap,
+  test,
+  type,
+} from "./support/app";
+
+const now = "2027-05-03T08:00:00+02:00";
+const {people, events} = family({
+  "Eva Malá": {birthday: "1990-05-10", nameday: "12-24", anniversary: "2015-05-10"},
+  "Jan Novák": {birthday: "1984-05-03", nameday: "06-24", work: "2010-05-21"},
+});
+const data = {
+  people,
+  events: [
+    ...events,
+    eventOn("2024-02-01", {id: "visa", type: "other", repeat: "once", title: "Visa"}),
+  ],
+  notableDays: ["GR.mothers-day", "CZ.fathers-day"].map((id) => ({id, enabled: true})),
+  settings: {country: "GR"},
+};
+const LOOKS = {
+  light: {colorScheme: "light", width: 390},
+  dark: {colorScheme: "dark", width: 390},
+  large: {colorScheme: "light", width: 320, textScale: 2},
+};
+
+for (const [look, {colorScheme, width, textScale}] of Object.entries(LOOKS)) {
+  test(`name days, the calendar, notable days and About, ${look}`, async ({page}) => {
+    const check = async (name) => {
+      await screenshot(page, `${name}-${look}`);
+      await expectAccessible(page);
+    };
+    await page.emulateMedia({colorScheme});
+    await page.setViewportSize({width, height: 844});
+    await launch(page, {now, data, textScale});
+    await check("name-day-card");
+    await tap(page, /^Add person: /);
+    await check("name-sheet");
+    await tap(page, "Γιώργος");
+    await expect(page.getByText(/moves from year to year.*3 May 2027/)).toBeVisible();
+    await check("movable-name-day");
+    await type(page, "Name", "Andrzej");
+    await tap(page, "Calendar: Greece");
+    await tap(page, "Poland", "radio");
+    await tap(page, "Andrzej · 6 January", "radio");
+    await check("name-day-suggestions");
+    await tap(page, "Save");
+
+    await openTab(page, "Calendar");
+    const today = page.getByRole("button", {name: /^Today, Monday,? 3 May/});
+    await expect(today).toBeInViewport();
+    const box = await today.boundingBox();
+    expect(Math.min(box.width, box.height)).toBeGreaterThanOrEqual(44);
+    await check("calendar");
+    await tap(page, /10 May, 2 events/);
+    await check("day-sheet");
+    await tap(page, /Eva Malá.*Anniversary/);
+    await expect(page.getByRole("dialog")).toBeHidden();
+    await tap(page, "Back");
+    await tap(page, "Past one-time reminders");
+    await check("past-sheet");
+    await tap(page, "Close");
+
+    await openTab(page, "Settings");
+    await tap(page, "Notable days");
+    await check("notable-days");
+    await tap(page, "Back");
+    await tap(page, "About");
+    await expect(page.getByText(/^Version \d+\.\d+\.\d+$/)).toBeVisible();
+    await check("about");
+    await tap(page, /^MIT License/);
+    await check("notice-sheet");
+  });
+}
+
+test("with 4,000 people the calendar opens on this month and draws only a few", async ({page}) => {
+  await launch(page, {now: "2027-11-20T08:00:00+01:00", tier: "pro", data: sampleData(4000)});
+  await openTab(page, "Calendar");
+  const today = page.getByRole("button", {name: /^Today, Saturday/});
+  await expect(today).toBeInViewport();
+  expect(await page.getByRole("button", {name: /\d events?, /}).count()).toBeLessThan(190);
+  await screenshot(page, "calendar-full");
+  await tap(page, "Next year");
+  await expect(page.getByRole("heading", {name: "January"})).toBeInViewport();
+  await tap(page, "Today");
+  await expect(today).toBeInViewport();
+});
