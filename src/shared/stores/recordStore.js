@@ -42,6 +42,7 @@ export const loadRecords = () =>
       useRecords.setState(isNew ? {...records, settings: deviceSettings} : records, true);
       saved = findings.recovered ? null : useRecords.getState();
       useStorageStatus.setState({phase: "ready", saveFailed: false, ...findings});
+      if (findings.recovered) saveRecords();
     } catch (error) {
       const newer = error instanceof NewerFormatError;
       if (!newer) reportError(error);
