@@ -1,6 +1,8 @@
 // Shows what the app makes of a file. docs/inspect.md describes the options and the output.
 import {readFileSync} from "node:fs";
 import {parseArgs} from "node:util";
+import {planReminders} from "../src/notifications/lib/plan";
+import {describe} from "../src/notifications/lib/wording";
 import {COUNTRIES} from "../src/shared/domain/constants";
 import {isoOf} from "../src/shared/domain/days";
 import {upcomingOccurrences} from "../src/shared/domain/occurrences";
@@ -44,13 +46,14 @@ function readOptions() {
 }
 
 async function inspect() {
-  const {path, now, zone, country, encoding, calendar} = readOptions();
+  const {path, now, zone, tier, capacity, country, encoding, calendar} = readOptions();
   const today = dayAt(now, zone);
   const {records, report} = await loadFile(
     {name: path, bytes: readFileSync(path)},
     {country, encoding, now, today},
   );
   setLocale(records.settings.locale);
+  const plan = planReminders({records, tier, now, zone, capacity});
   return {
     import: report,
     upcoming: upcomingOccurrences(records, today).map(({event, day, years}) => ({
@@ -61,6 +64,23 @@ async function inspect() {
       daysLeft: day - today,
       years,
     })),
+    notifications: plan.notifications.map((notification) => {
+      const {id, fireAt, asksToOpen, items} = notification;
+      const {title, body} = describe(notification, records.people, dayAt(fireAt, zone));
+      return {
+        id,
+        fireAt: new Date(fireAt),
+        title,
+        body,
+        asksToOpen,
+        items: items.map(({event, day, leadDays}) => ({
+          eventId: event.id,
+          date: isoOf(day),
+          leadDays,
+        })),
+      };
+    }),
+    coverEndsAt: plan.coverEndsAt && new Date(plan.coverEndsAt),
     calendar: calendar && calendarSection(country ?? records.settings.country, today),
   };
 }

@@ -5,7 +5,7 @@ import {
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import {createNativeStackNavigator} from "@react-navigation/native-stack";
-import {useMemo} from "react";
+import {useMemo, useState} from "react";
 import {useTranslation} from "react-i18next";
 import {useDevice} from "../../shared/stores/deviceStore";
 import {useRecords} from "../../shared/stores/recordStore";
@@ -13,6 +13,7 @@ import {useTheme} from "../../shared/styles/theme";
 import SaveFailedBar from "../components/SaveFailedBar";
 import {INNER_SCREENS} from "./stacks/innerScreens";
 import Tabs from "./Tabs";
+import {useOpenTap} from "./useOpenTap";
 
 const Stack = createNativeStackNavigator();
 const loadOnboarding = () => require("../../features/onboarding/screens/OnboardingScreen").default;
@@ -23,6 +24,9 @@ export default function Navigation() {
   const navigation = useNavigationContainerRef();
   const onboarded = useDevice((device) => device.onboarded);
   const hasPeople = useRecords(({people}) => people.length > 0);
+  const inApp = onboarded || hasPeople;
+  const [ready, setReady] = useState(false);
+  useOpenTap(navigation, ready && inApp);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -35,12 +39,13 @@ export default function Navigation() {
   return (
     <NavigationContainer
       ref={navigation}
+      onReady={() => setReady(true)}
       theme={theme}
       documentTitle={{formatter: () => t("app.name")}}
     >
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{headerShown: false}}>
-          {onboarded || hasPeople ? (
+          {inApp ? (
             <>
               <Stack.Screen name="Tabs" component={Tabs} />
               {Object.entries(INNER_SCREENS).map(([name, load]) => (

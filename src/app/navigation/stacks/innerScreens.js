@@ -11,6 +11,8 @@ export const INNER_SCREENS = {
   Person: () => require("../../../features/people/screens/PersonScreen"),
   PersonEdit: () => require("../../../features/people/screens/PersonEditScreen"),
   EventEdit: () => require("../../../features/people/screens/EventEditScreen"),
+  Days: () => require("../../../features/upcoming/screens/DaysScreen"),
+  Reminders: () => require("../../../features/settings/screens/RemindersScreen"),
   SetAside: () => require("../../../features/settings/screens/SetAsideScreen"),
   ...STATS_SCREENS,
   ...CALENDAR_SCREENS,

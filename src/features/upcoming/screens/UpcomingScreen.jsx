@@ -2,6 +2,7 @@ import {useScrollToTop} from "@react-navigation/native";
 import {useDeferredValue, useEffect, useMemo, useRef, useState} from "react";
 import {useTranslation} from "react-i18next";
 import {View} from "react-native";
+import Obstacles from "../../../notifications/components/Obstacles";
 import BlankSlate from "../../../shared/components/BlankSlate";
 import DashedRule from "../../../shared/components/DashedRule";
 import List from "../../../shared/components/List";
@@ -14,7 +15,6 @@ import {confirmRemoval} from "../../../shared/stores/removalActions";
 import MascotCorner from "../components/MascotCorner";
 import NoOneYet from "../components/NoOneYet";
 import ProBanner from "../components/ProBanner";
-import ReminderNotice from "../components/ReminderNotice";
 import SearchRow from "../components/SearchRow";
 import StorageNotice from "../components/StorageNotice";
 import UpcomingActions from "../components/UpcomingActions";
@@ -56,7 +56,7 @@ export default function UpcomingScreen() {
   const header = !narrowed && (
     <View className="gap-3 pt-1">
       <StorageNotice />
-      <ReminderNotice />
+      <Obstacles />
       <MascotCorner />
       <DashedRule />
       {isFresh && <NoOneYet />}

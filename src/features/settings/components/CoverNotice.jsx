@@ -1,0 +1,28 @@
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import {useTranslation} from "react-i18next";
+import {notifier} from "../../../notifications/adapters/notifier";
+import {useReminders} from "../../../notifications/stores/reminderStore";
+import Notice from "../../../shared/components/Notice";
+import {dayAt} from "../../../shared/domain/zones";
+import {formatDay} from "../../../shared/i18n/format";
+import {useClock} from "../../../shared/lib/clock";
+
+export default function CoverNotice() {
+  const {t} = useTranslation();
+  const {zone, today} = useClock();
+  const {notifications, coverEndsAt, failed} = useReminders();
+  if (notifications.length === 0 || failed > 0) return null;
+  // The last day that is covered whole.
+  const date = coverEndsAt && formatDay(Math.max(today, dayAt(coverEndsAt, zone) - 1), "full");
+  const help = notifier.worksWhenClosed
+    ? date && t("reminders.coverHelp")
+    : t("reminders.browserOnly");
+  return (
+    <Notice
+      quiet
+      icon={ShieldCheck}
+      title={date ? t("reminders.coveredUntil", {date}) : t("reminders.allCovered")}
+      message={help}
+    />
+  );
+}

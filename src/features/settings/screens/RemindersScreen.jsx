@@ -1,0 +1,42 @@
+import BellRing from "lucide-react-native/icons/bell-ring";
+import {useTranslation} from "react-i18next";
+import {notifier} from "../../../notifications/adapters/notifier";
+import Obstacles from "../../../notifications/components/Obstacles";
+import {useReminders} from "../../../notifications/stores/reminderStore";
+import Button from "../../../shared/components/Button";
+import Page from "../../../shared/components/Page";
+import {showError} from "../../../shared/lib/showError";
+import {showToast} from "../../../shared/stores/toastStore";
+import CoverNotice from "../components/CoverNotice";
+import NextReminders from "../components/NextReminders";
+import RuleRows from "../components/RuleRows";
+
+export default function RemindersScreen() {
+  const {t} = useTranslation();
+  const granted = useReminders(({status}) => status?.granted);
+
+  const sendTest = () =>
+    notifier
+      .show("test", t("reminders.testTitle"), t("reminders.testBody"), {
+        channel: "today",
+        actions: [],
+        data: {},
+      })
+      .then(() => showToast(t("reminders.testSent")), showError);
+
+  return (
+    <Page title={t("settings.rows.Reminders")}>
+      <CoverNotice />
+      <Obstacles all />
+      <RuleRows />
+      <NextReminders />
+      <Button
+        kind="outline"
+        icon={BellRing}
+        label={t("reminders.sendTest")}
+        disabled={!granted}
+        onPress={sendTest}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,3 @@
+// A closed page runs nothing.
+export const definePeriodicRefill = () => {};
+export const schedulePeriodicRefill = async () => {};

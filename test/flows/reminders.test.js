@@ -1,0 +1,224 @@
+import {act, fireEvent, screen} from "@testing-library/react-native";
+import {openURL} from "expo-linking";
+import {changeSettings, putRecord, useRecords} from "../../src/shared/stores/recordStore";
+import {
+  addPerson,
+  fillDate,
+  launch,
+  openTab,
+  relaunch,
+  returnAt,
+  settle,
+  tap,
+  type,
+} from "../support/app";
+import {notifier} from "../support/notifier";
+import {phone} from "../support/phone";
+import {family, ruleOf} from "../support/records";
+
+jest.mock("expo-linking", () => ({openURL: jest.fn(async () => {})}));
+
+const times = () => notifier.pending().map(({fireAt}) => new Date(fireAt).toISOString());
+const titles = () => notifier.pending().map(({title}) => title);
+const EVA = family({Eva: {birthday: "1990-03-10", phone: "+420 601 000 111"}});
+
+async function press(notification, action) {
+  await act(() => notifier.press(notification, action));
+  await settle();
+}
+
+async function openReminders() {
+  await openTab("Settings");
+  await tap("Reminders");
+}
+
+async function setTime(hours, minutes) {
+  const picker = screen.UNSAFE_getByProps({mode: "time", timeZoneName: "UTC", display: "compact"});
+  fireEvent(picker, "valueChange", {}, new Date(Date.UTC(2000, 0, 1, hours, minutes)));
+  await settle();
+}
+
+test("acceptance check 3: lead days 0 and 7 give two notifications", async () => {
+  await launch();
+  await openReminders();
+  await tap(/^Birthday/);
+  await tap("7 days before");
+  expect(screen.getByText(/^Eva turns 7 in 7 days, /)).toBeOnTheScreen();
+  await tap("Save");
+  await tap("Back");
+  await openTab("Upcoming");
+  await addPerson("Eva", {day: 13, month: "March", year: 1990});
+  expect(times()).toEqual(["2027-03-06T08:00:00.000Z", "2027-03-13T08:00:00.000Z"]);
+  expect(titles()).toEqual(["Eva turns 37 in 7 days, 13 March", "Eva turns 37 today, 13 March"]);
+});
+
+test("each type has its own time, and an event can override its type", async () => {
+  await launch({data: family({Eva: {birthday: "03-10", nameday: "03-11"}, Jan: "03-12"})});
+  await tap(/Jan/);
+  await tap(/^Birthday/);
+  await tap(/Its own reminder/);
+  await setTime(7, 15);
+  // The sheet's Save, which the mock draws inside the form and so before the form's own.
+  fireEvent.press(screen.getAllByRole("button", {name: "Save"})[0]);
+  await tap("Save");
+  await tap("Back");
+  await openReminders();
+  await tap(/^Name day/);
+  await setTime(18, 30);
+  await tap("Save");
+  expect(times()).toEqual([
+    "2027-03-10T08:00:00.000Z",
+    "2027-03-11T17:30:00.000Z",
+    "2027-03-12T06:15:00.000Z",
+  ]);
+  expect(screen.getByText("18:30 · on the day")).toBeOnTheScreen();
+  expect(screen.getByText("Covered until 9 March 2028")).toBeOnTheScreen();
+  expect(screen.getByText("Eva has a name day today, 11 March")).toBeOnTheScreen();
+
+  await tap(/^Name day/);
+  await tap("Remind me");
+  await tap("Save");
+  expect(times()).toHaveLength(2);
+});
+
+test("renaming rewrites the text, and deleting leaves nothing behind", async () => {
+  await launch({data: {...EVA, reminderRules: [ruleOf("birthday", "09:00", [0, 2])]}});
+  await tap(/Eva/);
+  await tap("Edit person");
+  await type("Name", "<b>Tom & Co</b>");
+  await tap("Save");
+  expect(titles()).toEqual([
+    "<b>Tom & Co</b> turns 37 in 2 days, 10 March",
+    "<b>Tom & Co</b> turns 37 today, 10 March",
+  ]);
+  await tap("Delete person");
+  await tap("Delete");
+  expect(titles()).toEqual([]);
+});
+
+test("refused permission shows the banner and schedules nothing, until it is granted", async () => {
+  notifier.status.granted = false;
+  await launch({data: EVA});
+  expect(titles()).toEqual([]);
+  await tap("Open system settings");
+  expect(notifier.openedSettings).toEqual(["permission"]);
+  notifier.status.granted = true;
+  await returnAt();
+  expect(screen.queryByText("Notifications are off")).toBeNull();
+  expect(titles()).toHaveLength(1);
+});
+
+test("the Reminders screen offers a fix for each obstacle, and a test notification", async () => {
+  Object.assign(notifier.status, {exact: false, batterySaving: true, blockedChannels: ["ahead"]});
+  await launch({data: EVA});
+  expect(screen.getByText("“Days ahead” notifications are off")).toBeOnTheScreen();
+  await openReminders();
+  screen
+    .getAllByRole("button", {name: "Open system settings"})
+    .forEach((button) => fireEvent.press(button));
+  expect(notifier.openedSettings).toEqual(["channel", "exact", "battery"]);
+  await tap("Send a test notification");
+  expect(notifier.shown).toMatchObject([{title: "This is a test"}]);
+});
+
+test("a reminder that the phone refuses is shown as a problem, and the rest are set", async () => {
+  const schedule = jest.spyOn(notifier, "schedule").mockRejectedValueOnce(new Error("refused"));
+  await launch({data: family({Eva: "03-10", Jan: "03-12"})});
+  expect(titles()).toEqual(["Jan has a birthday today, 12 March"]);
+  await tap("Try again");
+  expect(titles()).toHaveLength(2);
+  expect(screen.queryByText("Some reminders could not be set")).toBeNull();
+  schedule.mockRestore();
+});
+
+test("an edit that changes no reminder makes no call to the phone", async () => {
+  await launch({data: EVA});
+  const spies = ["prepare", "pendingIds", "schedule", "cancel", "cancelAll"].map((name) =>
+    jest.spyOn(notifier, name),
+  );
+  await act(() => putRecord("people", {...useRecords.getState().people[0], note: "Likes tea"}));
+  await act(() => changeSettings({theme: "dark"}));
+  await settle();
+  expect(spies.flatMap((spy) => spy.mock.calls)).toEqual([]);
+  spies.forEach((spy) => spy.mockRestore());
+});
+
+test("opened in another zone, the reminder moves to that zone's time and comes once", async () => {
+  await launch({data: family({Eva: "03-10", Jan: "03-12"})});
+  notifier.fireNext();
+  phone.zone = "America/New_York";
+  await returnAt("2027-03-10T07:00:00-05:00");
+  expect(times()).toEqual(["2027-03-12T14:00:00.000Z", "2028-03-10T14:00:00.000Z"]);
+});
+
+test("a tap opens the person, also from a cold start, and Call dials", async () => {
+  await launch({data: EVA});
+  const shown = notifier.fireNext();
+  notifier.startedBy = {...shown, action: "call"};
+  await relaunch();
+  await press(shown, "call");
+  expect(screen.getByText("37 years old · 10 March 1990")).toBeOnTheScreen();
+  expect(openURL.mock.calls).toEqual([["tel:+420601000111"]]);
+});
+
+test("a tap on a shared notification opens that day's list", async () => {
+  await launch({data: family({Eva: "03-11", Jan: "03-11", Olga: "03-12"})});
+  await press(notifier.fireNext(), "open");
+  expect(screen.getByRole("heading", {name: /Thursday,? 11 March/})).toBeOnTheScreen();
+  expect(screen.getByText("Jan")).toBeOnTheScreen();
+  expect(screen.queryByText("Olga")).toBeNull();
+});
+
+test("Remind me later survives edits and a restart, and Wished cancels it", async () => {
+  await launch({data: EVA});
+  const shown = notifier.fireNext();
+  expect(shown.actions).toEqual(["call", "wished", "later"]);
+  await press(shown, "later");
+  await addPerson("Jan", {day: 1, month: "June"});
+  await relaunch();
+  expect(times()[0]).toBe("2027-03-10T09:00:00.000Z");
+
+  await press(notifier.fireNext(), "later");
+  expect(times()[0]).toBe("2027-03-10T10:00:00.000Z");
+  await press(shown, "wished");
+  expect(useRecords.getState().wishLogs).toMatchObject([
+    {eventId: "Eva birthday", occurrenceYear: 2027, onTime: true},
+  ]);
+  expect(times()[0]).toBe("2027-06-01T07:00:00.000Z");
+});
+
+test("adding a memorial offers to stop the celebrations, and deletes nothing", async () => {
+  await launch({tier: "pro", data: family({Grandma: {birthday: "1946-03-10", nameday: "07-26"}})});
+  await tap(/turns 81/);
+  await tap("Add event");
+  await tap("Memorial");
+  await fillDate("Date", {day: 2, month: "April", year: 2025});
+  await tap("Save");
+  await tap("Yes, stop the celebrations");
+  await tap("Back");
+  expect(screen.queryByText(/turns 81/)).toBeNull();
+  expect(screen.getByText("in 28 days, 2 years since")).toBeOnTheScreen();
+  expect(notifier.pending()).toMatchObject([
+    {
+      title: "Remembering Grandma: 2 years today, 2 April",
+      channel: "memorials",
+      actions: ["later"],
+    },
+  ]);
+  expect(useRecords.getState().events).toHaveLength(3);
+});
+
+test("on Free a Pro type stays visible, says that it is paused, and is not scheduled", async () => {
+  await launch({data: family({Eva: {anniversary: "2015-03-20"}})});
+  expect(screen.getByText("Reminders paused on Free")).toBeOnTheScreen();
+  expect(titles()).toEqual([]);
+});
+
+test("a celebration of the last three days stays until it is wished", async () => {
+  await launch({data: family({Eva: "03-02", Jan: "03-01"})});
+  expect(screen.getByText("3 days ago")).toBeOnTheScreen();
+  expect(screen.queryByText("4 days ago")).toBeNull();
+  await tap("Wished: Eva");
+  expect(screen.queryByText("Not wished yet")).toBeNull();
+  expect(useRecords.getState().wishLogs).toMatchObject([{onTime: false}]);
+});

@@ -1,0 +1,8 @@
+jest.mock("../../../src/notifications/adapters/notifier", () => require("../notifier"));
+jest.mock("expo-task-manager", () => ({defineTask: jest.fn()}));
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: {Success: 1, Failed: 2},
+  registerTaskAsync: jest.fn(async () => {}),
+}));
+
+beforeEach(() => require("../notifier").notifier.reset());
