@@ -1,0 +1,67 @@
+import {useDeferredValue, useMemo, useState} from "react";
+import {useTranslation} from "react-i18next";
+import {View} from "react-native";
+import BlankSlate from "../../../shared/components/BlankSlate";
+import Page from "../../../shared/components/Page";
+import SearchField from "../../../shared/components/SearchField";
+import {yearOf} from "../../../shared/domain/days";
+import {search} from "../../../shared/domain/search";
+import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
+import {sortByName} from "../../../shared/i18n/format";
+import BudgetCard from "../components/BudgetCard";
+import ChristmasReminderRow from "../components/ChristmasReminderRow";
+import GiftList from "../components/GiftList";
+import RecipientRow from "../components/RecipientRow";
+import {useGiftSheet} from "../hooks/useGiftSheet";
+import {giftsOfList, itemsByPerson} from "../lib/giftLists";
+import {formatTotals, totalsOf} from "../lib/money";
+
+export default function ChristmasScreen({route, navigation}) {
+  const {t} = useTranslation();
+  const {records, today} = useVisibleRecords();
+  // Kept in the route, so that a tapped reminder brings an open screen to its own year.
+  const year = route.params?.year ?? yearOf(today);
+  const sheet = useGiftSheet("christmas");
+  const [typed, setTyped] = useState("");
+  const query = useDeferredValue(typed);
+  const people = useMemo(() => sortByName(records.people), [records.people]);
+  const gifts = useMemo(() => giftsOfList(records.gifts, "christmas", year), [records.gifts, year]);
+  const items = useMemo(
+    () => itemsByPerson(query ? search(people, query) : people, gifts, true),
+    [people, gifts, query],
+  );
+  const amounts = formatTotals(totalsOf(gifts));
+
+  const header = (
+    <View className="gap-3 pb-3 pt-1">
+      <BudgetCard
+        records={records}
+        kind="christmas"
+        year={year}
+        onYear={(chosen) => navigation.setParams({year: chosen})}
+        note={amounts && t("christmas.total", {amounts})}
+      />
+      <ChristmasReminderRow records={records} year={year} />
+    </View>
+  );
+  return (
+    <Page title={t("settings.rows.Christmas")} ground="bg-page" scroll={false}>
+      <View className="px-5 pb-2">
+        <SearchField value={typed} onChangeText={setTyped} />
+      </View>
+      <GiftList
+        items={items}
+        sheet={sheet}
+        header={query ? null : header}
+        empty={<BlankSlate title={t(query ? "search.nothing" : "upcoming.empty")} />}
+        renderHeading={({person, hasGifts}) => (
+          <RecipientRow
+            person={person}
+            detail={hasGifts ? null : t("christmas.noIdea")}
+            onAdd={(personId) => sheet.add({personId, occasion: "christmas", year})}
+          />
+        )}
+      />
+    </Page>
+  );
+}
