@@ -1,3 +1,66 @@
-export default function ContactActions() {
-  return null;
+import {setStringAsync} from "expo-clipboard";
+import Copy from "lucide-react-native/icons/copy";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import MessageSquare from "lucide-react-native/icons/message-square-text";
+import Phone from "lucide-react-native/icons/phone";
+import {useTranslation} from "react-i18next";
+import {View} from "react-native";
+import Field from "../../../shared/components/Field";
+import Icon from "../../../shared/components/Icon";
+import Pill from "../../../shared/components/Pill";
+import Touchable from "../../../shared/components/Touchable";
+import Typography from "../../../shared/components/Typography";
+import {useFeature} from "../../../shared/hooks/useFeature";
+import {dial} from "../../../shared/lib/dial";
+import {showError} from "../../../shared/lib/showError";
+import {UserError} from "../../../shared/lib/userError";
+import {useSetting} from "../../../shared/stores/recordStore";
+import {showToast} from "../../../shared/stores/toastStore";
+import {openSms, openWhatsApp} from "../lib/messaging";
+
+function ActionTile({icon, label, locked, ...props}) {
+  const {t} = useTranslation();
+  return (
+    <Touchable
+      className="min-w-16 max-w-full grow items-center gap-1 rounded-card border border-line bg-card px-2 py-3"
+      {...props}
+    >
+      <Icon as={icon} tone="accent-ink" />
+      <Typography variant="caption" className="text-center">
+        {label}
+      </Typography>
+      {locked && (
+        <View className="absolute -top-2.5 right-1">
+          <Pill small kind="soft" label={t("common.pro")} maxFontSizeMultiplier={1} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const showRefusal = (error) =>
+  showError(error instanceof UserError ? error : new UserError("contact.noApp"));
+
+export default function ContactActions({person: {phone}}) {
+  const {t} = useTranslation();
+  const country = useSetting("country");
+  const {locked, guard} = useFeature("messaging");
+  const disabled = !/\d/.test(phone ?? "");
+  const opening = (open) => () => open(phone, country).catch(showRefusal);
+  const copy = () => setStringAsync(phone).then(() => showToast(t("contact.copied")), showError);
+  const tiles = [
+    {icon: Phone, label: t("contact.call"), onPress: opening(dial)},
+    {icon: MessageSquare, label: t("contact.sms"), locked, onPress: guard(opening(openSms))},
+    {icon: MessageCircle, label: "WhatsApp", locked, onPress: guard(opening(openWhatsApp))},
+    {icon: Copy, label: t("contact.copy"), onPress: copy},
+  ];
+  return (
+    <Field hint={disabled && t("contact.noPhone")}>
+      <View className="flex-row flex-wrap gap-x-2 gap-y-3">
+        {tiles.map((tile) => (
+          <ActionTile key={tile.label} disabled={disabled} {...tile} />
+        ))}
+      </View>
+    </Field>
+  );
 }

@@ -1,0 +1,52 @@
+import {useState} from "react";
+import {useTranslation} from "react-i18next";
+import Button from "../../../shared/components/Button";
+import ChipGroup from "../../../shared/components/ChipGroup";
+import Field from "../../../shared/components/Field";
+import Sheet from "../../../shared/components/Sheet";
+import TextField from "../../../shared/components/TextField";
+import {EVENT_TYPES, MAX_LENGTH} from "../../../shared/domain/constants";
+import {useDraft} from "../../../shared/hooks/useDraft";
+import {newId} from "../../../shared/lib/newId";
+import {putRecord} from "../../../shared/stores/recordStore";
+import {confirmTemplateRemoval} from "../stores/templateActions";
+
+export default function TemplateSheet({item: template, onClose}) {
+  const {t} = useTranslation();
+  const form = useDraft(() => ({id: newId(), text: "", eventType: null, ...template}));
+  const [refused, setRefused] = useState(false);
+  const text = form.draft.text.trim();
+  const types = EVENT_TYPES.map((type) => ({value: type, label: t(`types.${type}`)}));
+
+  function save() {
+    setRefused(!text);
+    if (!text) return;
+    // A built-in text that was not changed goes on following the app's language.
+    if (form.changed) putRecord("wishTemplates", {...form.draft, text});
+    onClose();
+  }
+
+  const remove = async () => (await confirmTemplateRemoval([template.id])) && onClose();
+  const title = t(template ? "wishes.editTemplate" : "wishes.addTemplate");
+  return (
+    <Sheet title={title} changed={form.changed} onSubmit={save} onClose={onClose}>
+      <TextField
+        multiline
+        label={t("wishes.text")}
+        maxLength={MAX_LENGTH.text}
+        hint={t("wishes.placeholders")}
+        error={refused && !text && t("wishes.textMissing")}
+        {...form.bind("text")}
+      />
+      <Field label={t("wishes.occasion")}>
+        <ChipGroup
+          label={t("wishes.occasion")}
+          options={[{value: null, label: t("wishes.anyOccasion")}, ...types]}
+          value={form.draft.eventType ?? null}
+          onChange={(eventType) => form.edit({eventType})}
+        />
+      </Field>
+      {template && <Button kind="quiet" label={t("common.delete")} onPress={remove} />}
+    </Sheet>
+  );
+}

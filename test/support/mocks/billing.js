@@ -1,0 +1,3 @@
+jest.mock("expo-iap", () => require("../fakeBilling").expoIap);
+
+beforeEach(() => require("../fakeBilling").resetShop());
