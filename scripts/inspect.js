@@ -1,6 +1,7 @@
 // Shows what the app makes of a file. docs/inspect.md describes the options and the output.
 import {readFileSync} from "node:fs";
 import {parseArgs} from "node:util";
+import {figuresOf} from "../src/features/stats/lib/figures";
 import {planReminders} from "../src/notifications/lib/plan";
 import {describe} from "../src/notifications/lib/wording";
 import {COUNTRIES} from "../src/shared/domain/constants";
@@ -54,6 +55,7 @@ async function inspect() {
   );
   setLocale(records.settings.locale);
   const plan = planReminders({records, tier, now, zone, capacity});
+  const {byType, byMonth, ages, streak} = figuresOf(records, {today, tier});
   return {
     import: report,
     upcoming: upcomingOccurrences(records, today).map(({event, day, years}) => ({
@@ -81,6 +83,16 @@ async function inspect() {
       };
     }),
     coverEndsAt: plan.coverEndsAt && new Date(plan.coverEndsAt),
+    stats: {
+      byType: Object.fromEntries(byType.map(({type, count}) => [type, count])),
+      shares: Object.fromEntries(byType.map(({type, share}) => [type, share])),
+      byMonth,
+      averageAge: ages.average,
+      medianAge: ages.median,
+      agesKnown: ages.covered,
+      streak: streak.current,
+      bestStreak: streak.best,
+    },
     calendar: calendar && calendarSection(country ?? records.settings.country, today),
   };
 }

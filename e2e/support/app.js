@@ -91,3 +91,53 @@ export async function screenshot(page, name) {
   await page.waitForTimeout(600);
   await page.screenshot({path: `${process.env.SCREENSHOTS}/${name}.png`});
 }
+
+/** Fails when shown text leaves the screen or its box, is cut, or lies over other text. */
+export async function expectTidy(page) {
+  const faults = await page.evaluate(() => {
+    const scope = [...document.querySelectorAll("[role=dialog]")].at(-1) ?? document.body;
+    const walker = document.createTreeWalker(scope, NodeFilter.SHOW_TEXT);
+    const texts = [];
+    while (walker.nextNode()) {
+      const {parentElement: element, data} = walker.currentNode;
+      if (
+        !data.trim() ||
+        !element.checkVisibility() ||
+        element.closest("[aria-hidden=true], [inert], [role=status]")
+      )
+        continue;
+      const range = document.createRange();
+      range.selectNodeContents(walker.currentNode);
+      let scroller = element;
+      while (
+        scroller &&
+        !/auto|scroll/.test(
+          getComputedStyle(scroller).overflowY + getComputedStyle(scroller).overflowX,
+        )
+      )
+        scroller = scroller.parentElement;
+      for (const box of range.getClientRects())
+        if (box.width > 1) texts.push({data, box, element, scroller});
+    }
+    const overlap = (a, b) =>
+      Math.min(a.right, b.right) - Math.max(a.left, b.left) > 1 &&
+      Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > 4;
+    return texts.flatMap(({data, box, element, scroller}, at) => {
+      const frame = element.parentElement.getBoundingClientRect();
+      const sideways = scroller && getComputedStyle(scroller).overflowY === "hidden";
+      const other = texts
+        .slice(at + 1)
+        .find(
+          (next) =>
+            next.element !== element && next.scroller === scroller && overlap(box, next.box),
+        );
+      return [
+        !sideways && (box.left < -1 || box.right > innerWidth + 1) && `off the screen: ${data}`,
+        // A space at the end of a wrapped line may hang over.
+        box.right > frame.right + 9 && `out of its box: ${data}`,
+        other && `over other text: ${data} / ${other.data}`,
+      ].filter(Boolean);
+    });
+  });
+  expect(faults).toEqual([]);
+}

@@ -70,3 +70,19 @@ export function sampleData(peopleCount, seed = 1) {
   }
   return {people, events, groups};
 }
+
+/** A wish for nearly every event in each of the years, most of them on time. */
+export function sampleWishLogs(events, years, seed = 1) {
+  const random = seededRandom(seed);
+  return events.flatMap(({id, month, day}) =>
+    years
+      .filter(() => random(40) > 0)
+      .map((year) => ({
+        id: `${year}-${id}`,
+        eventId: id,
+        occurrenceYear: year,
+        wishedAt: new Date(Date.UTC(year, month - 1, day, 12)).toISOString(),
+        onTime: random(40) > 0,
+      })),
+  );
+}

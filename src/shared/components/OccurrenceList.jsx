@@ -3,14 +3,13 @@ import List from "./List";
 import OccurrenceRow from "./OccurrenceRow";
 
 const keyOf = ({event, day}) => `${event.id} ${day}`;
-const renderRow = ({item}) => <OccurrenceRow occurrence={item} />;
 
-export default function OccurrenceList({occurrences, emptyTitle}) {
+export default function OccurrenceList({occurrences, emptyTitle, onPress}) {
   return (
     <List
       data={occurrences}
       keyExtractor={keyOf}
-      renderItem={renderRow}
+      renderItem={({item}) => <OccurrenceRow occurrence={item} onPress={onPress} />}
       ListEmptyComponent={<BlankSlate title={emptyTitle} />}
     />
   );

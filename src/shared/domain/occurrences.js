@@ -8,7 +8,8 @@ import {rememberLast} from "./remember";
 
 const startYearOf = (event) => (event.type === "nameday" ? null : (event.year ?? null));
 
-function usualDay(event, year) {
+/** The day of a yearly event in any year, even one before it began. */
+export function usualDay(event, year) {
   const key = event.nameDayKey;
   const rule = key ? key.slice(key.lastIndexOf("/") + 1) : event.dateRule;
   return (rule ? dayOfRule(rule, year) : null) ?? dayOf(year, event.month, event.day);

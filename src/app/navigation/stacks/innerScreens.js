@@ -2,7 +2,6 @@ import {BACKUP_SCREENS} from "./backupScreens";
 import {CALENDAR_SCREENS} from "./calendarScreens";
 import {GIFT_SCREENS} from "./giftScreens";
 import {PRO_SCREENS} from "./proScreens";
-import {STATS_SCREENS} from "./statsScreens";
 import {TRANSFER_SCREENS} from "./transferScreens";
 
 /** Route names and their screens. A screen's code is evaluated when it first opens. */
@@ -14,7 +13,7 @@ export const INNER_SCREENS = {
   Days: () => require("../../../features/upcoming/screens/DaysScreen"),
   Reminders: () => require("../../../features/settings/screens/RemindersScreen"),
   SetAside: () => require("../../../features/settings/screens/SetAsideScreen"),
-  ...STATS_SCREENS,
+  FigureList: () => require("../../../features/stats/screens/FigureListScreen"),
   ...CALENDAR_SCREENS,
   ...PRO_SCREENS,
   ...GIFT_SCREENS,

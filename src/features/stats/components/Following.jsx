@@ -1,0 +1,32 @@
+import {useTranslation} from "react-i18next";
+import Button from "../../../shared/components/Button";
+import OccurrenceRow from "../../../shared/components/OccurrenceRow";
+import {formatDay} from "../../../shared/i18n/format";
+import Section from "./Section";
+
+const MOST_ROWS = 7;
+const ROWS_WHEN_CROWDED = 5;
+
+/** The events after the headline. The rest of a crowded last day is one tap away. */
+export default function Following({occurrences, openList}) {
+  const {t} = useTranslation();
+  const shown =
+    occurrences.length > MOST_ROWS ? occurrences.slice(0, ROWS_WHEN_CROWDED) : occurrences;
+  const number = occurrences.length - shown.length;
+  const {day} = occurrences.at(-1);
+  return (
+    <Section bare title={t("stats.following")}>
+      {shown.map((occurrence) => (
+        <OccurrenceRow key={occurrence.event.id} occurrence={occurrence} />
+      ))}
+      {number > 0 && (
+        <Button
+          compact
+          kind="quiet"
+          label={t("stats.moreThatDay", {date: formatDay(day), number})}
+          onPress={() => openList("day", day)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import {useTranslation} from "react-i18next";
+import {View} from "react-native";
+import Row from "../../../shared/components/Row";
+import Typography from "../../../shared/components/Typography";
+import {formatMonth, formatWeekday} from "../../../shared/i18n/format";
+import {STAR_SIGNS} from "../lib/ages";
+import Bars from "./Bars";
+import Section from "./Section";
+
+export default function MonthCard({byMonth, commonest, openList}) {
+  const {t} = useTranslation();
+  const most = Math.max(...byMonth);
+  const busiest = byMonth.flatMap((count, index) => (count === most ? formatMonth(index + 1) : []));
+  const bars = byMonth.map((count, index) => ({
+    count,
+    label: formatMonth(index + 1, "monthNarrow"),
+    spoken: `${formatMonth(index + 1)}: ${t("stats.events", {count})}`,
+  }));
+  const labels = {
+    weekday: (weekday) => formatWeekday(weekday),
+    decade: (decade) => `${decade}0–${decade}9`,
+    sign: (sign) => t(`stats.signs.${STAR_SIGNS[sign]}`),
+  };
+
+  return (
+    <Section title={t("stats.byMonth")}>
+      <Typography variant="label" tone="secondary">
+        {t("stats.busiest", {months: busiest.join(", ")})}
+      </Typography>
+      <Bars bars={bars} onPress={(index) => openList("month", index + 1)} />
+      <View>
+        {Object.entries(commonest).map(([name, {values, count}]) => {
+          const text = values.map(labels[name]).join(", ");
+          const detail = `${values.length > 1 ? t("stats.tie", {values: text}) : text} · ${t("stats.people", {count})}`;
+          return (
+            count > 0 && <Row key={name} label={t(`stats.commonest.${name}`)} detail={detail} />
+          );
+        })}
+      </View>
+    </Section>
+  );
+}

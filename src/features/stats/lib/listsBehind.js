@@ -1,0 +1,45 @@
+// The people behind a figure: for each kind of list, its title and its occurrences.
+import {partsOf} from "../../../shared/domain/days";
+import {isOwnEvent} from "../../../shared/domain/occurrences";
+import {formatDay, formatMonth} from "../../../shared/i18n/format";
+import {t} from "../../../shared/i18n/i18n";
+import {ageOf, birthdaysOf, decadeOf, OLDEST_DECADE, roundOnes} from "./ages";
+
+export const decadeRange = (decade) =>
+  decade < OLDEST_DECADE ? `${decade * 10}–${decade * 10 + 9}` : `${decade * 10}+`;
+
+export const withinTitle = (days) =>
+  days === 0 ? t("countdown.today") : t("stats.within", {count: days});
+
+export const LISTS = {
+  within: {
+    title: withinTitle,
+    pick: (all, days, today) => all.filter(({day}) => day <= today + days),
+  },
+  day: {
+    title: (day) => formatDay(day, "weekdayDate"),
+    pick: (all, chosen) => all.filter(({day}) => day === chosen),
+  },
+  type: {
+    title: (type) => t(`types.${type}`),
+    pick: (all, type) => all.filter(({event}) => event.type === type),
+  },
+  month: {
+    title: (month) => formatMonth(month),
+    pick: (all, month) =>
+      all.filter(({event, day}) => isOwnEvent(event) && partsOf(day).month === month),
+  },
+  decade: {
+    title: (decade) => t("stats.aged", {range: decadeRange(decade)}),
+    pick: (all, decade, today) =>
+      birthdaysOf(all).filter((birthday) => {
+        const age = ageOf(birthday, today);
+        return age !== null && decadeOf(age) === decade;
+      }),
+  },
+  noYear: {
+    title: () => t("stats.noYear"),
+    pick: (all) => birthdaysOf(all).filter(({event}) => !event.year),
+  },
+  round: {title: () => t("stats.round"), pick: roundOnes},
+};
