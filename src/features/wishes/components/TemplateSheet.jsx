@@ -32,6 +32,7 @@ export default function TemplateSheet({item: template, onClose}) {
     <Sheet title={title} changed={form.changed} onSubmit={save} onClose={onClose}>
       <TextField
         multiline
+        rows={4}
         label={t("wishes.text")}
         maxLength={MAX_LENGTH.text}
         hint={t("wishes.placeholders")}
