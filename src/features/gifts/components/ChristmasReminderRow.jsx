@@ -1,6 +1,7 @@
 import Bell from "lucide-react-native/icons/bell";
 import {useState} from "react";
 import {useTranslation} from "react-i18next";
+import Obstacles from "../../../notifications/components/Obstacles";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
 import {dayOfIso} from "../../../shared/domain/days";
@@ -21,22 +22,25 @@ export default function ChristmasReminderRow({records: {christmasSettings, remin
     ? `${formatDay(dayOfIso(saved.reminderDate), "full")} · ${formatTime(minutes)}`
     : t("rule.off");
   return (
-    <RowGroup note={isOn && locked ? t("common.paused") : null}>
-      <Row
-        icon={Bell}
-        label={t("christmas.reminder", {year})}
-        detail={detail}
-        locked={locked}
-        onPress={guard(() => setOpen(true))}
-      />
-      {open && (
-        <ChristmasReminderSheet
-          year={year}
-          minutes={minutes}
-          saved={saved}
-          onClose={() => setOpen(false)}
+    <>
+      <RowGroup note={isOn && locked ? t("common.paused") : null}>
+        <Row
+          icon={Bell}
+          label={t("christmas.reminder", {year})}
+          detail={detail}
+          locked={locked}
+          onPress={guard(() => setOpen(true))}
         />
-      )}
-    </RowGroup>
+        {open && (
+          <ChristmasReminderSheet
+            year={year}
+            minutes={minutes}
+            saved={saved}
+            onClose={() => setOpen(false)}
+          />
+        )}
+      </RowGroup>
+      {isOn && <Obstacles />}
+    </>
   );
 }
