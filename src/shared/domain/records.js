@@ -1,6 +1,8 @@
 // "Records" is everything the user keeps: the collections below, and `settings`.
+import {compile} from "zod/mini";
 import {UserError} from "../lib/userError";
 import {MAX_EVENTS, MAX_PEOPLE} from "./constants";
+import {rememberEach} from "./remember";
 import {
   budgetSchema,
   christmasSettingsSchema,
@@ -14,6 +16,10 @@ import {
   wishLogSchema,
   wishTemplateSchema,
 } from "./schemas";
+
+// A compiled schema is about ten times as fast, and compiling costs as much as this many records.
+const WORTH_COMPILING = 200;
+const compiled = rememberEach((schema) => compile(schema));
 
 const idOf = (record) => record.id;
 
@@ -46,8 +52,9 @@ export function readRecords(source) {
     const accepted = new Map();
     if (!Array.isArray(values)) reject(name, 1, values, name);
     else {
+      const checker = values.length > WORTH_COMPILING ? compiled(schema) : schema;
       values.forEach((value, index) => {
-        const {success, data, error} = schema.safeParse(value);
+        const {success, data, error} = checker.safeParse(value);
         if (!success) reject(name, index + 1, value, firstField(error) || name);
         else if (accepted.has(keyOf(data))) reject(name, index + 1, value, "id");
         else accepted.set(keyOf(data), data);
