@@ -1,7 +1,9 @@
 const {version} = require("./package.json");
+const firebaseFiles = require("./plugins/firebaseFiles");
 const {light, dark} = require("./src/shared/styles/palette.json");
 
 const APP_ID = process.env.APP_ID ?? "app.birthdayreminder";
+const FIREBASE_PLUGINS = ["@react-native-firebase/app", "@react-native-firebase/crashlytics"];
 
 module.exports = {
   name: "Birthday Reminder",
@@ -13,8 +15,15 @@ module.exports = {
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   web: {favicon: "./assets/favicon.png", output: "single"},
+  extra: {
+    googleClientIds: {
+      android: process.env.GOOGLE_ANDROID_CLIENT_ID,
+      ios: process.env.GOOGLE_IOS_CLIENT_ID,
+    },
+  },
   ios: {
     bundleIdentifier: APP_ID,
+    googleServicesFile: firebaseFiles?.ios,
     infoPlist: {
       RCTAsyncStorageExcludeFromBackup: false,
       LSApplicationQueriesSchemes: ["whatsapp"],
@@ -22,6 +31,7 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    googleServicesFile: firebaseFiles?.android,
     allowBackup: true,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
@@ -38,7 +48,9 @@ module.exports = {
       "WRITE_EXTERNAL_STORAGE",
       "USE_BIOMETRIC",
       "USE_FINGERPRINT",
-    ].map((name) => `android.permission.${name}`),
+    ]
+      .map((name) => `android.permission.${name}`)
+      .concat("com.google.android.gms.permission.AD_ID"),
   },
   plugins: [
     ["./plugins/withStorageSize", {megabytes: 512}],
@@ -49,6 +61,7 @@ module.exports = {
           extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"],
           manifestQueries: {intent: [{action: "VIEW", data: {scheme: "whatsapp"}}]},
         },
+        ...(firebaseFiles && {ios: {useFrameworks: "dynamic"}}),
       },
     ],
     [
@@ -67,5 +80,6 @@ module.exports = {
     "expo-background-task",
     "expo-localization",
     "expo-iap",
+    ...(firebaseFiles ? FIREBASE_PLUGINS : []),
   ],
 };
