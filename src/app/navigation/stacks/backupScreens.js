@@ -1,1 +1,3 @@
-export const BACKUP_SCREENS = {};
+export const BACKUP_SCREENS = {
+  Backup: () => require("../../../features/backup/screens/BackupScreen"),
+};

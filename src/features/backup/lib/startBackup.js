@@ -1,1 +1,40 @@
-export const startBackup = () => () => {};
+import {reportError} from "../../../shared/lib/crashReports";
+import {useDevice} from "../../../shared/stores/deviceStore";
+import {useStorageStatus} from "../../../shared/stores/recordStore";
+import {useSyncPosition, useSyncStatus} from "../stores/backupStore";
+
+/** Runs the automatic sync for as long as the user has Pro and is signed in to Drive. */
+export function startBackup() {
+  const {recovered} = useStorageStatus.getState();
+  let stopped = false;
+  let stopWatching = [];
+  let stopSync = null;
+
+  function follow() {
+    // Most phones never sign in, and so never load the rest.
+    const on = useSyncPosition.getState().writer && require("./syncRunner").isSyncOn();
+    if (on) stopSync ??= require("./autoSync").startAutoSync();
+    else {
+      stopSync?.();
+      stopSync = null;
+    }
+  }
+
+  async function begin() {
+    await useSyncPosition.load();
+    if (recovered && useSyncPosition.getState().base) {
+      await useSyncPosition.update({recovered}).catch(reportError);
+    }
+    if (stopped) return;
+    stopWatching = [useDevice.subscribe(follow), useSyncPosition.subscribe(follow)];
+    follow();
+  }
+
+  useSyncStatus.setState(useSyncStatus.getInitialState());
+  begin().catch(reportError);
+  return () => {
+    stopped = true;
+    stopWatching.forEach((stop) => stop());
+    stopSync?.();
+  };
+}

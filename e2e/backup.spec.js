@@ -1,0 +1,92 @@
+import {createMemoryDrive} from "../test/support/memoryDrive";
+import {
+  expect,
+  expectAccessible,
+  launch,
+  openTab,
+  screenshot,
+  tap,
+  test,
+  type,
+} from "./support/app";
+
+const data = {people: ["Eva", "Jan"].map((name) => ({id: name, name}))};
+const file = JSON.stringify({formatVersion: 1, people: [{id: "ida", name: "Ida"}]});
+
+async function openBackup(page) {
+  await openTab(page, "Settings");
+  await tap(page, "Backup");
+}
+
+const LOOKS = [
+  {name: "light", colorScheme: "light"},
+  {name: "dark", colorScheme: "dark"},
+  {name: "large", colorScheme: "light", textScale: 2, viewport: {width: 320, height: 640}},
+];
+
+for (const {name: look, colorScheme, textScale, viewport} of LOOKS) {
+  test(`acceptance check 10 and a conflict, ${look}`, async ({page, context}) => {
+    const check = async (name) => {
+      await screenshot(page, `backup-${name}-${look}`);
+      await expectAccessible(page);
+    };
+    await page.emulateMedia({colorScheme});
+    if (viewport) await page.setViewportSize(viewport);
+    await page.addInitScript(`globalThis.driveStandIn = (${createMemoryDrive})()`);
+    await launch(page, {tier: "pro", data, textScale});
+    await openBackup(page);
+    await check("signed-out");
+    await tap(page, "Sign in with Google");
+    await expect(page.getByText("Up to date")).toBeVisible();
+    await tap(page, "Back");
+
+    await context.setOffline(true);
+    await openTab(page, "Upcoming");
+    await tap(page, "Add person");
+    await type(page, "Name", "Olga");
+    await tap(page, "Save");
+    await openBackup(page);
+    await expect(page.getByText("Waiting for connection")).toBeVisible();
+    await check("offline");
+
+    await page.evaluate(
+      (content) => globalThis.driveStandIn.put({content, deviceName: "iPad", tags: {people: "1"}}),
+      file,
+    );
+    await context.setOffline(false);
+    await expect(page.getByText(/On this phone – people: 3/)).toBeVisible();
+    await check("question");
+    await tap(page, "Decide later");
+    await check("stopped");
+    await tap(page, "Choose a version");
+    await tap(page, "Use the backup");
+    await expect(page.getByText("Up to date")).toBeVisible();
+    await check("synced");
+  });
+}
+
+test("without Drive, a file is restored and the restore undone", async ({page}) => {
+  await launch(page, {tier: "pro", data});
+  await openBackup(page);
+  await expect(page.getByText("Google Drive is not set up")).toBeVisible();
+  const chooser = page.waitForEvent("filechooser");
+  await tap(page, "Restore from a file");
+  const picked = {name: "backup.json", mimeType: "application/json", buffer: Buffer.from(file)};
+  await (await chooser).setFiles(picked);
+  await expect(page.getByText(/people: 2.*\s+.*people: 1/)).toBeVisible();
+  await screenshot(page, "backup-restore");
+  await expectAccessible(page);
+  await tap(page, "Restore");
+  await expect(page.getByText("Restored")).toBeVisible();
+  await screenshot(page, "backup-not-set-up");
+  await expectAccessible(page);
+
+  await page.reload();
+  await openBackup(page);
+  await tap(page, /Undo the last restore/);
+  await expect(page.getByText(/people: 1.*\s+.*people: 2/)).toBeVisible();
+  await tap(page, "Restore");
+  await tap(page, "Back");
+  await openTab(page, "Upcoming");
+  await expect(page.getByRole("button", {name: /Jan/})).toBeVisible();
+});

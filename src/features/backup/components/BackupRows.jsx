@@ -1,0 +1,26 @@
+import {useTranslation} from "react-i18next";
+import Row from "../../../shared/components/Row";
+import RowGroup from "../../../shared/components/RowGroup";
+import {showError} from "../../../shared/lib/showError";
+import {formatMoment, sourceOf} from "../lib/wording";
+import {restoreFromDrive} from "../stores/backupActions";
+import {useSyncStatus} from "../stores/backupStore";
+
+export default function BackupRows() {
+  const {t} = useTranslation();
+  const {backups, working, online} = useSyncStatus();
+  if (backups.length === 0) return null;
+  return (
+    <RowGroup title={t("backup.list")} note={t("backup.listHelp")}>
+      {backups.map((backup) => (
+        <Row
+          key={backup.fileId}
+          label={formatMoment(backup.createdAt)}
+          detail={sourceOf(backup)}
+          disabled={working || !online}
+          onPress={() => restoreFromDrive(backup).catch(showError)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,77 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import FileUp from "lucide-react-native/icons/file-up";
+import LogOut from "lucide-react-native/icons/log-out";
+import Undo from "lucide-react-native/icons/undo-2";
+import {useEffect} from "react";
+import {useTranslation} from "react-i18next";
+import Button from "../../../shared/components/Button";
+import Notice from "../../../shared/components/Notice";
+import Page from "../../../shared/components/Page";
+import Row from "../../../shared/components/Row";
+import RowGroup from "../../../shared/components/RowGroup";
+import Typography from "../../../shared/components/Typography";
+import {useFeature} from "../../../shared/hooks/useFeature";
+import {showError} from "../../../shared/lib/showError";
+import BackupRows from "../components/BackupRows";
+import SyncSummary from "../components/SyncSummary";
+import {watchConnection} from "../lib/connection";
+import {isDriveSetUp} from "../lib/drive/googleDrive";
+import {sync} from "../lib/syncRunner";
+import {formatMoment} from "../lib/wording";
+import {backUpNow, restoreFromFile, signIn, signOut, undoRestore} from "../stores/backupActions";
+import {useSyncPosition, useSyncStatus} from "../stores/backupStore";
+
+export default function BackupScreen() {
+  const {t} = useTranslation();
+  const {locked, guard} = useFeature("backup");
+  const {writer, blocked, undo} = useSyncPosition();
+  const {working, online} = useSyncStatus();
+  const setUp = isDriveSetUp();
+  const signedIn = setUp && !locked && Boolean(writer);
+  const press = (action) => ({disabled: working, onPress: guard(() => action().catch(showError))});
+
+  useEffect(() => {
+    if (!setUp) return undefined;
+    sync();
+    return watchConnection();
+  }, [setUp]);
+
+  const mainAction =
+    signedIn && blocked !== "signIn" ? (
+      <Button label={t("backup.now")} {...press(backUpNow)} />
+    ) : (
+      <Button label={t("backup.signIn")} {...press(signIn)} disabled={working || !online} />
+    );
+  return (
+    <Page title={t("settings.rows.Backup")} footer={setUp && mainAction}>
+      {!setUp && (
+        <Notice
+          quiet
+          icon={CloudOff}
+          title={t("backup.notSetUp")}
+          message={t("backup.notSetUpHelp")}
+        />
+      )}
+      {setUp && !signedIn && (
+        <>
+          <Typography tone="secondary">{t("backup.intro")}</Typography>
+          {!online && <Notice quiet icon={CloudOff} title={t("backup.states.offline")} />}
+        </>
+      )}
+      {signedIn && <SyncSummary />}
+      {signedIn && <BackupRows />}
+      <RowGroup>
+        <Row icon={FileUp} label={t("backup.fromFile")} {...press(restoreFromFile)} />
+        {undo && (
+          <Row
+            icon={Undo}
+            label={t("backup.undo")}
+            detail={t("backup.undoHelp", {time: formatMoment(undo.savedAt)})}
+            {...press(undoRestore)}
+          />
+        )}
+        {signedIn && <Row icon={LogOut} label={t("backup.signOut")} {...press(signOut)} />}
+      </RowGroup>
+    </Page>
+  );
+}

@@ -1,0 +1,5 @@
+jest.mock("@react-native-community/netinfo", () => require("../network").netInfo);
+jest.mock(
+  "../../../src/features/backup/lib/drive/googleDrive",
+  () => require("../network").googleDrive,
+);
