@@ -8,7 +8,7 @@ import {EVENT_STYLES} from "../../../shared/styles/eventStyles";
 import {useTheme} from "../../../shared/styles/theme";
 import {typesOf} from "../lib/typesOf";
 
-const DOTS_PER_LINE = 5;
+const DOTS_PER_LINE = 4;
 const DOTS = {fontFamily: "PretendardRegular", fontSize: 8, lineHeight: 9, textAlign: "center"};
 
 function labelOf(day, isToday, count, types) {
@@ -45,7 +45,7 @@ export default function DayButton({day, occurrences = [], isToday, isOpen, onOpe
         <Text aria-hidden allowFontScaling={false} style={DOTS}>
           {types.map((type, at) => (
             <Text key={type} style={{color: hues[EVENT_STYLES[type].hue]}}>
-              {at === DOTS_PER_LINE ? "\n●" : "●"}
+              {at > 0 && at % DOTS_PER_LINE === 0 ? "\n●" : "●"}
             </Text>
           ))}
         </Text>

@@ -3,24 +3,23 @@ import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import DashedRule from "../../../shared/components/DashedRule";
 import Typography from "../../../shared/components/Typography";
-import {firstWeekday, formatMonth, formatWeekday} from "../../../shared/i18n/format";
+import {firstWeekday, formatWeekday} from "../../../shared/i18n/format";
+import {monthTitle} from "../lib/monthTitle";
 import {typesOf} from "../lib/typesOf";
-import {weeksOf} from "../lib/yearGrid";
+import {occurrencesOfWeeks, weeksOf} from "../lib/yearGrid";
 import DayButton from "./DayButton";
 import DotLegend from "./DotLegend";
-
-const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
 /** One month, with the legend of the dots that it has. */
 export default memo(function MonthCard({year, month, byDay, today, openDay, onOpen}) {
   // A change of language changes the names and the first weekday, though no prop does.
   useTranslation();
   const weeks = weeksOf(year, month, firstWeekday());
-  const types = typesOf(weeks.flat().flatMap((day) => byDay.get(day) ?? []));
+  const types = typesOf(occurrencesOfWeeks(weeks, byDay));
   return (
     <View className="gap-3 pt-4">
       <Typography variant="heading" role="heading">
-        {capitalised(formatMonth(month))}
+        {monthTitle(month)}
       </Typography>
       {/* Reaching into the margins keeps a day 44 points wide on a 320-point screen. */}
       <View className="-mx-3.5">

@@ -10,6 +10,8 @@ import {rememberEach} from "../../../shared/domain/remember";
 
 const BEFORE_ANY_EVENT = dayOf(1000, 1, 1);
 
+export const MONTHS = Array.from({length: 12}, (_, at) => at + 1);
+
 /** A year's occurrences as a Map by day, and how many there are. */
 export function yearOfEvents(events, year) {
   const occurrences = occurrencesInYear(events, year);
@@ -27,6 +29,9 @@ export function weeksOf(year, month, firstWeekday) {
   }
   return weeks;
 }
+
+export const occurrencesOfWeeks = (weeks, byDay) =>
+  weeks.flat().flatMap((day) => byDay.get(day) ?? []);
 
 const oneOffOccurrences = rememberEach((events) =>
   events

@@ -1,8 +1,9 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Grid from "lucide-react-native/icons/layout-grid";
 import History from "lucide-react-native/icons/history";
 import {useMemo, useState} from "react";
 import {useTranslation} from "react-i18next";
 import IconButton from "../../../shared/components/IconButton";
-import List from "../../../shared/components/List";
 import TabPage from "../../../shared/components/TabPage";
 import {partsOf} from "../../../shared/domain/days";
 import {namesOn} from "../../../shared/domain/nameDayCalendars";
@@ -11,17 +12,17 @@ import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {formatDay} from "../../../shared/i18n/format";
 import {namesPhrase} from "../../../shared/i18n/namesPhrase";
 import EventsSheet from "../components/EventsSheet";
-import MonthCard from "../components/MonthCard";
+import MonthList from "../components/MonthList";
+import YearOverview from "../components/YearOverview";
 import YearStepper from "../components/YearStepper";
 import {pastOneOffs, yearOfEvents} from "../lib/yearGrid";
-
-const MONTHS = Array.from({length: 12}, (_, at) => at + 1);
 
 export default function YearScreen() {
   const {t} = useTranslation();
   const {records, today} = useVisibleRecords();
   // Without a `year` the calendar follows today. Each `jump` starts the list afresh.
-  const [place, setPlace] = useState({year: null, jump: 0});
+  const [place, setPlace] = useState({year: null, month: null, jump: 0});
+  const [overview, setOverview] = useState(false);
   const [openDay, setOpenDay] = useState(null);
   const [pastOpen, setPastOpen] = useState(false);
   const now = partsOf(today);
@@ -30,35 +31,47 @@ export default function YearScreen() {
   const {byDay, count} = useMemo(() => yearOfEvents(events, year), [events, year]);
   const past = useMemo(() => pastOneOffs(events, today), [events, today]);
   const names = openDay !== null && namesPhrase(namesOn(records.settings.country, openDay));
-  const goTo = (chosen) => setPlace({year: chosen, jump: place.jump + 1});
+  const grid = {year, byDay, today};
+  const goTo = (chosen, month) => setPlace({year: chosen, month, jump: place.jump + 1});
+
+  function showMonth(chosen, month) {
+    goTo(chosen, month);
+    setOverview(false);
+  }
 
   return (
     <TabPage
       caption={t("calendar.events", {count})}
       title={t("tabs.Calendar")}
       actions={
-        past.length > 0 && (
-          <IconButton icon={History} label={t("calendar.past")} onPress={() => setPastOpen(true)} />
-        )
+        <>
+          {past.length > 0 && (
+            <IconButton
+              icon={History}
+              label={t("calendar.past")}
+              onPress={() => setPastOpen(true)}
+            />
+          )}
+          <IconButton
+            icon={overview ? CalendarDays : Grid}
+            label={t(overview ? "calendar.byMonth" : "calendar.wholeYear")}
+            onPress={() => setOverview(!overview)}
+          />
+        </>
       }
     >
-      <YearStepper year={year} onChange={goTo} onToday={() => goTo(null)} />
-      <List
-        key={`${year} ${place.jump}`}
-        data={MONTHS}
-        keyExtractor={String}
-        initialScrollIndex={year === now.year ? now.month - 1 : 0}
-        renderItem={({item: month}) => (
-          <MonthCard
-            year={year}
-            month={month}
-            byDay={byDay}
-            today={today}
-            openDay={openDay !== null && partsOf(openDay).month === month ? openDay : null}
-            onOpen={setOpenDay}
-          />
-        )}
-      />
+      <YearStepper year={year} onChange={goTo} onToday={() => showMonth(null)} />
+      {overview ? (
+        <YearOverview {...grid} onOpen={(month) => showMonth(place.year, month)} />
+      ) : (
+        <MonthList
+          key={`${year} ${place.jump}`}
+          {...grid}
+          firstMonth={place.month ?? (year === now.year ? now.month : 1)}
+          openDay={openDay}
+          onOpen={setOpenDay}
+        />
+      )}
       {openDay !== null && (
         <EventsSheet
           title={formatDay(openDay, "full")}

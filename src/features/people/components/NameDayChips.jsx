@@ -3,7 +3,6 @@ import {useTranslation} from "react-i18next";
 import ChipGroup from "../../../shared/components/ChipGroup";
 import ShowMore from "../../../shared/components/ShowMore";
 import {formatDate, formatDay} from "../../../shared/i18n/format";
-import {EVENT_STYLES} from "../../../shared/styles/eventStyles";
 
 const FIRST_SHOWN = 4;
 
@@ -13,7 +12,7 @@ function optionOf(nameDay) {
   return {
     value: rule,
     label: `${name} · ${movable ? formatDay(nextDay, "full") : formatDate(nameDay)}`,
-    icon: movable ? Repeat : EVENT_STYLES.nameday.icon,
+    icon: movable ? Repeat : undefined,
   };
 }
 
