@@ -8,7 +8,10 @@ const onPath = ["chromium", "chromium-browser", "google-chrome"]
   .find(existsSync);
 
 module.exports = defineConfig({
-  testDir: "e2e",
+  projects: [
+    {name: "flows", testDir: "e2e"},
+    {name: "bench", testDir: "bench"},
+  ],
   timeout: 120000,
   expect: {timeout: 15000},
   fullyParallel: true,

@@ -1,6 +1,7 @@
 import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import {formatMonth, isAmerican} from "../i18n/format";
+import {textBasis} from "../styles/textBasis";
 import Field from "./Field";
 import Input from "./Input";
 import Select from "./Select";
@@ -10,8 +11,8 @@ export default function DateField({label, value, onChange, error, hint, withYear
   const {t, i18n} = useTranslation();
   const months = Array.from({length: 12}, (_, at) => ({value: at + 1, label: formatMonth(at + 1)}));
   const invalid = Boolean(error);
-  const digits = (part, maxLength, size) => (
-    <View key={part} className={`grow ${size}`}>
+  const digits = (part, maxLength, width) => (
+    <View key={part} className="grow" style={textBasis(width)}>
       <Input
         label={`${label}: ${t(`dateField.parts.${part}`)}`}
         placeholder={t(`dateField.parts.${part}`)}
@@ -23,10 +24,10 @@ export default function DateField({label, value, onChange, error, hint, withYear
       />
     </View>
   );
-  const day = digits("day", 2, "basis-[4.5rem]");
-  const year = withYear && digits("year", 4, "basis-[5rem]");
+  const day = digits("day", 2, 4.5);
+  const year = withYear && digits("year", 4, 5);
   const month = (
-    <View key="month" className="grow-[2] basis-[8.5rem]">
+    <View key="month" style={textBasis(8.5)} className="grow-[2]">
       <Select
         label={t("dateField.parts.month")}
         options={months}

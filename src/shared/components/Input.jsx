@@ -12,7 +12,7 @@ export default function Input({label, invalid, before, after, multiline, ...prop
   const border = invalid ? "border-danger" : "border-line";
   return (
     <View
-      className={`min-h-12 flex-row items-center gap-2 rounded-card border bg-card px-4 ${border}`}
+      className={`min-h-12 flex-row items-center gap-2 rounded-card border bg-card px-4 web:focus-within:border-ink ${border}`}
     >
       {before}
       <Box
@@ -22,6 +22,9 @@ export default function Input({label, invalid, before, after, multiline, ...prop
         style={{
           flex: 1,
           minWidth: 0,
+          // The box around it shows the focus.
+          outlineStyle: "solid",
+          outlineWidth: 0,
           minHeight: multiline ? 96 : 46,
           paddingVertical: 10,
           color: colors.ink,

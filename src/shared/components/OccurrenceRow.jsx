@@ -10,6 +10,7 @@ import {kindOf, nameOf, statusPhrase} from "../i18n/phrases";
 import {useToday} from "../lib/clock";
 import {useTier} from "../stores/deviceStore";
 import {useRecords} from "../stores/recordStore";
+import {textBasis} from "../styles/textBasis";
 import Pill from "./Pill";
 import Tick from "./Tick";
 import Touchable from "./Touchable";
@@ -41,7 +42,8 @@ export default memo(function OccurrenceRow({occurrence, onPress, onLongPress, se
         aria-checked={selected}
         onPress={() => (onPress ?? openEvent)(event)}
         onLongPress={onLongPress && (() => onLongPress(event))}
-        className="shrink grow basis-[11rem] flex-row items-center gap-3 py-2"
+        style={textBasis(11)}
+        className="shrink grow flex-row items-center gap-3 py-2"
       >
         <TypeBadge type={event.type} />
         <View className="flex-1">

@@ -88,16 +88,21 @@ export default function Sheet({title, onClose, onSubmit, changed = false, childr
       backdropComponent={renderBackdrop}
       onDismiss={() => latest.current?.onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          className="gap-4 px-5"
-          style={{paddingBottom: bottom + 20}}
-        >
-          <View className="flex-row items-center gap-1">
-            <Typography variant="title" role="heading" className="flex-1">
+      <BottomSheetScrollView
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={[0]}
+      >
+        <View>
+          <View className="flex-row items-center gap-1 bg-page px-5 pb-2">
+            <Typography
+              variant="title"
+              role="heading"
+              maxFontSizeMultiplier={1.5}
+              className="flex-1"
+            >
               {title}
             </Typography>
             <IconButton icon={X} label={t("common.close")} onPress={requestClose} />
@@ -105,6 +110,8 @@ export default function Sheet({title, onClose, onSubmit, changed = false, childr
               <IconButton filled icon={Check} label={t("common.save")} onPress={onSubmit} />
             )}
           </View>
+        </View>
+        <View className="gap-4 px-5 pt-2" style={{paddingBottom: bottom + 20}}>
           <InsideSheet value>{children}</InsideSheet>
         </View>
       </BottomSheetScrollView>

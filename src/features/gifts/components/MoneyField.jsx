@@ -3,6 +3,7 @@ import {View} from "react-native";
 import Field from "../../../shared/components/Field";
 import Input from "../../../shared/components/Input";
 import Select from "../../../shared/components/Select";
+import {textBasis} from "../../../shared/styles/textBasis";
 import {CURRENCIES} from "../lib/money";
 
 /** An amount, as `readAmount` reads it, beside its currency. */
@@ -12,7 +13,7 @@ export default function MoneyField({label, error, hint, currency, onCurrency, ..
   return (
     <Field label={label} error={error} hint={hint}>
       <View className="flex-row flex-wrap gap-2">
-        <View className="grow-[3] basis-[8rem]">
+        <View style={textBasis(8)} className="grow-[3]">
           <Input
             label={label}
             inputMode="decimal"
@@ -21,7 +22,7 @@ export default function MoneyField({label, error, hint, currency, onCurrency, ..
             {...props}
           />
         </View>
-        <View className="grow basis-[6rem]">
+        <View style={textBasis(6)} className="grow">
           <Select
             label={t("gifts.currency")}
             options={options}

@@ -1,5 +1,6 @@
 import {View} from "react-native";
 import Typography from "../../../shared/components/Typography";
+import {textBasis} from "../../../shared/styles/textBasis";
 
 export default function BigFigure({value, label, children}) {
   return (
@@ -8,7 +9,8 @@ export default function BigFigure({value, label, children}) {
         accessible
         aria-label={`${value} ${label}`}
         role="group"
-        className="shrink grow basis-[9rem]"
+        style={textBasis(9)}
+        className="shrink grow"
       >
         <Typography variant="figure" tone="accent">
           {value}

@@ -3,6 +3,7 @@ import {View} from "react-native";
 import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
 import {formatNumber} from "../../../shared/i18n/format";
+import {textBasis} from "../../../shared/styles/textBasis";
 import {withinTitle} from "../lib/listsBehind";
 import {STRIP_DAYS} from "../lib/nearest";
 
@@ -17,7 +18,8 @@ export default function CountStrip({counts, openList}) {
           key={name}
           aria-label={`${withinTitle(days)}: ${t("stats.events", {count: counts[name]})}`}
           onPress={() => openList("within", days)}
-          className={`shrink grow basis-[5.25rem] justify-between gap-3 rounded-card border p-3 ${index === 0 ? "border-accent-ink bg-accent-ink" : "border-line bg-card"}`}
+          style={textBasis(5.25)}
+          className={`shrink grow justify-between gap-3 rounded-card border p-3 ${index === 0 ? "border-accent-ink bg-accent-ink" : "border-line bg-card"}`}
         >
           <Typography variant="label" tone={index === 0 ? "onSolid" : "secondary"}>
             {withinTitle(days)}

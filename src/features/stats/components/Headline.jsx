@@ -6,6 +6,7 @@ import Typography from "../../../shared/components/Typography";
 import {useOpenEvent} from "../../../shared/hooks/useOpenEvent";
 import {formatDay} from "../../../shared/i18n/format";
 import {kindOf, nameOf, statusPhrase} from "../../../shared/i18n/phrases";
+import {textBasis} from "../../../shared/styles/textBasis";
 
 export default function Headline({occurrence, people, today}) {
   const {t} = useTranslation();
@@ -17,7 +18,7 @@ export default function Headline({occurrence, people, today}) {
       onPress={() => openEvent(event)}
       className="flex-row flex-wrap items-center justify-end gap-2"
     >
-      <View className="shrink grow basis-[11rem] gap-0.5">
+      <View style={textBasis(11)} className="shrink grow gap-0.5">
         <Typography variant="strong" tone="secondary">
           {t("stats.nextUp", {name: nameOf(event, people)})}
         </Typography>
