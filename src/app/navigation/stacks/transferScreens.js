@@ -1,1 +1,3 @@
-export const TRANSFER_SCREENS = {};
+export const TRANSFER_SCREENS = {
+  Transfer: () => require("../../../features/transfer/screens/TransferScreen"),
+};

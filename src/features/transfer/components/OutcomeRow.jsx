@@ -1,0 +1,36 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import User from "lucide-react-native/icons/user";
+import {useTranslation} from "react-i18next";
+import {View} from "react-native";
+import Icon from "../../../shared/components/Icon";
+import Row from "../../../shared/components/Row";
+import TypeBadge from "../../../shared/components/TypeBadge";
+import {formatDate} from "../../../shared/i18n/format";
+import {faultText} from "../lib/importer";
+
+/** A row as it was understood. Its months are spelled out, so a wrong date order shows. */
+export default function OutcomeRow({entry: {place, person, events, fault}}) {
+  const {t} = useTranslation();
+  const name = person?.fields.name;
+  const badge = (icon, tone) => (
+    <View className="h-10 w-10 items-center justify-center">
+      <Icon as={icon} tone={tone} size={22} />
+    </View>
+  );
+  if (fault) {
+    const parts = [place.sheet, t("transfer.row", {number: place.row}), name];
+    const label = parts.filter(Boolean).join(" · ");
+    return <Row leading={badge(CircleAlert, "danger")} label={label} detail={faultText(fault)} />;
+  }
+  const first = events[0]?.fields;
+  const lines = events.map(
+    ({fields}) => `${(name && fields.title) || t(`types.${fields.type}`)} · ${formatDate(fields)}`,
+  );
+  return (
+    <Row
+      leading={first ? <TypeBadge type={first.type} /> : badge(User, "secondary")}
+      label={name ?? (first.title || t(`types.${first.type}`))}
+      detail={lines.join("\n")}
+    />
+  );
+}

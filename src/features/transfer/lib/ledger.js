@@ -1,0 +1,85 @@
+// The people, events and groups of the app as an import adds to them, indexed so that each question
+// about a row takes the same time however many there are.
+import {fold} from "../../../shared/domain/text";
+import {newId} from "../../../shared/lib/newId";
+import palette from "../../../shared/styles/palette.json";
+import {occasionOf} from "./rowKeys";
+
+const HUES = Object.keys(palette.hues.light);
+
+const isTitled = ({type}, personId) => !personId || type === "pet" || type === "other";
+const occasionIn = (event, personId) =>
+  occasionOf(event, event.title && isTitled(event, personId) ? fold(event.title) : "");
+
+/** Events by holder and occasion. A date without a year matches that date in any year. */
+function eventIndex() {
+  const events = new Map();
+  return {
+    add(key, event) {
+      events.set(key, event).set(`${key} ${event.year ?? "-"}`, event);
+    },
+    find: (key, {year}) =>
+      year ? (events.get(`${key} ${year}`) ?? events.get(`${key} -`)) : events.get(key),
+  };
+}
+
+export function createLedger(records) {
+  const people = new Map();
+  const events = new Map();
+  const groups = [...records.groups];
+  const groupsByKey = new Map(
+    groups.flatMap((one) => [
+      [`id ${one.id}`, one],
+      [`name ${fold(one.name)}`, one],
+    ]),
+  );
+  const nameKeys = new Map();
+  const latestByName = new Map();
+  const withBirthday = new Set();
+  const [byName, byOwner] = [eventIndex(), eventIndex()];
+
+  function addPerson(person, nameKey = fold(person.name)) {
+    people.set(person.id, person);
+    nameKeys.set(person.id, nameKey);
+    latestByName.set(nameKey, person.id);
+  }
+
+  function addEvent(event) {
+    const {personId} = event;
+    const occasion = occasionIn(event, personId);
+    events.set(event.id, event);
+    byOwner.add(`${personId ?? ""} ${occasion}`, event);
+    if (personId) byName.add(`${nameKeys.get(personId)} ${occasion}`, event);
+    if (event.type === "birthday") withBirthday.add(personId);
+  }
+
+  /** The id of the group that has this id or name. A group that is missing is added. */
+  function groupIdFor({id, name, color}) {
+    const nameKey = `name ${fold(name)}`;
+    let group = groupsByKey.get(`id ${id}`) ?? groupsByKey.get(nameKey);
+    if (!group) {
+      group = {id: id ?? newId(), name, color: color || HUES[groups.length % HUES.length]};
+      groups.push(group);
+      // Two groups of one data file stay two, even when they have the same name.
+      groupsByKey.set(id ? `id ${id}` : nameKey, group);
+    }
+    return group.id;
+  }
+
+  records.people.forEach((person) => addPerson(person));
+  records.events.forEach(addEvent);
+
+  return {
+    people,
+    events,
+    groups,
+    latestByName,
+    withBirthday,
+    addPerson,
+    addEvent,
+    groupIdFor,
+    eventOfName: (nameKey, event) => byName.find(`${nameKey} ${occasionIn(event, true)}`, event),
+    eventOfOwner: (personId, event) =>
+      byOwner.find(`${personId ?? ""} ${occasionIn(event, personId)}`, event),
+  };
+}

@@ -1,0 +1,13 @@
+import {fold} from "../../../../shared/domain/text";
+
+/** The letters and digits of a text, so that "First name", "first_name" and "firstName" agree. */
+export const wordKey = (text) => fold(text).replace(/[^a-z0-9\u0370-\u052f]/g, "");
+
+/** From `{meaning: "word, other word"}`, a function that gives the meaning of a text, if any. */
+export function wordList(wordsByMeaning) {
+  const meanings = new Map();
+  for (const [meaning, words] of Object.entries(wordsByMeaning)) {
+    for (const word of words.split(",")) meanings.set(wordKey(word), meaning);
+  }
+  return (text) => meanings.get(wordKey(text));
+}
