@@ -1,3 +1,4 @@
+import {sampleData} from "../test/support/sampleData";
 import {
   expect,
   expectAccessible,
@@ -57,3 +58,21 @@ for (const colorScheme of ["light", "dark"]) {
     await check("settings");
   });
 }
+
+test("a long list keeps its place and its few rows while another screen covers it", async ({
+  page,
+}) => {
+  await launch(page, {tier: "pro", data: sampleData(1000)});
+  const rows = page.locator("button", {hasText: " · "});
+  await rows.first().hover();
+  await page.mouse.wheel(0, 3000);
+  await page.waitForTimeout(500);
+  const middle = () =>
+    page.evaluate(() => document.elementFromPoint(150, 400).closest("button").textContent);
+  const before = await middle();
+  await page.mouse.click(150, 400);
+  await expect(page.getByRole("heading", {name: "Person"})).toBeVisible();
+  expect(await rows.count()).toBeLessThan(40);
+  await tap(page, "Back");
+  await expect.poll(middle).toBe(before);
+});

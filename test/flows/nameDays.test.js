@@ -118,7 +118,7 @@ describe("suggestions", () => {
 
     await tap("Name day · 4 May");
     await tap("Edit person");
-    await tap("Clear the date");
+    await tap("Clear the date: Name day");
     await tap("Save");
     expect(nameDays()).toEqual([]);
   });

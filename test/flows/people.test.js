@@ -177,3 +177,15 @@ test("a failed save is shown, and Try again stores the change", async () => {
   await relaunch();
   expect(screen.getByText("Eva")).toBeOnTheScreen();
 });
+
+test("clearing a birthday removes its event and keeps the person", async () => {
+  await launch({data: family({Eva: {birthday: "1990-03-10", nameday: "12-24"}})});
+  await tap(/Birthday · 10 March/);
+  await tap("Edit person");
+  await tap("Clear the date: Birthday");
+  await tap("Save");
+  expect(useRecords.getState()).toMatchObject({
+    people: [{name: "Eva"}],
+    events: [{type: "nameday"}],
+  });
+});

@@ -26,7 +26,7 @@ export default memo(function OccurrenceRow({occurrence, onPress, onLongPress, se
   const {t} = useTranslation();
   const {event, day} = occurrence;
   const today = useToday();
-  const paused = isPaused(event, useTier());
+  const paused = isPaused(event, useTier()) && day >= today;
   const name = useRecords(({people}) => nameOf(event, people));
   const openEvent = useOpenEvent();
   const selecting = selected !== undefined;

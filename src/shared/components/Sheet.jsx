@@ -97,12 +97,7 @@ export default function Sheet({title, onClose, onSubmit, changed = false, childr
       >
         <View>
           <View className="flex-row items-center gap-1 bg-page px-5 pb-2">
-            <Typography
-              variant="title"
-              role="heading"
-              maxFontSizeMultiplier={1.5}
-              className="flex-1"
-            >
+            <Typography variant="title" role="heading" inHeader className="flex-1">
               {title}
             </Typography>
             <IconButton icon={X} label={t("common.close")} onPress={requestClose} />

@@ -12,10 +12,10 @@ export default function TabPage({caption, title, actions, ground = "bg-page", ch
     >
       <View className="flex-row items-center gap-1 py-3 pl-5 pr-4">
         <View className="flex-1">
-          <Typography variant="caption" tone="caption" maxFontSizeMultiplier={1.5}>
+          <Typography variant="caption" tone="caption" inHeader>
             {caption}
           </Typography>
-          <Typography variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+          <Typography variant="title" role="heading" inHeader>
             {title}
           </Typography>
         </View>

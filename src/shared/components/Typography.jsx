@@ -1,4 +1,4 @@
-import {Text} from "react-native";
+import {Platform, Text} from "react-native";
 
 const VARIANTS = {
   figure: "font-bold text-figure",
@@ -20,6 +20,22 @@ const TONES = {
   onSolid: "text-on-solid",
 };
 
-export default function Typography({variant = "body", tone = "ink", className = "", ...props}) {
-  return <Text className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />;
+// A screen's header shares its line with buttons, so it grows to at most 150%.
+const HEADER_LIMIT = 1.5;
+const inBrowserUpTo = (rem) => `min(${rem}rem, ${rem * 16 * HEADER_LIMIT}px)`;
+const headerLimit = (size, line) =>
+  Platform.OS === "web"
+    ? {style: {fontSize: inBrowserUpTo(size), lineHeight: inBrowserUpTo(line)}}
+    : {maxFontSizeMultiplier: HEADER_LIMIT};
+const IN_HEADER = {title: headerLimit(1.25, 1.75), caption: headerLimit(0.75, 1)};
+
+export default function Typography({
+  variant = "body",
+  tone = "ink",
+  inHeader,
+  className = "",
+  ...props
+}) {
+  const look = `${VARIANTS[variant]} ${TONES[tone]} ${className}`;
+  return <Text className={look} {...(inHeader && IN_HEADER[variant])} {...props} />;
 }

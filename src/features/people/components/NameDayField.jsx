@@ -1,5 +1,4 @@
 import Globe from "lucide-react-native/icons/globe";
-import X from "lucide-react-native/icons/x";
 import {useState} from "react";
 import {useTranslation} from "react-i18next";
 import {View} from "react-native";
@@ -15,6 +14,7 @@ import {formatDay} from "../../../shared/i18n/format";
 import {useToday} from "../../../shared/lib/clock";
 import {useSetting} from "../../../shared/stores/recordStore";
 import {nameDayInputOf} from "../lib/personForm";
+import ClearDateButton from "./ClearDateButton";
 import NameDayChips from "./NameDayChips";
 
 /**
@@ -67,16 +67,11 @@ export default function NameDayField({name, nickname, birthday, value, onChange,
           onPress={() => setChoosing(true)}
           className="max-w-full"
         />
-        {!blank && (
-          <Button
-            compact
-            kind="quiet"
-            icon={X}
-            label={t("nameDays.clear")}
-            onPress={() => onChange(nameDayInputOf(null))}
-            className="max-w-full"
-          />
-        )}
+        <ClearDateButton
+          of={t("types.nameday")}
+          value={value}
+          onPress={() => onChange(nameDayInputOf(null))}
+        />
       </View>
       {choosing && (
         <ChoiceSheet

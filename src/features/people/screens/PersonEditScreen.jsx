@@ -1,4 +1,5 @@
 import {useTranslation} from "react-i18next";
+import {View} from "react-native";
 import Button from "../../../shared/components/Button";
 import DateField from "../../../shared/components/DateField";
 import Page from "../../../shared/components/Page";
@@ -6,6 +7,8 @@ import RowGroup from "../../../shared/components/RowGroup";
 import SwitchRow from "../../../shared/components/SwitchRow";
 import TextField from "../../../shared/components/TextField";
 import {MAX_LENGTH} from "../../../shared/domain/constants";
+import {BLANK_DATE} from "../../../shared/domain/dateInput";
+import ClearDateButton from "../components/ClearDateButton";
 import GroupField from "../components/GroupField";
 import NameDayField from "../components/NameDayField";
 import PhotoField from "../components/PhotoField";
@@ -27,13 +30,22 @@ export default function PersonEditScreen({route}) {
         {...nameProps}
         {...bind("name")}
       />
-      <DateField
-        label={t("types.birthday")}
-        hint={t("dateField.yearOptional")}
-        error={errorOf("birthday")}
-        value={draft.birthday}
-        onChange={(birthday) => edit({birthday})}
-      />
+      <View>
+        <DateField
+          label={t("types.birthday")}
+          hint={t("dateField.yearOptional")}
+          error={errorOf("birthday")}
+          value={draft.birthday}
+          onChange={(birthday) => edit({birthday})}
+        />
+        <View className="-mx-3">
+          <ClearDateButton
+            of={t("types.birthday")}
+            value={draft.birthday}
+            onPress={() => edit({birthday: BLANK_DATE})}
+          />
+        </View>
+      </View>
       <NameDayField
         name={draft.name}
         nickname={draft.nickname}
