@@ -88,5 +88,6 @@ test("without Drive, a file is restored and the restore undone", async ({page}) 
   await tap(page, "Restore");
   await tap(page, "Back");
   await openTab(page, "Upcoming");
-  await expect(page.getByRole("button", {name: /Jan/})).toBeVisible();
+  await tap(page, "People");
+  await expect(page.getByRole("button", {name: /Jan/}).last()).toBeVisible();
 });

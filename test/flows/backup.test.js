@@ -7,7 +7,12 @@ import {backUpNow} from "../../src/features/backup/stores/backupActions";
 import {writeDataFile} from "../../src/shared/domain/dataFile";
 import {readPhoto, writePhoto} from "../../src/shared/lib/photos/photoFiles";
 import {useDevice} from "../../src/shared/stores/deviceStore";
-import {changeRecords, putRecord, useRecords} from "../../src/shared/stores/recordStore";
+import {
+  changeRecords,
+  flushSpareCopy,
+  putRecord,
+  useRecords,
+} from "../../src/shared/stores/recordStore";
 import {addPerson, launch, openTab, relaunch, returnAt, settle, tap} from "../support/app";
 import {files} from "../support/fakeFileSystem";
 import {createMemoryDrive} from "../support/memoryDrive";
@@ -15,7 +20,6 @@ import {network} from "../support/network";
 import {notifier} from "../support/notifier";
 import {family, recordsOf, ruleOf} from "../support/records";
 
-jest.mock("expo-document-picker", () => ({getDocumentAsync: jest.fn()}));
 jest.mock("expo-crypto", () => {
   const {randomUUID, createHash} = require("node:crypto");
   const digestStringAsync = async (_name, text) => createHash("sha256").update(text).digest("hex");
@@ -298,7 +302,9 @@ describe("two phones", () => {
     await signedIn(family({Eva: "03-20"}));
     shows(CONFLICT);
     await tap("Decide later");
-    await tap("Back up now");
+    await act(backUpNow);
+    await tap("Choose a version");
+    shows("Keep this phone’s data");
     expect([onPhone(), ...inDrive()]).toEqual(["Eva", "Ida Tom"]);
   });
 
@@ -377,12 +383,21 @@ describe("a phone that has lost data", () => {
     expect(inDrive()).toEqual(["Eva Jan Ota", ...Array(10).fill("")]);
   });
 
+  test("a storage that was reset says that the backups have stopped", async () => {
+    await signedIn();
+    await act(flushSpareCopy);
+    AsyncStorage.values.clear();
+    await reopen();
+    shows("Backups have stopped");
+    expect([onPhone(), drive.files.size]).toEqual(["Eva Jan Ota", 1]);
+  });
+
   test.each([
     ["set aside", (text) => text.replace('"name":"A"', '"name":7')],
     ["recovered from an older spare copy", () => "{"],
   ])("storage that was %s asks, also at later launches", async (_name, damage) => {
     await signedIn();
-    await settle(6000);
+    await act(flushSpareCopy);
     const spare = [...files];
     await add("A");
     await aMinute();
@@ -390,6 +405,7 @@ describe("a phone that has lost data", () => {
     const key = [...AsyncStorage.values.keys()].find((other) => other.includes("/people/"));
     AsyncStorage.values.set(key, damage(AsyncStorage.values.get(key)));
     await reopen();
+    expect(onPhone()).toBe("Eva Jan Ota");
     await tap("Decide later");
     await add("B");
     await reopen();

@@ -10,7 +10,6 @@ import RowGroup from "../../../shared/components/RowGroup";
 import {useSetting} from "../../../shared/stores/recordStore";
 import {stateOf, troubleOf} from "../lib/syncState";
 import {formatMoment} from "../lib/wording";
-import {askWhichVersion} from "../stores/backupActions";
 import {useSyncPosition, useSyncStatus} from "../stores/backupStore";
 
 const ICONS = {
@@ -46,11 +45,7 @@ export default function SyncSummary() {
       </RowGroup>
       {trouble && <Notice message={trouble.message} />}
       {question && (
-        <Notice
-          title={t(`backup.questions.${question.kind}`)}
-          actionLabel={t("backup.choose")}
-          onAction={() => askWhichVersion(question)}
-        />
+        <Notice title={t(`backup.questions.${question.kind}`)} message={t("backup.chooseHelp")} />
       )}
     </>
   );

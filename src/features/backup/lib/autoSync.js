@@ -1,15 +1,13 @@
 // When to sync, and how the user hears of a sync that cannot go on without them.
 import {AppState} from "react-native";
 import {DAY_MS} from "../../../shared/domain/days";
-import {t} from "../../../shared/i18n/i18n";
-import {showMessage} from "../../../shared/stores/dialogStore";
 import {useRecords} from "../../../shared/stores/recordStore";
 import {askWhichVersion} from "../stores/backupActions";
 import {useSyncPosition, useSyncStatus} from "../stores/backupStore";
 import {watchConnection} from "./connection";
 import {isUntouched} from "./summary";
 import {sync} from "./syncRunner";
-import {isPassing, troubleOf} from "./syncState";
+import {announceStop, isPassing, troubleOf} from "./syncState";
 
 const AFTER_LAUNCH_MS = 2000;
 // One sitting's edits make one backup, so that the last ten reach further back.
@@ -41,11 +39,8 @@ export function startAutoSync() {
     if (!topic) told = null;
     if (!topic || (told?.topic === topic && Math.abs(Date.now() - told.at) < DAY_MS)) return;
     told = {topic, at: Date.now()};
-    if (!stopped) askWhichVersion(question);
-    else {
-      const message = `${trouble.message}\n${t("backup.whereToFix")}`;
-      showMessage({title: t("backup.states.stopped"), message});
-    }
+    if (stopped) announceStop(trouble);
+    else askWhichVersion(question);
   }
 
   function afterTurn(status) {

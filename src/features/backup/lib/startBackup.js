@@ -1,7 +1,9 @@
 import {reportError} from "../../../shared/lib/crashReports";
 import {useDevice} from "../../../shared/stores/deviceStore";
-import {useStorageStatus} from "../../../shared/stores/recordStore";
+import {useRecords, useStorageStatus} from "../../../shared/stores/recordStore";
 import {useSyncPosition, useSyncStatus} from "../stores/backupStore";
+import {DriveError} from "./drive/driveError";
+import {announceStop} from "./syncState";
 
 /** Runs the automatic sync for as long as the user has Pro and is signed in to Drive. */
 export function startBackup() {
@@ -22,8 +24,11 @@ export function startBackup() {
 
   async function begin() {
     await useSyncPosition.load();
-    if (recovered && useSyncPosition.getState().base) {
-      await useSyncPosition.update({recovered}).catch(reportError);
+    const {base, writer} = useSyncPosition.getState();
+    if (recovered && base) await useSyncPosition.update({recovered}).catch(reportError);
+    // A storage that was reset has lost the sign-in too, which would end the backups unnoticed.
+    if (recovered && !base && !writer && useRecords.getState().settings.lastSyncAt) {
+      announceStop(new DriveError("signIn"));
     }
     if (stopped) return;
     stopWatching = [useDevice.subscribe(follow), useSyncPosition.subscribe(follow)];

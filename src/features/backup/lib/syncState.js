@@ -1,3 +1,5 @@
+import {t} from "../../../shared/i18n/i18n";
+import {showMessage} from "../../../shared/stores/dialogStore";
 import {DriveError} from "./drive/driveError";
 
 /** The error that holds the sync up, if any. A block is remembered across launches. */
@@ -13,3 +15,9 @@ export function stateOf({online, working, pending, question}, trouble) {
   if (question || (trouble && !isPassing(trouble))) return "stopped";
   return pending ? "waiting" : "done";
 }
+
+export const announceStop = ({message}) =>
+  showMessage({
+    title: t("backup.states.stopped"),
+    message: `${message}\n${t("backup.whereToFix")}`,
+  });

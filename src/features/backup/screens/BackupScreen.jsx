@@ -18,14 +18,21 @@ import {watchConnection} from "../lib/connection";
 import {isDriveSetUp} from "../lib/drive/googleDrive";
 import {sync} from "../lib/syncRunner";
 import {formatMoment} from "../lib/wording";
-import {backUpNow, restoreFromFile, signIn, signOut, undoRestore} from "../stores/backupActions";
+import {
+  askWhichVersion,
+  backUpNow,
+  restoreFromFile,
+  signIn,
+  signOut,
+  undoRestore,
+} from "../stores/backupActions";
 import {useSyncPosition, useSyncStatus} from "../stores/backupStore";
 
 export default function BackupScreen() {
   const {t} = useTranslation();
   const {locked, guard} = useFeature("backup");
   const {writer, blocked, undo} = useSyncPosition();
-  const {working, online} = useSyncStatus();
+  const {working, online, question} = useSyncStatus();
   const setUp = isDriveSetUp();
   const signedIn = setUp && !locked && Boolean(writer);
   const press = (action) => ({disabled: working, onPress: guard(() => action().catch(showError))});
@@ -36,14 +43,16 @@ export default function BackupScreen() {
     return watchConnection();
   }, [setUp]);
 
-  const mainAction =
-    signedIn && blocked !== "signIn" ? (
-      <Button label={t("backup.now")} {...press(backUpNow)} />
-    ) : (
-      <Button label={t("backup.signIn")} {...press(signIn)} disabled={working || !online} />
-    );
+  function mainAction() {
+    if (!signedIn || blocked === "signIn") {
+      return {...press(signIn), label: t("backup.signIn"), disabled: working || !online};
+    }
+    if (question) return {...press(() => askWhichVersion(question)), label: t("backup.choose")};
+    return {...press(backUpNow), label: t("backup.now")};
+  }
+
   return (
-    <Page title={t("settings.rows.Backup")} footer={setUp && mainAction}>
+    <Page title={t("settings.rows.Backup")} footer={setUp && <Button {...mainAction()} />}>
       {!setUp && (
         <Notice
           quiet

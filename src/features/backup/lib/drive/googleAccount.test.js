@@ -1,6 +1,5 @@
 // The real expo-auth-session, with the browser and the token endpoint stood in for.
 import {AuthRequest} from "expo-auth-session";
-import {values as keychain} from "expo-secure-store";
 import {createHash} from "node:crypto";
 import {createGoogleAccount} from "./googleAccount";
 
@@ -24,6 +23,7 @@ jest.mock("expo-secure-store", () => {
   };
 });
 
+const keychain = jest.requireMock("expo-secure-store").values;
 const SCOPE = "https://www.googleapis.com/auth/drive.appdata";
 const GRANT = {access_token: "first", refresh_token: "lasting", scope: SCOPE};
 const fieldsOf = (text) => Object.fromEntries(new URLSearchParams(text));
