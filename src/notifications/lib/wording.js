@@ -18,7 +18,8 @@ function subjectOf(event, people) {
 function sentenceOf({event, day}, people, fireDay) {
   const occurrence = occurrenceOn(event, day);
   const {type} = event;
-  const when = `${countdownPhrase(day - fireDay).toLowerCase()}, ${formatDay(day)}`;
+  const countdown = countdownPhrase(day - fireDay);
+  const when = `${countdown[0].toLowerCase()}${countdown.slice(1)}, ${formatDay(day)}`;
   const values = {name: subjectOf(event, people), when};
   // The sentences below speak of what is to come.
   if (day < fireDay) return t("notification.late", {...values, kind: t(`types.${type}`)});

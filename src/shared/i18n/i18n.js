@@ -1,11 +1,28 @@
 import "intl-pluralrules";
 import {createInstance} from "i18next";
-import english from "./locales/english";
+
+const LOADERS = {
+  "en-US": () => require("./locales/english").default,
+  "en-GB": () => require("./locales/en-GB.json"),
+  cs: () => require("./locales/cs.json"),
+  sk: () => require("./locales/sk.json"),
+  pl: () => require("./locales/pl.json"),
+  "de-DE": () => require("./locales/de-DE.json"),
+  "de-AT": () => require("./locales/de-AT.json"),
+  it: () => require("./locales/it.json"),
+  hu: () => require("./locales/hu.json"),
+  el: () => require("./locales/el.json"),
+  uk: () => require("./locales/uk.json"),
+};
+
+/** The locales that hold only their differences from another. */
+export const VARIANTS = {"en-GB": "en-US", "de-AT": "de-DE"};
 
 const i18n = createInstance({
   lng: "en-US",
-  fallbackLng: "en-US",
-  resources: {"en-US": {translation: english}},
+  load: "currentOnly",
+  fallbackLng: (locale) => VARIANTS[locale] ?? "en-US",
+  resources: {"en-US": {translation: LOADERS["en-US"]()}},
   initAsync: false,
   // React Native shows text as it is, and the notifee adapter escapes what Android would parse.
   interpolation: {escapeValue: false},
@@ -18,5 +35,10 @@ export default i18n;
 export const t = (key, values) => i18n.t(key, values);
 
 export function setLocale(locale) {
-  if (locale !== i18n.language) i18n.changeLanguage(locale);
+  if (locale === i18n.language) return;
+  for (const name of [VARIANTS[locale], locale].filter(Boolean)) {
+    if (!i18n.hasResourceBundle(name, "translation"))
+      i18n.addResourceBundle(name, "translation", LOADERS[name]());
+  }
+  i18n.changeLanguage(locale);
 }
