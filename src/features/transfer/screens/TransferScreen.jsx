@@ -1,5 +1,7 @@
+import X from "lucide-react-native/icons/x";
 import {useTranslation} from "react-i18next";
 import Button from "../../../shared/components/Button";
+import IconButton from "../../../shared/components/IconButton";
 import Page from "../../../shared/components/Page";
 import ImportChoices from "../components/ImportChoices";
 import JobProgress from "../components/JobProgress";
@@ -40,9 +42,8 @@ export default function TransferScreen() {
       title={t("transfer.preview")}
       scroll={false}
       actions={
-        <Button
-          compact
-          kind="quiet"
+        <IconButton
+          icon={X}
           label={t("common.cancel")}
           onPress={reset}
           disabled={progress !== null}
