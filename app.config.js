@@ -1,5 +1,6 @@
 const {version} = require("./package.json");
 const firebaseFiles = require("./plugins/firebaseFiles");
+const systemTexts = require("./plugins/systemTexts");
 const {light, dark} = require("./src/shared/styles/palette.json");
 
 const APP_ID = process.env.APP_ID ?? "app.birthdayreminder";
@@ -14,6 +15,7 @@ module.exports = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
+  locales: systemTexts,
   web: {favicon: "./assets/favicon.png", output: "single"},
   extra: {
     googleClientIds: {
@@ -25,6 +27,8 @@ module.exports = {
     bundleIdentifier: APP_ID,
     googleServicesFile: firebaseFiles?.ios,
     infoPlist: {
+      ...systemTexts.en?.ios,
+      CFBundleAllowMixedLocalizations: true,
       RCTAsyncStorageExcludeFromBackup: false,
       LSApplicationQueriesSchemes: ["whatsapp"],
     },
@@ -48,12 +52,16 @@ module.exports = {
       "WRITE_EXTERNAL_STORAGE",
       "USE_BIOMETRIC",
       "USE_FINGERPRINT",
+      "FOREGROUND_SERVICE",
+      "ACCESS_NOTIFICATION_POLICY",
+      "ACCESS_WIFI_STATE",
     ]
       .map((name) => `android.permission.${name}`)
       .concat("com.google.android.gms.permission.AD_ID"),
   },
   plugins: [
     ["./plugins/withStorageSize", {megabytes: 512}],
+    ["./plugins/withNotificationIcon", {image: "./assets/notification-icon.png"}],
     [
       "expo-build-properties",
       {

@@ -1,4 +1,6 @@
 import {ErrorBoundary} from "react-error-boundary";
+import DialogHost from "../shared/components/DialogHost";
+import ToastHost from "../shared/components/ToastHost";
 import {reportError} from "../shared/lib/crashReports";
 import {loadStores} from "../shared/stores/loadStores";
 import {useStorageStatus} from "../shared/stores/recordStore";
@@ -19,6 +21,8 @@ export default function App() {
     <Providers>
       <ErrorBoundary fallbackRender={renderCrash} onError={(error) => reportError(error)}>
         {phase === "ready" ? <Navigation /> : <FailureScreen reason={phase} onRetry={loadStores} />}
+        <ToastHost />
+        <DialogHost />
       </ErrorBoundary>
     </Providers>
   );

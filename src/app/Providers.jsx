@@ -5,9 +5,7 @@ import {I18nextProvider} from "react-i18next";
 import {Platform, useColorScheme} from "react-native";
 import {GestureHandlerRootView} from "react-native-gesture-handler";
 import {SafeAreaProvider} from "react-native-safe-area-context";
-import DialogHost from "../shared/components/DialogHost";
 import ThemeScope from "../shared/components/ThemeScope";
-import ToastHost from "../shared/components/ToastHost";
 import i18n from "../shared/i18n/i18n";
 import {useSetting} from "../shared/stores/recordStore";
 import {THEME_BY_SCHEME, ThemeContext} from "../shared/styles/theme";
@@ -43,8 +41,6 @@ export default function Providers({children}) {
             <ThemeScope>
               <StatusBar style={theme.scheme === "dark" ? "light" : "dark"} />
               {children}
-              <ToastHost />
-              <DialogHost />
             </ThemeScope>
           </ThemeContext>
         </I18nextProvider>

@@ -1,23 +1,11 @@
-import {useState} from "react";
-import ChoiceSheet from "./ChoiceSheet";
 import Row from "./Row";
+import Select from "./Select";
+
+function Opener({value, ...props}) {
+  return <Row detail={value} {...props} />;
+}
 
 /** A settings row that shows the chosen option and opens the others in a sheet. */
-export default function ChoiceRow({icon, label, options, value, onChange}) {
-  const [open, setOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value);
-  return (
-    <>
-      <Row icon={icon} label={label} detail={chosen?.label} onPress={() => setOpen(true)} />
-      {open && (
-        <ChoiceSheet
-          title={label}
-          options={options}
-          value={value}
-          onChange={onChange}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
-  );
+export default function ChoiceRow(props) {
+  return <Select as={Opener} {...props} />;
 }
