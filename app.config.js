@@ -27,7 +27,7 @@ module.exports = {
     bundleIdentifier: APP_ID,
     googleServicesFile: firebaseFiles?.ios,
     infoPlist: {
-      ...systemTexts.en?.ios,
+      ...systemTexts.en.ios,
       CFBundleAllowMixedLocalizations: true,
       RCTAsyncStorageExcludeFromBackup: false,
       LSApplicationQueriesSchemes: ["whatsapp"],

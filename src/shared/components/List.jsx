@@ -1,4 +1,5 @@
 import {FlashList} from "@shopify/flash-list";
+import {KEYBOARD_SCROLL} from "./keyboardScroll";
 
 const MARGINS = {paddingHorizontal: 20, paddingBottom: 24};
 // With it on, a row added at the top, or a search, would leave the list scrolled past its start.
@@ -12,6 +13,7 @@ export default function List(props) {
       maintainVisibleContentPosition={FIXED_START}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      {...KEYBOARD_SCROLL}
       {...props}
     />
   );

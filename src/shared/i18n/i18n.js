@@ -2,7 +2,7 @@ import "intl-pluralrules";
 import {createInstance} from "i18next";
 
 const LOADERS = {
-  "en-US": () => require("./locales/english").default,
+  "en-US": () => require("./locales/en-US.json"),
   "en-GB": () => require("./locales/en-GB.json"),
   cs: () => require("./locales/cs.json"),
   sk: () => require("./locales/sk.json"),

@@ -1,9 +1,3 @@
-import {BACKUP_SCREENS} from "./backupScreens";
-import {CALENDAR_SCREENS} from "./calendarScreens";
-import {GIFT_SCREENS} from "./giftScreens";
-import {PRO_SCREENS} from "./proScreens";
-import {TRANSFER_SCREENS} from "./transferScreens";
-
 /** Route names and their screens. A screen's code is evaluated when it first opens. */
 export const INNER_SCREENS = {
   People: () => require("../../../features/people/screens/PeopleScreen"),
@@ -14,9 +8,16 @@ export const INNER_SCREENS = {
   Reminders: () => require("../../../features/settings/screens/RemindersScreen"),
   SetAside: () => require("../../../features/settings/screens/SetAsideScreen"),
   FigureList: () => require("../../../features/stats/screens/FigureListScreen"),
-  ...CALENDAR_SCREENS,
-  ...PRO_SCREENS,
-  ...GIFT_SCREENS,
-  ...TRANSFER_SCREENS,
-  ...BACKUP_SCREENS,
+  NotableDays: () => require("../../../features/notableDays/screens/NotableDaysScreen"),
+  About: () => require("../../../features/settings/screens/AboutScreen"),
+  Paywall: () => require("../../../features/pro/screens/PaywallScreen"),
+  Groups: () => require("../../../features/groups/screens/GroupsScreen"),
+  Templates: () => require("../../../features/wishes/screens/TemplatesScreen"),
+  Wish: () => require("../../../features/wishes/screens/WishScreen"),
+  Gifts: () => require("../../../features/gifts/screens/GiftsScreen"),
+  PersonGifts: () => require("../../../features/gifts/screens/PersonGiftsScreen"),
+  Christmas: () => require("../../../features/gifts/screens/ChristmasScreen"),
+  Card: () => require("../../../features/cards/screens/CardScreen"),
+  Transfer: () => require("../../../features/transfer/screens/TransferScreen"),
+  Backup: () => require("../../../features/backup/screens/BackupScreen"),
 };

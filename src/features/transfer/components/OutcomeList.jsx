@@ -1,14 +1,12 @@
 import {useMemo} from "react";
 import {useTranslation} from "react-i18next";
-import {Platform, View} from "react-native";
+import {View} from "react-native";
 import List from "../../../shared/components/List";
 import Typography from "../../../shared/components/Typography";
 import {groupBy} from "../../../shared/domain/lookups";
 import OutcomeRow from "./OutcomeRow";
 
 const SUMMARY_ORDER = ["added", "skipped", "failed"];
-// The report has no controls, and in a browser a keyboard can scroll only what takes focus.
-const FOCUS = Platform.OS === "web" ? {tabIndex: 0} : null;
 const LIST_ORDER = ["failed", "added", "skipped"];
 
 function itemsOf(outcomes = []) {
@@ -51,7 +49,6 @@ export default function OutcomeList({plan, saved, children}) {
 
   return (
     <List
-      {...FOCUS}
       data={items}
       ListHeaderComponent={header}
       getItemType={({entry}) => (entry ? "row" : "heading")}

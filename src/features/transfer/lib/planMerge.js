@@ -23,7 +23,12 @@ function entriesOf(file) {
 export function planMerge(records, file, moment) {
   const ledger = createLedger(records);
   file.groups.forEach(ledger.groupIdFor);
-  const plan = planImport(records, entriesOf(file), moment, ledger);
+  // The file's past days would be missed days in a streak that is running here.
+  const events =
+    records.wishLogs.length > 0
+      ? file.events.map((event) => ({...event, trackedSince: null}))
+      : file.events;
+  const plan = planImport(records, entriesOf({...file, events}), moment, ledger);
 
   const moved = (record, field, ids) =>
     ids.has(record[field]) ? {...record, [field]: ids.get(record[field])} : record;

@@ -1,3 +1,0 @@
-export const BACKUP_SCREENS = {
-  Backup: () => require("../../../features/backup/screens/BackupScreen"),
-};

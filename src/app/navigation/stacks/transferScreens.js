@@ -1,3 +1,0 @@
-export const TRANSFER_SCREENS = {
-  Transfer: () => require("../../../features/transfer/screens/TransferScreen"),
-};
