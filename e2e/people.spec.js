@@ -76,3 +76,21 @@ test("a long list keeps its place and its few rows while another screen covers i
   await tap(page, "Back");
   await expect.poll(middle).toBe(before);
 });
+
+test("two tabs of one browser keep each other's changes", async ({page, context}) => {
+  await launch(page, {now: null, data: sampleData(2)});
+  const other = await context.newPage();
+  await other.goto("/");
+  for (const [tab, name] of [
+    [page, "Olga Bílá"],
+    [other, "Petr Černý"],
+  ]) {
+    await tap(tab, "Add person");
+    await type(tab, "Name", name);
+    await fillDate(tab, "Birthday", {day: 10, month: "March"});
+    await tap(tab, "Save");
+    for (const each of [page, other]) await expect(each.getByText(name)).toBeVisible();
+  }
+  await page.reload();
+  await expect(page.getByText(/Olga Bílá|Petr Černý/)).toHaveCount(2);
+});

@@ -2,7 +2,7 @@ import {StatusBar} from "expo-status-bar";
 import {setBackgroundColorAsync} from "expo-system-ui";
 import {useEffect} from "react";
 import {I18nextProvider} from "react-i18next";
-import {Platform, useColorScheme} from "react-native";
+import {Appearance, Platform, useColorScheme} from "react-native";
 import {GestureHandlerRootView} from "react-native-gesture-handler";
 import {SafeAreaProvider} from "react-native-safe-area-context";
 import ThemeScope from "../shared/components/ThemeScope";
@@ -28,6 +28,11 @@ export default function Providers({children}) {
   useEffect(() => {
     setBackgroundColorAsync(theme.colors.page);
   }, [theme]);
+
+  useEffect(() => {
+    // The keyboard and the system's pickers follow this. A browser has no such setting.
+    Appearance.setColorScheme?.(chosen === "system" ? "unspecified" : chosen);
+  }, [chosen]);
 
   useEffect(() => {
     if (Platform.OS === "web") document.documentElement.setAttribute("lang", locale);

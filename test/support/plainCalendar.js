@@ -27,7 +27,7 @@ export function fallsOn({month, day, year, repeat, type}, date) {
 const instants = new Map();
 
 /** The first instant that shows the time, or an hour later when the clocks skip it. */
-export function firstInstant(date, time, zone) {
+function firstInstant(date, time, zone) {
   const key = `${date} ${time} ${zone}`;
   if (!instants.has(key)) {
     const asUtc = Date.parse(`${date}T${time}Z`);

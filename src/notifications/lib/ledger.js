@@ -11,7 +11,7 @@ import {reminderKey} from "./moments";
 import {notificationId} from "./plan";
 
 const HOUR_MS = 3600000;
-export const SNOOZE_MS = HOUR_MS;
+const SNOOZE_MS = HOUR_MS;
 // Zones lie up to 26 hours apart. A reminder "delivered" further ahead than that came while the
 // clock was wrong, and must come again on its real day.
 const TRUSTED_AHEAD_MS = 26 * HOUR_MS;

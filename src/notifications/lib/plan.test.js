@@ -168,3 +168,9 @@ test("up to the end of cover, the plan is exactly the independent count", () => 
   });
   fc.assert(property, {seed: 3, numRuns: 25});
 });
+
+test.each(["{{when}}", "$t(app.name)", "$& {{count}}"])("the name %s stays text", (name) => {
+  expect(plan(family({[name]: "1990-03-10"})).texts[0].title).toBe(
+    `${name} turns 37 today, 10 March`,
+  );
+});

@@ -31,12 +31,6 @@ export function nextDayOf(event, from, fromYear = yearOf(from)) {
   return yearlyDayFrom(event, from, notStarted ? event.year : fromYear);
 }
 
-/** The event's day in a year, or null when it has none in that year. */
-export function dayInYear(event, year) {
-  const day = nextDayOf(event, dayOf(year, 1, 1), year);
-  return day !== null && day <= dayOf(year, 12, 31) ? day : null;
-}
-
 export function occurrenceOn(event, day, year = yearOf(day)) {
   const start = event.repeat === "once" ? null : startYearOf(event);
   return {event, day, years: start === null ? null : year - start};

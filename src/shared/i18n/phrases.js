@@ -22,7 +22,7 @@ export function countdownPhrase(daysLeft) {
 }
 
 /** "turns 35", "10 years" or "5 years since"; null when there is nothing to count. */
-export function yearsPhrase({event, years}, past = false) {
+function yearsPhrase({event, years}, past) {
   if (!years) return null;
   if (event.type === "memorial") return t("years.since", {count: years});
   const isAge = event.type === "birthday" || event.type === "pet";

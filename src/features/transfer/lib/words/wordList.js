@@ -1,7 +1,7 @@
 import {fold} from "../../../../shared/domain/text";
 
 /** The letters and digits of a text, so that "First name", "first_name" and "firstName" agree. */
-export const wordKey = (text) => fold(text).replace(/[^a-z0-9\u0370-\u052f]/g, "");
+const wordKey = (text) => fold(text).replace(/[^a-z0-9\u0370-\u052f]/g, "");
 
 /** From `{meaning: "word, other word"}`, a function that gives the meaning of a text, if any. */
 export function wordList(wordsByMeaning) {
