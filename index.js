@@ -1,4 +1,5 @@
 import "./src/notifications/background/register";
+import "./src/shared/lib/crashReports";
 import {registerRootComponent} from "expo";
 import "./global.css";
 import "./src/app/browser.css";

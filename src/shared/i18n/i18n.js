@@ -28,11 +28,16 @@ const i18n = createInstance({
   interpolation: {escapeValue: false},
 });
 i18n.init();
+// The app's locale codes are canonical already, and i18next would ask Intl so for every string.
+i18n.services.languageUtils.formatLanguageCode = (code) => code;
+
+let plainStrings = {};
 
 export default i18n;
 
 /** For code outside React. Components use `useTranslation`, which follows a change of language. */
-export const t = (key, values) => i18n.t(key, values);
+export const t = (key, values) =>
+  values ? i18n.t(key, values) : (plainStrings[key] ??= i18n.t(key));
 
 export function setLocale(locale) {
   if (locale === i18n.language) return;
@@ -40,5 +45,6 @@ export function setLocale(locale) {
     if (!i18n.hasResourceBundle(name, "translation"))
       i18n.addResourceBundle(name, "translation", LOADERS[name]());
   }
+  plainStrings = {};
   i18n.changeLanguage(locale);
 }
