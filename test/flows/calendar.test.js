@@ -98,7 +98,7 @@ describe("the calendar", () => {
 
   test("a one-off event that is over can be found without knowing its year", async () => {
     await openCalendar();
-    await tap("Past one-time reminders");
+    await tap("Past one-off reminders");
     await tap(/^Visa/);
     shows("Edit event");
     expect(screen.getByDisplayValue("2026")).toBeOnTheScreen();
