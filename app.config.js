@@ -18,6 +18,7 @@ module.exports = {
   locales: systemTexts,
   web: {favicon: "./assets/favicon.png", output: "single"},
   extra: {
+    legalLinks: {terms: process.env.TERMS_URL, privacy: process.env.PRIVACY_URL},
     googleClientIds: {
       android: process.env.GOOGLE_ANDROID_CLIENT_ID,
       ios: process.env.GOOGLE_IOS_CLIENT_ID,

@@ -69,7 +69,7 @@ for (const [look, {colorScheme, width, textScale}] of Object.entries(LOOKS)) {
     await check("year");
     await tap(page, "December, 1 event");
     await expect(page.getByRole("button", {name: /24 December/})).toBeInViewport();
-    await tap(page, "Past one-time reminders");
+    await tap(page, "Past one-off reminders");
     await check("past-sheet");
     await tap(page, "Close");
 

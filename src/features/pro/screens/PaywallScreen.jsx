@@ -9,6 +9,7 @@ import Typography from "../../../shared/components/Typography";
 import {FREE_NOTABLE_DAYS, FREE_PEOPLE} from "../../../shared/domain/tiers";
 import {useTier} from "../../../shared/stores/deviceStore";
 import Benefits from "../components/Benefits";
+import LegalLinks from "../components/LegalLinks";
 import Offers from "../components/Offers";
 import OwnedPlan from "../components/OwnedPlan";
 import {useCheckout} from "../hooks/useCheckout";
@@ -47,6 +48,7 @@ export default function PaywallScreen({route}) {
         onPress={checkout.restore}
       />
       <Benefits />
+      <LegalLinks />
     </Page>
   );
 }
