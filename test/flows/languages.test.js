@@ -1,6 +1,6 @@
 import {screen} from "@testing-library/react-native";
 import {dayOf} from "../../src/shared/domain/days";
-import {formatDay, formatTime} from "../../src/shared/i18n/format";
+import {formatDay, formatMonth, formatTime} from "../../src/shared/i18n/format";
 import {setLocale} from "../../src/shared/i18n/i18n";
 import {countdownPhrase} from "../../src/shared/i18n/phrases";
 import {suggestRegion} from "../../src/shared/i18n/regions";
@@ -31,6 +31,16 @@ test.each([
   setLocale(locale);
   expect([formatDay(dayOf(2027, 1, 10)), countdownPhrase(22)]).toEqual([date, countdown]);
   expect(formatTime(18 * 60 + 30)).toMatch(time);
+});
+
+test.each([
+  ["cs", "březen"],
+  ["pl", "marzec"],
+  ["el", "Μάρτιος"],
+  ["uk", "березень"],
+])("%s names a month alone in the nominative", (locale, name) => {
+  setLocale(locale);
+  expect([formatMonth(3), formatTime(0)]).toEqual([name, "00:00"]);
 });
 
 test.each([

@@ -12,6 +12,7 @@ import {
   tap,
   type,
 } from "../support/app";
+import {notifier} from "../support/notifier";
 import {family} from "../support/records";
 
 const MARCH_10 = {day: 10, month: "March", year: 1990};
@@ -188,4 +189,12 @@ test("clearing a birthday removes its event and keeps the person", async () => {
     people: [{name: "Eva"}],
     events: [{type: "nameday"}],
   });
+});
+
+test("a pet's birthday is headed by the pet, in the list and in its reminder", async () => {
+  const {people, events} = family({Eva: {pet: "2020-03-10"}});
+  await launch({tier: "pro", data: {people, events: [{...events[0], title: "Rex"}]}});
+  expect(screen.getByText("Rex (Eva)")).toBeOnTheScreen();
+  expect(screen.getByText("Pet birthday · 10 March")).toBeOnTheScreen();
+  expect(notifier.pending()[0].title).toBe("🐾 Rex (Eva) turns 7 today, 10 March");
 });

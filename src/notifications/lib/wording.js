@@ -3,16 +3,15 @@ import {CELEBRATION_TYPES} from "../../shared/domain/constants";
 import {isRound, occurrenceOn} from "../../shared/domain/occurrences";
 import {formatDay} from "../../shared/i18n/format";
 import {t} from "../../shared/i18n/i18n";
-import {countdownPhrase, nameOf, personOf} from "../../shared/i18n/phrases";
+import {celebrantOf, countdownPhrase, personOf} from "../../shared/i18n/phrases";
 
 const NAMED = 3;
 const COUNTED_TYPES = new Set(["birthday", "anniversary", "work", "memorial", "pet"]);
 
 function subjectOf(event, people) {
-  const name = nameOf(event, people);
-  if (!event.title || event.title === name) return name;
-  const titleLeads = event.type === "pet" || event.type === "other";
-  return titleLeads ? `${event.title} (${name})` : `${name} (${event.title})`;
+  const name = celebrantOf(event, people);
+  if (!event.title || event.title === name || event.type === "pet") return name;
+  return event.type === "other" ? `${event.title} (${name})` : `${name} (${event.title})`;
 }
 
 function sentenceOf({event, day}, people, fireDay) {
@@ -40,7 +39,7 @@ function textOf(items, people, fireDay) {
   const shown = items.slice(0, items.length > NAMED + 1 ? NAMED : NAMED + 1);
   const lines = shown.map((item) => sentenceOf(item, people, fireDay));
   if (items.length === 1) return {title: lines[0], lines: [adviceOf(items[0], fireDay)]};
-  const names = [...new Set(shown.map(({event}) => nameOf(event, people)))].join(", ");
+  const names = [...new Set(shown.map(({event}) => celebrantOf(event, people)))].join(", ");
   const rest = items.length - shown.length;
   const more = rest > 0 ? t("notification.more", {number: rest}) : null;
   return {title: more ? `${names} ${more}` : names, lines: [...lines, more]};

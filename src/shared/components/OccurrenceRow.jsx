@@ -6,7 +6,7 @@ import {isPaused} from "../domain/tiers";
 import {wishableOccurrenceOf} from "../domain/wishLogs";
 import {useOpenEvent} from "../hooks/useOpenEvent";
 import {formatDay} from "../i18n/format";
-import {kindOf, nameOf, statusPhrase} from "../i18n/phrases";
+import {captionOf, celebrantOf, kindOf, statusPhrase} from "../i18n/phrases";
 import {useToday} from "../lib/clock";
 import {useTier} from "../stores/deviceStore";
 import {useRecords} from "../stores/recordStore";
@@ -27,7 +27,7 @@ export default memo(function OccurrenceRow({occurrence, onPress, onLongPress, se
   const {event, day} = occurrence;
   const today = useToday();
   const paused = isPaused(event, useTier()) && day >= today;
-  const name = useRecords(({people}) => nameOf(event, people));
+  const name = useRecords(({people}) => celebrantOf(event, people));
   const openEvent = useOpenEvent();
   const selecting = selected !== undefined;
   const wishable = !selecting && wishableOccurrenceOf(event, today)?.day === day;
@@ -49,7 +49,7 @@ export default memo(function OccurrenceRow({occurrence, onPress, onLongPress, se
         <View className="flex-1">
           <Typography variant="strong">{byKind ? kindOf(event) : name}</Typography>
           <Typography variant="detail" tone="caption">
-            {byKind ? date : `${kindOf(event)} · ${date}`}
+            {byKind ? date : captionOf(event, date)}
           </Typography>
           <Typography variant="label" tone={isNear ? "accent" : "secondary"}>
             {statusPhrase(occurrence, today)}

@@ -9,6 +9,7 @@ const DAY_STYLES = {
   weekdayDate: {weekday: "long", day: "numeric", month: "long"},
   shortWeekdayDate: {weekday: "short", day: "numeric", month: "short"},
   month: {month: "long"},
+  monthYear: {month: "long", year: "numeric"},
   monthShort: {month: "short"},
   monthNarrow: {month: "narrow"},
   weekday: {weekday: "long"},
@@ -36,7 +37,13 @@ export const formatDate = ({year, month, day}) =>
   formatDay(dayOf(year ?? LEAP_YEAR, month, day), year ? "full" : "dayMonth");
 
 /** `month` runs from 1 to 12. */
-export const formatMonth = (month, style = "month") => formatDay(dayOf(LEAP_YEAR, month, 1), style);
+export function formatMonth(month, style = "month") {
+  const day = dayOf(LEAP_YEAR, month, 1);
+  // Intl gives a Greek month in the genitive unless a year follows it.
+  if (style === "month" && i18n.language === "el")
+    return formatDay(day, "monthYear").replace(/\s*\d+/, "");
+  return formatDay(day, style);
+}
 
 /** Sunday is weekday 0. */
 export const formatWeekday = (weekday, style = "weekday") => formatDay(A_SUNDAY + weekday, style);
@@ -46,13 +53,10 @@ export const isAmerican = () => i18n.language === "en-US";
 export const firstWeekday = () => (isAmerican() ? 0 : 1);
 
 export function formatTime(minutes) {
-  const hour12 = isAmerican();
-  const options = {
-    hour: hour12 ? "numeric" : "2-digit",
-    minute: "2-digit",
-    ...(hour12 && {hour12}),
-  };
-  return dateFormat("time", options).format(minutes * 60000);
+  const hours = isAmerican()
+    ? {hour: "numeric", hourCycle: "h12"}
+    : {hour: "2-digit", hourCycle: "h23"};
+  return dateFormat("time", {...hours, minute: "2-digit"}).format(minutes * 60000);
 }
 
 export const formatNumber = (value, options = {}) =>

@@ -10,8 +10,20 @@ export function nameOf(event, people) {
   return personOf(event, people)?.name ?? (event.title || t(`types.${event.type}`));
 }
 
+const isNamedPet = (event) => event.type === "pet" && Boolean(event.title);
+
+/** Who celebrates. It is the pet that gets older, so its owner's name goes in brackets. */
+export function celebrantOf(event, people) {
+  const name = nameOf(event, people);
+  return isNamedPet(event) && name !== event.title ? `${event.title} (${name})` : name;
+}
+
 /** What the event is: its title when a person's name heads it, else its type. */
 export const kindOf = (event) => (event.personId && event.title) || t(`types.${event.type}`);
+
+/** The line under `celebrantOf`: what the event is, and its date. */
+export const captionOf = (event, date) =>
+  `${isNamedPet(event) ? t("types.pet") : kindOf(event)} · ${date}`;
 
 /** "Today", "in 5 days" or "yesterday". */
 export function countdownPhrase(daysLeft) {

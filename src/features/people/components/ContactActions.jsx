@@ -18,6 +18,9 @@ import {useSetting} from "../../../shared/stores/recordStore";
 import {showToast} from "../../../shared/stores/toastStore";
 import {openSms, openWhatsApp} from "../lib/messaging";
 
+// It sits in a corner beside the icon, so it cannot grow with the text size.
+const CORNER_TAG = {fontSize: 12, lineHeight: 16};
+
 function ActionTile({icon, label, locked, ...props}) {
   const {t} = useTranslation();
   return (
@@ -31,7 +34,13 @@ function ActionTile({icon, label, locked, ...props}) {
       </Typography>
       {locked && (
         <View className="absolute -top-2.5 right-1">
-          <Pill small kind="soft" label={t("common.pro")} maxFontSizeMultiplier={1} />
+          <Pill
+            small
+            kind="soft"
+            label={t("common.pro")}
+            allowFontScaling={false}
+            style={CORNER_TAG}
+          />
         </View>
       )}
     </Touchable>

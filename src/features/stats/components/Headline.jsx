@@ -5,7 +5,7 @@ import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
 import {useOpenEvent} from "../../../shared/hooks/useOpenEvent";
 import {formatDay} from "../../../shared/i18n/format";
-import {kindOf, nameOf, statusPhrase} from "../../../shared/i18n/phrases";
+import {captionOf, celebrantOf, statusPhrase} from "../../../shared/i18n/phrases";
 import {textBasis} from "../../../shared/styles/textBasis";
 
 export default function Headline({occurrence, people, today}) {
@@ -20,13 +20,13 @@ export default function Headline({occurrence, people, today}) {
     >
       <View style={textBasis(11)} className="shrink grow gap-0.5">
         <Typography variant="strong" tone="secondary">
-          {t("stats.nextUp", {name: nameOf(event, people)})}
+          {t("stats.nextUp", {name: celebrantOf(event, people)})}
         </Typography>
         <Typography variant="title" tone={isMemorial ? "ink" : "accent"}>
           {statusPhrase(occurrence, today)}
         </Typography>
         <Typography variant="detail" tone="caption">
-          {`${kindOf(event)} · ${formatDay(day)}`}
+          {captionOf(event, formatDay(day))}
         </Typography>
       </View>
       {!isMemorial && <Mascot size={92} />}

@@ -8,7 +8,7 @@ import Pill from "../../../shared/components/Pill";
 import Row from "../../../shared/components/Row";
 import Typography from "../../../shared/components/Typography";
 import {formatDay, formatNumber} from "../../../shared/i18n/format";
-import {nameOf} from "../../../shared/i18n/phrases";
+import {celebrantOf} from "../../../shared/i18n/phrases";
 import BigFigure from "./BigFigure";
 import Section from "./Section";
 
@@ -17,7 +17,7 @@ const OPEN_NAMED = 3;
 export default function StreakCard({streak: {current, best, recent, dueToday}, people, openList}) {
   const {t} = useTranslation();
   const open = dueToday.filter(({wished}) => !wished);
-  const openNames = open.slice(0, OPEN_NAMED).map(({event}) => nameOf(event, people));
+  const openNames = open.slice(0, OPEN_NAMED).map(({event}) => celebrantOf(event, people));
   return (
     <Section title={t("stats.streak.title")}>
       <BigFigure value={formatNumber(current)} label={t("stats.streak.current")}>
@@ -32,7 +32,7 @@ export default function StreakCard({streak: {current, best, recent, dueToday}, p
                 accessible
                 role="img"
                 aria-label={t(wished ? "stats.streak.hit" : "stats.streak.miss", {
-                  name: nameOf(event, people),
+                  name: celebrantOf(event, people),
                   date: formatDay(day),
                 })}
                 className={`aspect-square w-[9%] max-w-8 items-center justify-center rounded-full ${wished ? "bg-accent" : "bg-fill"}`}
