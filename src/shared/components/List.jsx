@@ -11,6 +11,7 @@ export default function List(props) {
     <FlashList
       contentContainerStyle={MARGINS}
       maintainVisibleContentPosition={FIXED_START}
+      drawDistance={250}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       {...KEYBOARD_SCROLL}
