@@ -60,9 +60,30 @@ export async function launch(
 
 const exactly = (name) => ({name, exact: typeof name === "string"});
 
+/** A sheet waits below the screen before it slides in, and a click during the slide can miss. */
+async function untilSheetsRest(page) {
+  const read = () =>
+    page.evaluate(() =>
+      [...document.querySelectorAll("[role=dialog]")].map(
+        (node) => node.getBoundingClientRect().top,
+      ),
+    );
+  await expect(async () => {
+    const tops = await read();
+    if (tops.length === 0) return;
+    await page.waitForTimeout(150);
+    expect(await read()).toEqual(tops);
+    expect(Math.max(...tops)).toBeLessThan(page.viewportSize().height - 44);
+  }).toPass({intervals: [0], timeout: 15000});
+}
+
 /** The last match is the one on top: a sheet or a dialog comes after the screen. */
-export const tap = (page, name, role = "button") =>
-  page.getByRole(role, exactly(name)).last().click();
+export async function tap(page, name, role = "button") {
+  const control = page.getByRole(role, exactly(name)).last();
+  await control.waitFor();
+  await untilSheetsRest(page);
+  await control.click();
+}
 
 export const type = (page, label, text) =>
   page.getByRole("textbox", exactly(label)).last().fill(text);
