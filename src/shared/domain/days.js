@@ -6,7 +6,7 @@ import utc from "dayjs/plugin/utc.js";
 dayjs.extend(utc);
 
 export const DAY_MS = 86400000;
-const LEAP_YEAR = 2000;
+export const LEAP_YEAR = 2000;
 
 const monthStartsByYear = new Map();
 const partsByDay = new Map();

@@ -1,5 +1,5 @@
 // Dates, times and numbers in the app's language. Intl gives the local order and month cases.
-import {DAY_MS, dayOf} from "../domain/days";
+import {DAY_MS, dayOf, LEAP_YEAR} from "../domain/days";
 import i18n from "./i18n";
 
 const DAY_STYLES = {
@@ -15,7 +15,6 @@ const DAY_STYLES = {
   weekday: {weekday: "long"},
   weekdayNarrow: {weekday: "narrow"},
 };
-const LEAP_YEAR = 2000;
 const A_SUNDAY = 3;
 
 const formatters = new Map();

@@ -38,8 +38,8 @@ export const loadRecords = () =>
   inTurn(async () => {
     try {
       const {records, isNew, ...findings} = await archive.load();
-      const deviceSettings = settingsSchema.parse(suggestRegion(getLocales()));
-      useRecords.setState(isNew ? {...records, settings: deviceSettings} : records, true);
+      if (isNew) records.settings = settingsSchema.parse(suggestRegion(getLocales()));
+      useRecords.setState(records, true);
       saved = findings.recovered ? null : useRecords.getState();
       useStorageStatus.setState({phase: "ready", saveFailed: false, ...findings});
       if (findings.recovered) saveRecords();
