@@ -1,7 +1,7 @@
 // Three households use the app from a fresh install, each in its own language and look.
 import {utils, write} from "xlsx";
-import cs from "../src/shared/i18n/locales/cs.json";
-import el from "../src/shared/i18n/locales/el.json";
+import cs from "../src/shared/i18n/locales/cs";
+import el from "../src/shared/i18n/locales/el";
 import {sampleData} from "../test/support/sampleData";
 import {expect, expectTidy, launch, openTab, screenshot, tap, test, type} from "./support/app";
 

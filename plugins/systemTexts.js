@@ -15,7 +15,7 @@ function textsOf(strings) {
 /** By language. A regional variant that does not change them uses its language's. */
 module.exports = Object.fromEntries(
   readdirSync(FOLDER)
-    .filter((file) => file.endsWith(".json"))
+    .filter((file) => file.endsWith(".js"))
     .map((file) => [file.slice(0, 2), require(`${FOLDER}/${file}`)])
     .filter(([, strings]) => strings.systemPrompts)
     .map(([language, strings]) => [language, {ios: textsOf(strings)}]),

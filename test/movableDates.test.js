@@ -6,7 +6,7 @@ import {namesOn} from "../src/shared/domain/nameDayCalendars";
 import {nameDaysFor} from "../src/shared/domain/nameDays";
 import {notableDaysOf} from "../src/shared/domain/notableDays";
 import {upcomingOccurrences} from "../src/shared/domain/occurrences";
-import english from "../src/shared/i18n/locales/en-US.json";
+import english from "../src/shared/i18n/locales/en-US";
 import {recordsOf} from "./support/records";
 import {NAME_DAY_DATES, NOTABLE_DATES} from "./support/tenYears";
 

@@ -193,7 +193,7 @@ test("a Christmas reminder that the phone would block says so", async () => {
   await tap("Save");
   await returnAt();
   await settle(2000);
-  shows(t("reminders.obstacles.permission.title"));
+  shows(t("obstacles.permission.title"));
 });
 
 test("after a downgrade everything stays viewable, and adding opens the Paywall", async () => {

@@ -69,8 +69,8 @@ export const notifier = {
 
   async openSettings() {
     await showMessage({
-      title: t("reminders.obstacles.permission.title"),
-      message: t("reminders.browserSettings"),
+      title: t("obstacles.permission.title"),
+      message: t("obstacles.browserSettings"),
     });
   },
 };

@@ -19,7 +19,7 @@ export default function Obstacles({all}) {
   const asked = useDevice((device) => device.permissionAsked);
 
   const settings = (topic, name) => ({
-    actionLabel: t("reminders.openSettings"),
+    actionLabel: t("obstacles.openSettings"),
     onAction: () => notifier.openSettings(topic, name).catch(showError),
   });
   const ask = {actionLabel: t("onboarding.allow"), onAction: askForPermission};
@@ -46,10 +46,10 @@ export default function Obstacles({all}) {
     <Notice
       key={name ?? kind}
       icon={notice.quiet ? Clock : BellOff}
-      title={t(`reminders.obstacles.${kind}.title`, {
+      title={t(`obstacles.${kind}.title`, {
         name: name && t(`notification.channels.${name}`),
       })}
-      message={t(`reminders.obstacles.${kind}.message`)}
+      message={t(`obstacles.${kind}.message`)}
       {...notice}
     />
   ));

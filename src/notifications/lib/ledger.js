@@ -4,7 +4,7 @@
 import {LATE_DAYS} from "../../shared/domain/constants";
 import {byId} from "../../shared/domain/lookups";
 import {activeEvents, nextDayOf} from "../../shared/domain/occurrences";
-import {activeRuleOf, rulesByType} from "../../shared/domain/reminderRules";
+import {activeRuleOf} from "../../shared/domain/reminderRules";
 import {wishLogOf} from "../../shared/domain/wishLogs";
 import {dayAt, instantAt, minutesOf} from "../../shared/domain/zones";
 import {reminderKey} from "./moments";
@@ -33,7 +33,7 @@ function carriedInstant(row, event, {records, tier, now, zone}) {
   const {day, leadDays, fireAt} = row;
   if (!event || nextDayOf(event, day) !== day) return null;
   if (row.snoozed) return wishLogOf(records.wishLogs, {event, day}) ? null : fireAt;
-  const rule = activeRuleOf(event, rulesByType(records.reminderRules), tier);
+  const rule = activeRuleOf(event, records, tier);
   if (!rule?.leadDays.includes(leadDays)) return null;
   if (instantAt(day - leadDays, minutesOf(rule.timeOfDay), zone) > now) return null;
   return fireAt <= now || dayAt(fireAt, zone) === day - leadDays ? fireAt : now;

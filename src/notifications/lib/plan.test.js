@@ -2,7 +2,7 @@ import fc from "fast-check";
 import {addDays, remindersBetween} from "../../../test/support/plainCalendar";
 import {eventOn, family, recordsOf, ruleOf} from "../../../test/support/records";
 import {sampleData} from "../../../test/support/sampleData";
-import {EVENT_TYPES} from "../../shared/domain/constants";
+import {EVENT_TYPES} from "../../shared/domain/eventTypes";
 import {isoOf} from "../../shared/domain/days";
 import {dayAt} from "../../shared/domain/zones";
 import {setLocale} from "../../shared/i18n/i18n";

@@ -3,7 +3,8 @@ import {createWorld} from "../../../test/support/engine";
 import {addDays, remindersBetween, wallTime} from "../../../test/support/plainCalendar";
 import {recordsOf} from "../../../test/support/records";
 import {sampleData, seededRandom} from "../../../test/support/sampleData";
-import {EVENT_TYPES, LEAD_DAYS} from "../../shared/domain/constants";
+import {LEAD_DAYS} from "../../shared/domain/constants";
+import {EVENT_TYPES} from "../../shared/domain/eventTypes";
 import {isoOf} from "../../shared/domain/days";
 
 const HOUR = 3600000;

@@ -1,5 +1,5 @@
 // A notification's text, channel and actions. The text carries the date, since it can arrive late.
-import {CELEBRATION_TYPES} from "../../shared/domain/constants";
+import {CELEBRATION_TYPES} from "../../shared/domain/eventTypes";
 import {isRound, occurrenceOn} from "../../shared/domain/occurrences";
 import {formatDay} from "../../shared/i18n/format";
 import {t} from "../../shared/i18n/i18n";

@@ -1,18 +1,5 @@
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
-export const EVENT_TYPES = [
-  "birthday",
-  "nameday",
-  "anniversary",
-  "work",
-  "memorial",
-  "pet",
-  "other",
-];
-/** Each of these has a reminder rule of its own. */
-export const RULE_TYPES = [...EVENT_TYPES, "notable"];
-/** The types that call for a wish, and that end when the person has died. */
-export const CELEBRATION_TYPES = new Set(["birthday", "nameday", "anniversary", "work", "pet"]);
 export const LEAD_DAYS = [0, 1, 2, 3, 7, 14];
 /** For this many days after a celebration, a late wish or a late reminder is still of use. */
 export const LATE_DAYS = 3;

@@ -1,12 +1,12 @@
 // "When does this fall, and how many years is that?", for events, name days, notable days and the
 // Christmas reminder alike. An occurrence is `{event, day, years}`.
-import {CELEBRATION_TYPES} from "./constants";
+import {TRAITS} from "./eventTypes";
 import {dayOfRule} from "./dateRules";
 import {dayOf, dayOfIso, partsOf, yearOf} from "./days";
 import {chosenNotableEvents} from "./notableDays";
 import {rememberLast} from "./remember";
 
-const startYearOf = (event) => (event.type === "nameday" ? null : (event.year ?? null));
+const startYearOf = (event) => (TRAITS[event.type].fromCalendar ? null : (event.year ?? null));
 
 /** The day of a yearly event in any year, even one before it began. */
 export function usualDay(event, year) {
@@ -27,7 +27,7 @@ export function nextDayOf(event, from, fromYear = yearOf(from)) {
     const day = yearlyDayFrom(event, since, yearOf(since));
     return day >= from ? day : null;
   }
-  const notStarted = event.year > fromYear && event.type !== "nameday";
+  const notStarted = startYearOf(event) > fromYear;
   return yearlyDayFrom(event, from, notStarted ? event.year : fromYear);
 }
 
@@ -51,8 +51,8 @@ export function completedYears(event, today, thisYear = yearOf(today)) {
 
 /** Birthdays that end in 0, and for other celebrations every fifth year. */
 export function isRound({event, years}) {
-  if (!years || !CELEBRATION_TYPES.has(event.type)) return false;
-  return years % (event.type === "birthday" ? 10 : 5) === 0;
+  const {roundEvery} = TRAITS[event.type];
+  return Boolean(years && roundEvery) && years % roundEvery === 0;
 }
 
 function christmasEvents(christmasSettings) {
@@ -72,7 +72,7 @@ const collectEvents = rememberLast((people, events, notableDays, christmasSettin
     departed.size === 0
       ? events
       : events.filter(
-          ({personId, type}) => !departed.has(personId) || !CELEBRATION_TYPES.has(type),
+          ({personId, type}) => !departed.has(personId) || !TRAITS[type].endsWithPerson,
         );
   return own.concat(chosenNotableEvents(notableDays), christmasEvents(christmasSettings));
 });
@@ -81,7 +81,7 @@ const collectEvents = rememberLast((people, events, notableDays, christmasSettin
 export const activeEvents = (records) =>
   collectEvents(records.people, records.events, records.notableDays, records.christmasSettings);
 
-export const isOwnEvent = ({type}) => type !== "notable" && type !== "christmas";
+export const isOwnEvent = ({type}) => TRAITS[type].own;
 
 /** Each event's next occurrence on or after `from` and up to `last`, soonest first. */
 export function nextOccurrences(events, from, last = Infinity) {

@@ -1,4 +1,6 @@
-import {RULE_TYPES} from "./constants";
+// Which rule reminds of an event: its own, its person's group's, or its type's.
+import {RULE_TYPES, TRAITS} from "./eventTypes";
+import {byId} from "./lookups";
 import {rememberEach} from "./remember";
 import {isPaused} from "./tiers";
 
@@ -16,8 +18,18 @@ export const rulesByType = rememberEach((reminderRules) => {
 
 export const isRuleOn = (rule) => rule.enabled && rule.leadDays.length > 0;
 
+/** Gives `{rule, source, group}`, where `source` is "event", "group" or "type". */
+export function ruleOf(event, {reminderRules, people, groups}) {
+  if (event.reminderOverride) return {rule: event.reminderOverride, source: "event"};
+  const rule = rulesByType(reminderRules)[event.type];
+  const group = byId(groups).get(byId(people).get(event.personId)?.groupId);
+  return group?.reminder && TRAITS[event.type].celebration && isRuleOn(rule)
+    ? {rule: {...rule, ...group.reminder}, source: "group", group}
+    : {rule, source: "type"};
+}
+
 /** The rule that reminds of an event, or null when it is off or paused. */
-export function activeRuleOf(event, rules, tier) {
-  const rule = event.reminderOverride ?? rules[event.type];
+export function activeRuleOf(event, records, tier) {
+  const {rule} = ruleOf(event, records);
   return isRuleOn(rule) && !isPaused(event, tier) ? rule : null;
 }

@@ -1,14 +1,6 @@
 import * as z from "zod/mini";
-import {
-  COUNTRIES,
-  EVENT_TYPES,
-  LEAD_DAYS,
-  LOCALES,
-  MAX_LABELS,
-  MAX_LENGTH,
-  RULE_TYPES,
-  THEMES,
-} from "./constants";
+import {COUNTRIES, LEAD_DAYS, LOCALES, MAX_LABELS, MAX_LENGTH, THEMES} from "./constants";
+import {EVENT_TYPES, RULE_TYPES} from "./eventTypes";
 import {isRealDate} from "./days";
 
 const optional = z.nullish;
@@ -27,13 +19,20 @@ const date = z.iso.date();
 const instant = z.iso.datetime({offset: true});
 const amount = z.number().check(z.gte(0), z.lte(1e12));
 
-const ruleFields = {
+const timeOfDay = z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
+
+const leadFields = {
   enabled: withDefault(z.boolean(), true),
-  timeOfDay: z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/)),
   leadDays: z.pipe(
     z.array(z.literal(LEAD_DAYS)),
     z.transform((chosen) => LEAD_DAYS.filter((lead) => chosen.includes(lead))),
   ),
+};
+const ruleFields = {
+  ...leadFields,
+  timeOfDay,
+  advanceTime: optional(timeOfDay),
+  followUpTime: optional(timeOfDay),
 };
 
 export const personSchema = z.object({
@@ -69,7 +68,12 @@ export const eventSchema = z
 
 export const reminderRuleSchema = z.object({eventType: z.enum(RULE_TYPES), ...ruleFields});
 
-export const groupSchema = z.object({id, name: filled(MAX_LENGTH.name), color: text(30)});
+export const groupSchema = z.object({
+  id,
+  name: filled(MAX_LENGTH.name),
+  color: text(30),
+  reminder: optional(z.object(leadFields)),
+});
 
 // The country and the rule come from the bundled catalog, so only the choice is stored.
 export const notableDaySchema = z.object({id, enabled: z.boolean()});
@@ -122,6 +126,8 @@ export const settingsSchema = z.object({
   country: withDefault(z.enum(COUNTRIES), "US"),
   theme: withDefault(z.enum(THEMES), "system"),
   todayCard: withDefault(z.boolean(), true),
+  // Monday is 1 and Sunday 7.
+  weeklyOverview: optional(z.object({weekday: whole(1, 7), timeOfDay})),
   lastSyncAt: optional(instant),
 });
 

@@ -1,9 +1,9 @@
 // The one place that says what Free and Pro allow.
+import {TRAITS} from "./eventTypes";
+
 export const FREE_PEOPLE = 25;
 export const FREE_NOTABLE_DAYS = 3;
 export const FREE_ENTITLEMENT = {tier: "free", lifetime: false};
-
-const FREE_TYPES = new Set(["birthday", "nameday", "notable"]);
 
 export const PRO_FEATURES = [
   "unlimited",
@@ -23,7 +23,7 @@ export const PRO_FEATURES = [
 
 export const allows = (tier, feature) => tier === "pro" || !PRO_FEATURES.includes(feature);
 
-export const allowsType = (tier, type) => tier === "pro" || FREE_TYPES.has(type);
+export const allowsType = (tier, type) => tier === "pro" || TRAITS[type].free;
 
 export const peopleLimit = (tier) => (allows(tier, "unlimited") ? Infinity : FREE_PEOPLE);
 

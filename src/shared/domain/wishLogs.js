@@ -1,4 +1,5 @@
-import {CELEBRATION_TYPES, LATE_DAYS} from "./constants";
+import {LATE_DAYS} from "./constants";
+import {CELEBRATION_TYPES} from "./eventTypes";
 import {yearOf} from "./days";
 import {groupBy} from "./lookups";
 import {nextDayOf, occurrenceOn} from "./occurrences";

@@ -2,17 +2,17 @@ import "intl-pluralrules";
 import {createInstance} from "i18next";
 
 const LOADERS = {
-  "en-US": () => require("./locales/en-US.json"),
-  "en-GB": () => require("./locales/en-GB.json"),
-  cs: () => require("./locales/cs.json"),
-  sk: () => require("./locales/sk.json"),
-  pl: () => require("./locales/pl.json"),
-  "de-DE": () => require("./locales/de-DE.json"),
-  "de-AT": () => require("./locales/de-AT.json"),
-  it: () => require("./locales/it.json"),
-  hu: () => require("./locales/hu.json"),
-  el: () => require("./locales/el.json"),
-  uk: () => require("./locales/uk.json"),
+  "en-US": () => require("./locales/en-US"),
+  "en-GB": () => require("./locales/en-GB"),
+  cs: () => require("./locales/cs"),
+  sk: () => require("./locales/sk"),
+  pl: () => require("./locales/pl"),
+  "de-DE": () => require("./locales/de-DE"),
+  "de-AT": () => require("./locales/de-AT"),
+  it: () => require("./locales/it"),
+  hu: () => require("./locales/hu"),
+  el: () => require("./locales/el"),
+  uk: () => require("./locales/uk"),
 };
 
 /** The locales that hold only their differences from another. */

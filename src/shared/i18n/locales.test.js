@@ -10,7 +10,7 @@ const flatten = (tree, prefix = "") =>
   Object.entries(tree).flatMap(([key, value]) =>
     typeof value === "string" ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
   );
-const stringsOf = (locale) => new Map(flatten(require(`./locales/${locale}.json`)));
+const stringsOf = (locale) => new Map(flatten(require(`./locales/${locale}`)));
 const placeholdersOf = (text) => [...new Set(text.match(/\{\{\w+\}\}|\{\w+\}/g))].sort().join();
 
 const english = stringsOf("en-US");

@@ -7,16 +7,21 @@ import Gift from "lucide-react-native/icons/gift";
 import Heart from "lucide-react-native/icons/heart";
 import PawPrint from "lucide-react-native/icons/paw-print";
 import Star from "lucide-react-native/icons/star";
+import {ALL_TYPES, TRAITS} from "../domain/eventTypes";
+
+const ICONS = {
+  birthday: Cake,
+  nameday: Flower,
+  anniversary: Heart,
+  work: Briefcase,
+  memorial: Flame,
+  pet: PawPrint,
+  other: Bell,
+  notable: Star,
+  christmas: Gift,
+};
 
 /** Each type's icon, and its colour as a key of the theme's `hues`. */
-export const EVENT_STYLES = {
-  birthday: {icon: Cake, hue: "orange"},
-  nameday: {icon: Flower, hue: "blue"},
-  anniversary: {icon: Heart, hue: "pink"},
-  work: {icon: Briefcase, hue: "mint"},
-  memorial: {icon: Flame, hue: "brown"},
-  pet: {icon: PawPrint, hue: "tan"},
-  other: {icon: Bell, hue: "violet"},
-  notable: {icon: Star, hue: "lime"},
-  christmas: {icon: Gift, hue: "lime"},
-};
+export const EVENT_STYLES = Object.fromEntries(
+  ALL_TYPES.map((type) => [type, {icon: ICONS[type], hue: TRAITS[type].hue}]),
+);

@@ -5,7 +5,7 @@ import OccurrenceRow from "../../../shared/components/OccurrenceRow";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
 import TypeBadge from "../../../shared/components/TypeBadge";
-import {CELEBRATION_TYPES} from "../../../shared/domain/constants";
+import {CELEBRATION_TYPES} from "../../../shared/domain/eventTypes";
 import {nextOccurrenceOf} from "../../../shared/domain/occurrences";
 import {allowsType} from "../../../shared/domain/tiers";
 import {wishableOccurrenceOf} from "../../../shared/domain/wishLogs";

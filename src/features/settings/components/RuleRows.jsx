@@ -4,7 +4,7 @@ import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
 import RuleSheet from "../../../shared/components/RuleSheet";
 import TypeBadge from "../../../shared/components/TypeBadge";
-import {RULE_TYPES} from "../../../shared/domain/constants";
+import {RULE_TYPES} from "../../../shared/domain/eventTypes";
 import {rulesByType} from "../../../shared/domain/reminderRules";
 import {allowsType} from "../../../shared/domain/tiers";
 import {useFeature} from "../../../shared/hooks/useFeature";

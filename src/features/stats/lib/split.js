@@ -1,4 +1,4 @@
-import {EVENT_TYPES} from "../../../shared/domain/constants";
+import {EVENT_TYPES} from "../../../shared/domain/eventTypes";
 import {partsOf} from "../../../shared/domain/days";
 import {isOwnEvent} from "../../../shared/domain/occurrences";
 

@@ -5,7 +5,7 @@ import ChipGroup from "../../../shared/components/ChipGroup";
 import ChoiceRow from "../../../shared/components/ChoiceRow";
 import Field from "../../../shared/components/Field";
 import RowGroup from "../../../shared/components/RowGroup";
-import {EVENT_TYPES} from "../../../shared/domain/constants";
+import {EVENT_TYPES} from "../../../shared/domain/eventTypes";
 import {DATE_ROLES} from "../lib/columns";
 import {ORDERS} from "../lib/dateText";
 

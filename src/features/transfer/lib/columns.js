@@ -1,5 +1,5 @@
 // What each column of a table is taken for. A column is `{index, header, role, order, guessed}`.
-import {EVENT_TYPES} from "../../../shared/domain/constants";
+import {EVENT_TYPES} from "../../../shared/domain/eventTypes";
 import {settleOrder} from "./dateOrder";
 import {meansNoDate, scanDate} from "./dateText";
 import {roleOfHeader} from "./words/headerWords";

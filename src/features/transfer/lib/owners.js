@@ -1,5 +1,5 @@
 // Whose row is this: someone who is already in the app, someone from an earlier row, or a namesake?
-import {CELEBRATION_TYPES} from "../../../shared/domain/constants";
+import {CELEBRATION_TYPES} from "../../../shared/domain/eventTypes";
 import {groupBy} from "../../../shared/domain/lookups";
 
 const isBirthday = ({fields}) => fields.type === "birthday";

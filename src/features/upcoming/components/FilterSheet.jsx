@@ -3,7 +3,7 @@ import ChipGroup from "../../../shared/components/ChipGroup";
 import Field from "../../../shared/components/Field";
 import GroupChips from "../../../shared/components/GroupChips";
 import Sheet from "../../../shared/components/Sheet";
-import {RULE_TYPES} from "../../../shared/domain/constants";
+import {RULE_TYPES} from "../../../shared/domain/eventTypes";
 import {EVENT_STYLES} from "../../../shared/styles/eventStyles";
 import {useTheme} from "../../../shared/styles/theme";
 

@@ -1,5 +1,6 @@
 // The items of the Upcoming list: `{section}` headings, occurrences, `{more}` and `{person}`.
-import {CELEBRATION_TYPES, LATE_DAYS} from "../../../shared/domain/constants";
+import {LATE_DAYS} from "../../../shared/domain/constants";
+import {CELEBRATION_TYPES} from "../../../shared/domain/eventTypes";
 import {byId} from "../../../shared/domain/lookups";
 import {
   activeEvents,

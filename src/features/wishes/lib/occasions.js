@@ -1,4 +1,4 @@
-import {CELEBRATION_TYPES} from "../../../shared/domain/constants";
+import {CELEBRATION_TYPES} from "../../../shared/domain/eventTypes";
 import {nextOccurrenceOf} from "../../../shared/domain/occurrences";
 import {wishableOccurrenceOf} from "../../../shared/domain/wishLogs";
 

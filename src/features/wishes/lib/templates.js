@@ -1,4 +1,4 @@
-import {EVENT_TYPES} from "../../../shared/domain/constants";
+import {EVENT_TYPES} from "../../../shared/domain/eventTypes";
 import {byId} from "../../../shared/domain/lookups";
 import {t} from "../../../shared/i18n/i18n";
 

@@ -1,4 +1,4 @@
-import {EVENT_TYPES} from "../../../shared/domain/constants";
+import {EVENT_TYPES} from "../../../shared/domain/eventTypes";
 import {builtInTemplates, fillTemplate, templatesFor} from "./templates";
 
 test.each([
