@@ -21,11 +21,11 @@ const DATA = family({Eva: "1990-03-10", Jan: "06-24"});
 
 test("data from a newer version is refused, with nothing written or cancelled", async () => {
   await launch({data: DATA});
-  AsyncStorage.values.set("records/index", '{"formatVersion":2}');
+  AsyncStorage.values.set("records/index", '{"formatVersion":99}');
   const before = new Map(AsyncStorage.values);
   await relaunch();
   expect(screen.getByText("Please update the app")).toBeOnTheScreen();
-  expect(() => changeSettings({theme: "dark"})).toThrow("Your data has not been opened yet.");
+  expect(() => changeSettings({theme: "dark"})).toThrow("errors.notLoaded");
   expect(AsyncStorage.values).toEqual(before);
   expect(notifier.pending()).toHaveLength(2);
 });

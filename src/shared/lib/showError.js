@@ -1,3 +1,4 @@
+import {errorText} from "../i18n/errorText";
 import {t} from "../i18n/i18n";
 import {showMessage} from "../stores/dialogStore";
 import {reportError} from "./crashReports";
@@ -5,10 +6,6 @@ import {UserError} from "./userError";
 
 /** Tells the user why an action failed. What the app did not foresee is also reported. */
 export function showError(error) {
-  const foreseen = error instanceof UserError;
-  if (!foreseen) reportError(error);
-  return showMessage({
-    title: t("errors.title"),
-    message: foreseen ? error.message : t("errors.unexpected"),
-  });
+  if (!(error instanceof UserError)) reportError(error);
+  return showMessage({title: t("errors.title"), message: errorText(error)});
 }

@@ -1,9 +1,8 @@
-import {t} from "../i18n/i18n";
-
-/** A refusal that the user can act on. Its message is in the app's language. */
+/** A refusal that the user can act on. `errorText` puts its key and values into words. */
 export class UserError extends Error {
   constructor(key, values) {
-    super(t(key, values));
+    super(key);
     this.key = key;
+    this.values = values;
   }
 }

@@ -9,6 +9,7 @@ export const useDevice = createSavedStore(
   z.object({
     onboarded: z._default(z.boolean(), false),
     permissionAsked: z._default(z.boolean(), false),
+    exactAlarmAsked: z._default(z.boolean(), false),
     lastOpenedAt: z.optional(z.number()),
     seenUnreadable: z._default(z.number(), 0),
     entitlement: z._default(entitlementSchema, FREE_ENTITLEMENT),

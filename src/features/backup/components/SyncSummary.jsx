@@ -7,6 +7,7 @@ import {useTranslation} from "react-i18next";
 import Notice from "../../../shared/components/Notice";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
+import {errorText} from "../../../shared/i18n/errorText";
 import {useSetting} from "../../../shared/stores/recordStore";
 import {stateOf, troubleOf} from "../lib/syncState";
 import {formatMoment} from "../lib/wording";
@@ -43,7 +44,7 @@ export default function SyncSummary() {
           }
         />
       </RowGroup>
-      {trouble && <Notice message={trouble.message} />}
+      {trouble && <Notice message={errorText(trouble)} />}
       {question && (
         <Notice title={t(`backup.questions.${question.kind}`)} message={t("backup.chooseHelp")} />
       )}

@@ -1,3 +1,4 @@
+import {errorText} from "../../../shared/i18n/errorText";
 import {t} from "../../../shared/i18n/i18n";
 import {showMessage} from "../../../shared/stores/dialogStore";
 import {DriveError} from "./drive/driveError";
@@ -16,8 +17,8 @@ export function stateOf({online, working, pending, question}, trouble) {
   return pending ? "waiting" : "done";
 }
 
-export const announceStop = ({message}) =>
+export const announceStop = (error) =>
   showMessage({
     title: t("backup.states.stopped"),
-    message: `${message}\n${t("backup.whereToFix")}`,
+    message: `${errorText(error)}\n${t("backup.whereToFix")}`,
   });

@@ -131,7 +131,7 @@ test("storage that the system reset is restored from the spare copy", async () =
 });
 
 test("a newer format is refused untouched", async () => {
-  const storage = createFakeStorage([["records/index", '{"formatVersion":2}']]);
+  const storage = createFakeStorage([["records/index", '{"formatVersion":99}']]);
   await expect(open(storage)).rejects.toThrow(NewerFormatError);
   expect(storage.writes).toBe(0);
 });

@@ -1,4 +1,5 @@
 import {failure, startDriveServer} from "../../../../../test/support/driveServer";
+import {errorText} from "../../../../shared/i18n/errorText";
 import {createDriveClient} from "./driveClient";
 
 // The phone's build of axios needs React Native's XMLHttpRequest.
@@ -113,7 +114,7 @@ test.each([
 test("a refusal gives Google's reason, and carries neither token nor data", async () => {
   server.script = [failure(403, "domainPolicy", "Drive apps are disabled."), "drop"];
   const [refusal, drop] = [await rejection(upload()), await rejection(upload())];
-  expect(refusal.message).toBe("Google refused the request: Drive apps are disabled.");
+  expect(errorText(refusal)).toBe("Google refused the request: Drive apps are disabled.");
   expect(Object.keys(drop).sort()).toEqual(["key", "kind"]);
 });
 
