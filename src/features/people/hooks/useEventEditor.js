@@ -3,7 +3,9 @@ import {useState} from "react";
 import {useTranslation} from "react-i18next";
 import {byId} from "../../../shared/domain/lookups";
 import {allowsType} from "../../../shared/domain/tiers";
+import {useDiscardGuard} from "../../../shared/hooks/useDiscardGuard";
 import {useDraft} from "../../../shared/hooks/useDraft";
+import {useSubmit} from "../../../shared/hooks/useSubmit";
 import {useToday} from "../../../shared/lib/clock";
 import {useTier} from "../../../shared/stores/deviceStore";
 import {confirm} from "../../../shared/stores/dialogStore";
@@ -11,7 +13,6 @@ import {useRecords} from "../../../shared/stores/recordStore";
 import {confirmRemoval} from "../../../shared/stores/removalActions";
 import {eventDraftOf, readEventDraft} from "../lib/eventForm";
 import {saveEvent} from "../stores/peopleActions";
-import {useSubmit} from "./useSubmit";
 
 /** Edits `eventId`, or adds an event of `type` to `personId` or to no one. */
 export function useEventEditor({eventId, personId, type = "other"} = {}) {
@@ -36,10 +37,12 @@ export function useEventEditor({eventId, personId, type = "other"} = {}) {
       cancelLabel: t("event.deceasedNo"),
     });
 
-  async function save(release) {
+  const release = useDiscardGuard(form.changed);
+
+  async function save() {
     if (isLocked(fields.type)) {
       openPaywall();
-      return;
+      return false;
     }
     const isNewMemorial = fields.type === "memorial" && event?.type !== "memorial";
     const markDeceased = isNewMemorial && person && !person.deceased && (await askIfDeceased());
@@ -48,11 +51,11 @@ export function useEventEditor({eventId, personId, type = "other"} = {}) {
     navigation.goBack();
   }
 
-  const saving = useSubmit({changed: form.changed, errors, save});
+  const saving = useSubmit({errors, save, toastErrors: true});
 
   async function remove() {
     if (!(await confirmRemoval({eventIds: [event.id]}))) return;
-    saving.release();
+    release();
     navigation.goBack();
   }
 

@@ -1,12 +1,13 @@
 import {useNavigation} from "@react-navigation/native";
 import {byId, byPerson} from "../../../shared/domain/lookups";
 import {isAtPeopleLimit} from "../../../shared/hooks/useAddPerson";
+import {useDiscardGuard} from "../../../shared/hooks/useDiscardGuard";
 import {useDraft} from "../../../shared/hooks/useDraft";
+import {useSubmit} from "../../../shared/hooks/useSubmit";
 import {useToday} from "../../../shared/lib/clock";
 import {useRecords} from "../../../shared/stores/recordStore";
 import {personDraftOf, readPersonDraft} from "../lib/personForm";
 import {savePerson} from "../stores/peopleActions";
-import {useSubmit} from "./useSubmit";
 
 export function usePersonEditor({personId, ...prefill} = {}) {
   const navigation = useNavigation();
@@ -17,15 +18,17 @@ export function usePersonEditor({personId, ...prefill} = {}) {
   });
   const {errors, ...values} = readPersonDraft(form.draft, useToday());
 
-  async function save(release) {
+  const release = useDiscardGuard(form.changed);
+
+  async function save() {
     if (!personId && isAtPeopleLimit()) {
       navigation.navigate("Paywall", {feature: "unlimited"});
-      return;
+      return false;
     }
     await savePerson(personId, values, form.draft.newPhoto);
     release();
     navigation.goBack();
   }
 
-  return {...form, ...useSubmit({changed: form.changed, errors, save}), isNew: !personId};
+  return {...form, ...useSubmit({errors, save, toastErrors: true}), isNew: !personId};
 }

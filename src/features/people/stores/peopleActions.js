@@ -1,15 +1,12 @@
 import {byId, byPerson} from "../../../shared/domain/lookups";
 import {planRemoval} from "../../../shared/domain/removal";
-import {currentDay, timestamp} from "../../../shared/lib/clock";
+import {timestamp} from "../../../shared/lib/clock";
 import {reportError} from "../../../shared/lib/crashReports";
 import {newId} from "../../../shared/lib/newId";
 import {deletePhoto, writePhoto} from "../../../shared/lib/photos/photoFiles";
 import {changeRecords, useRecords, withRecord} from "../../../shared/stores/recordStore";
-import {editedEvent} from "../lib/editedEvent";
+import {withEvent} from "../../../shared/stores/eventActions";
 import {firstOfType} from "../lib/personForm";
-
-const withEvent = (events, old, changes) =>
-  withRecord(events, "events", editedEvent(old ?? {id: newId()}, changes, currentDay()));
 
 function withPerson(people, id, fields) {
   const old = byId(people).get(id) ?? {id, createdAt: timestamp()};

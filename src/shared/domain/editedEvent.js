@@ -1,4 +1,4 @@
-import {isoOf} from "../../../shared/domain/days";
+import {isoOf} from "./days";
 
 /** The event with its changes. A new date restarts `trackedSince`, so an edit cannot break a streak. */
 export function editedEvent(old, changes, today) {
