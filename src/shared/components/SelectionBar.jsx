@@ -10,9 +10,9 @@ import Typography from "./Typography";
 export default function SelectionBar({selection, allIds, onDelete}) {
   const {t} = useTranslation();
   const {chosen, choose, stop} = selection;
-  // Only what the list shows can be deleted, even if a search has since hidden some of the choice.
-  const ids = allIds.filter((id) => chosen.has(id));
-  const hasAll = ids.length === allIds.length;
+  // What a search has since hidden stays ticked.
+  const ids = [...chosen];
+  const hasAll = ids.length > 0 && allIds.every((id) => chosen.has(id));
   return (
     <View className="flex-row flex-wrap items-center gap-1 border-t border-line bg-card py-2 pl-2 pr-4">
       <IconButton icon={X} label={t("selection.stop")} onPress={stop} />
@@ -23,7 +23,7 @@ export default function SelectionBar({selection, allIds, onDelete}) {
         compact
         kind="quiet"
         label={t(hasAll ? "selection.none" : "selection.all")}
-        onPress={() => choose(hasAll ? [] : allIds)}
+        onPress={() => choose(hasAll ? [] : [...ids, ...allIds])}
       />
       <IconButton
         icon={Trash}

@@ -11,3 +11,13 @@ export function fold(text) {
     .replace(/\s+/g, " ")
     .trim();
 }
+
+export const wordsOf = (text) => text.split(/[\s,.?!()"„“”/&+-]+/).filter(Boolean);
+
+/** The first letters of the first two words. A remark in brackets is no part of a name. */
+export function initialsOf(name) {
+  const lettersOf = (text) => text.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
+  const outside = lettersOf(name.replace(/\(.*?\)|\[.*?\]/g, " "));
+  const letters = outside.length > 0 ? outside : lettersOf(name);
+  return (letters.slice(0, 2).join("") || (Array.from(name.trim())[0] ?? "")).toUpperCase();
+}

@@ -13,27 +13,35 @@ const DAY_STYLES = {
   monthShort: {month: "short"},
   monthNarrow: {month: "narrow"},
   weekday: {weekday: "long"},
+  weekdayShort: {weekday: "short"},
   weekdayNarrow: {weekday: "narrow"},
 };
 const A_SUNDAY = 3;
+const NO_BREAK_SPACE = "\u00a0";
 
 const formatters = new Map();
 
-function remembered(name, build) {
+function cachedFormatter(name, build) {
   const key = `${i18n.language} ${name}`;
   if (!formatters.has(key)) formatters.set(key, build(i18n.language));
   return formatters.get(key);
 }
 
 const dateFormat = (name, options) =>
-  remembered(name, (locale) => new Intl.DateTimeFormat(locale, {...options, timeZone: "UTC"}));
+  cachedFormatter(name, (locale) => new Intl.DateTimeFormat(locale, {...options, timeZone: "UTC"}));
 
 export const formatDay = (day, style = "dayMonth") =>
   dateFormat(style, DAY_STYLES[style]).format(day * DAY_MS);
 
+/** `formatDay` for a screen: a line never breaks between the day and its month. */
+export function formatDayUnbroken(day, style = "dayMonth") {
+  const together = formatDay(day, DAY_STYLES[style].month === "short" ? "short" : "dayMonth");
+  return formatDay(day, style).replace(together, together.replace(/ /g, NO_BREAK_SPACE));
+}
+
 /** A stored date, with its year when it has one. */
 export const formatDate = ({year, month, day}) =>
-  formatDay(dayOf(year ?? LEAP_YEAR, month, day), year ? "full" : "dayMonth");
+  formatDayUnbroken(dayOf(year ?? LEAP_YEAR, month, day), year ? "full" : "dayMonth");
 
 /** `month` runs from 1 to 12. */
 export function formatMonth(month, style = "month") {
@@ -59,11 +67,12 @@ export function formatTime(minutes) {
 }
 
 export const formatNumber = (value, options = {}) =>
-  remembered(JSON.stringify(options), (locale) => new Intl.NumberFormat(locale, options)).format(
-    value,
-  );
+  cachedFormatter(
+    JSON.stringify(options),
+    (locale) => new Intl.NumberFormat(locale, options),
+  ).format(value);
 
 export function sortByName(records) {
-  const collator = remembered("collator", (locale) => new Intl.Collator(locale));
+  const collator = cachedFormatter("collator", (locale) => new Intl.Collator(locale));
   return [...records].sort((a, b) => collator.compare(a.name, b.name));
 }

@@ -8,7 +8,7 @@ import {
   upcomingOccurrences,
 } from "../../../shared/domain/occurrences";
 import {rememberEach, rememberLast} from "../../../shared/domain/remember";
-import {search} from "../../../shared/domain/search";
+import {searchOrGuess} from "../../../shared/domain/search";
 import {wishLogOf} from "../../../shared/domain/wishLogs";
 import {nameOf} from "../../../shared/i18n/phrases";
 
@@ -42,7 +42,11 @@ export function upcomingItems(records, today, {query = "", groupId, type, allMis
   const events = activeEvents(records);
   const all = upcomingOccurrences(records, today);
   const hits = query.trim()
-    ? search(searchable(records.people, events, records.settings.locale), query)
+    ? searchOrGuess(
+        searchable(records.people, events, records.settings.locale),
+        query,
+        records.groups,
+      ).matches
     : null;
   const found = hits && byId(hits);
   const inGroup = (personId) => !groupId || byId(records.people).get(personId)?.groupId === groupId;
