@@ -1,6 +1,6 @@
 jest.mock("expo-contacts", () => require("../fakeContacts"));
 jest.mock("expo-document-picker", () => ({
-  getDocumentAsync: jest.fn(async () => ({canceled: true, assets: null})),
+  getDocumentAsync: jest.fn(require("../fakeDocumentPicker").getDocumentAsync),
 }));
 // Where the decoder finds Node's Buffer it trusts the global TextDecoder, which under Expo knows
 // only UTF-8. A phone has no Buffer, so it is hidden while the library loads.

@@ -1,13 +1,14 @@
 import {useState} from "react";
 import {currentDay} from "../../../shared/lib/clock";
+import {pickFile} from "../../../shared/lib/pickFile";
 import {showError} from "../../../shared/lib/showError";
 import {UserError} from "../../../shared/lib/userError";
 import {useRecords} from "../../../shared/stores/recordStore";
 import {withOrders} from "../lib/columns";
 import {contactsSource} from "../lib/contactsSource";
 import {readContacts, shareMoreContacts} from "../lib/device/contacts";
-import {pickFile} from "../lib/device/pickFile";
 import {createPlanner, guessSheets} from "../lib/importer";
+import {MAX_BYTES} from "../lib/limits";
 import {NOT_UTF8, openFile} from "../lib/openFile";
 import {saveImport} from "../stores/transferActions";
 
@@ -63,7 +64,8 @@ export function useImport(run) {
     ...state,
     fromContacts,
     changeColumn,
-    fromFile: () => pickFile().then((file) => file && readFile(file), showError),
+    fromFile: () =>
+      pickFile({maxBytes: MAX_BYTES}).then((file) => file && readFile(file), showError),
     chooseEncoding: (encoding) => readFile(state.file, encoding),
     shareMore: () => shareMoreContacts().then(fromContacts, showError),
     reset: () => setState(START),

@@ -203,7 +203,7 @@ const listOf = (count) =>
   `Name,Date\n${Array.from({length: count}, (_, n) => `P${n},1990-03-10`).join("\n")}`;
 
 test.each([
-  ["transfer.refusals.tooLarge", () => fileOf(Buffer.alloc(20 * 1024 * 1024 + 1))],
+  ["pickFile.tooLarge", () => fileOf(Buffer.alloc(20 * 1024 * 1024 + 1))],
   ["transfer.refusals.tooManyRows", () => listOf(20001)],
   ["errors.tooManyPeople", () => listOf(MAX_PEOPLE + 1)],
   ["transfer.refusals.openQuote", () => 'Name,Date\n"Eva,1990-03-10\nJan,1985-11-30'],

@@ -8,8 +8,7 @@ const MAX_COLUMNS = 500;
 export const HEAD_ROWS = 30;
 
 export function assertSize(bytes, limit = MAX_BYTES) {
-  if (bytes > limit)
-    throw new UserError("transfer.refusals.tooLarge", {limit: MAX_BYTES / MEGABYTE});
+  if (bytes > limit) throw new UserError("pickFile.tooLarge", {limit: MAX_BYTES / MEGABYTE});
 }
 
 export function assertRowCount(count) {
