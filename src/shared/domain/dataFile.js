@@ -1,6 +1,7 @@
 // The one format of the JSON export, the Drive backup and the spare copy on the phone.
 import {UserError} from "../lib/userError";
 import {FORMAT_VERSION} from "./constants";
+import {migrateRecords} from "./migrations";
 import {assertWithinLimits, readRecords} from "./records";
 
 /** `photos` maps a person's `photoUri` to a base64 JPEG. */
@@ -25,11 +26,9 @@ export function readDataFile(file) {
   }
   if (file.formatVersion > FORMAT_VERSION) throw new UserError("errors.newerFormat");
   assertWithinLimits(file);
-  const {records, rejected} = readRecords(file);
-  if (rejected.length > 0) {
-    const {collection, position, field} = rejected[0];
-    throw new UserError("errors.invalidRecord", {collection, position, field});
-  }
+  const {records} = readRecords(file, (place) => {
+    throw new UserError("errors.invalidRecord", place);
+  });
   const photos = Object.entries(file.photos ?? {}).filter(([, data]) => typeof data === "string");
-  return {records, photos: Object.fromEntries(photos)};
+  return {records: migrateRecords(records), photos: Object.fromEntries(photos)};
 }

@@ -31,6 +31,17 @@ export function nextDayOf(event, from, fromYear = yearOf(from)) {
   return yearlyDayFrom(event, from, notStarted ? event.year : fromYear);
 }
 
+/** Every day of the event from `from` to `last`. */
+export function daysOfEvent(event, from, last) {
+  const days = [];
+  let day = nextDayOf(event, from);
+  while (day !== null && day <= last) {
+    days.push(day);
+    day = nextDayOf(event, day + 1);
+  }
+  return days;
+}
+
 export function occurrenceOn(event, day, year = yearOf(day)) {
   const start = event.repeat === "once" ? null : startYearOf(event);
   return {event, day, years: start === null ? null : year - start};

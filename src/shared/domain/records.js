@@ -1,4 +1,4 @@
-// "Records" is everything the user keeps: the collections below, and `settings`.
+// "Records" is everything the user keeps: the lists below, and `settings`.
 import {compile} from "zod/mini";
 import {UserError} from "../lib/userError";
 import {MAX_EVENTS, MAX_PEOPLE} from "./constants";
@@ -13,6 +13,7 @@ import {
   personSchema,
   reminderRuleSchema,
   settingsSchema,
+  streakDaySchema,
   wishLogSchema,
   wishTemplateSchema,
 } from "./schemas";
@@ -23,6 +24,7 @@ const compiled = rememberEach((schema) => compile(schema));
 
 const idOf = (record) => record.id;
 
+/** The lists that the user edits. */
 export const COLLECTIONS = {
   people: {schema: personSchema, keyOf: idOf},
   events: {schema: eventSchema, keyOf: idOf},
@@ -36,18 +38,26 @@ export const COLLECTIONS = {
   christmasSettings: {schema: christmasSettingsSchema, keyOf: (entry) => entry.year},
 };
 
+/** All that is stored. The streak's past grows with time alone, so it is no edit to sync or merge. */
+export const STORED_LISTS = {
+  ...COLLECTIONS,
+  streakDays: {schema: streakDaySchema, keyOf: (entry) => entry.date},
+};
+
 /**
  * Validates untrusted collections and settings. Whatever fails comes back whole in `rejected`, as
- * `{collection, position, field, value}`, and does not stop the rest.
+ * `{collection, position, field, value}`, and stops the rest only if `onReject` throws.
  */
-export function readRecords(source) {
+export function readRecords(source, onReject) {
   const records = {};
   const rejected = [];
-  const reject = (collection, position, value, field) =>
+  const reject = (collection, position, value, field) => {
+    onReject?.({collection, position, field});
     rejected.push({collection, position, field, value});
+  };
   const firstField = (error) => error.issues[0].path.join(".");
 
-  for (const [name, {schema, keyOf}] of Object.entries(COLLECTIONS)) {
+  for (const [name, {schema, keyOf}] of Object.entries(STORED_LISTS)) {
     const values = source[name] ?? [];
     const accepted = new Map();
     if (!Array.isArray(values)) reject(name, 1, values, name);

@@ -12,6 +12,8 @@ const withDefault = (schema, value) =>
 const text = (limit) => z.string().check(z.maxLength(limit));
 const filled = (limit) => text(limit).check(z.regex(/\S/));
 const whole = (low, high) => z.int().check(z.gte(low), z.lte(high));
+// The length comes first, so that an endless list is refused without a look at its items.
+const list = (item, limit) => z.pipe(z.array(z.unknown()).check(z.maxLength(limit)), z.array(item));
 
 const id = z.string().check(z.minLength(1), z.maxLength(100));
 const year = whole(1000, 9999);
@@ -24,7 +26,7 @@ const timeOfDay = z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
 const leadFields = {
   enabled: withDefault(z.boolean(), true),
   leadDays: z.pipe(
-    z.array(z.literal(LEAD_DAYS)),
+    list(z.literal(LEAD_DAYS), 100),
     z.transform((chosen) => LEAD_DAYS.filter((lead) => chosen.includes(lead))),
   ),
 };
@@ -43,7 +45,7 @@ export const personSchema = z.object({
   // A file name in the app's photo folder: the folder's own path changes when iOS updates the app.
   photoUri: optional(text(1000)),
   groupId: optional(id),
-  labels: withDefault(z.array(text(MAX_LENGTH.label)).check(z.maxLength(MAX_LABELS)), []),
+  labels: withDefault(list(text(MAX_LENGTH.label), MAX_LABELS), []),
   note: optional(text(MAX_LENGTH.text)),
   deceased: optional(z.boolean()),
   createdAt: optional(instant),
@@ -84,6 +86,18 @@ export const wishLogSchema = z.object({
   occurrenceYear: year,
   wishedAt: instant,
   onTime: z.boolean(),
+  // The day of the celebration. The migration gives one to the logs of format 1.
+  date: optional(date),
+  // Unticked after its day, and kept so that a new tick is still on time.
+  undone: optional(z.boolean()),
+});
+
+// A day that has ended, with its on-time wishes and its misses. Only the latest days keep `marks`.
+export const streakDaySchema = z.object({
+  date,
+  wished: whole(0, 1e6),
+  missed: whole(0, 1e6),
+  marks: optional(list(z.object({eventId: id, wished: z.boolean()}), 100)),
 });
 
 export const wishTemplateSchema = z.object({

@@ -1,18 +1,20 @@
 import {LATE_DAYS} from "./constants";
 import {CELEBRATION_TYPES} from "./eventTypes";
-import {yearOf} from "./days";
+import {isoOf} from "./days";
 import {groupBy} from "./lookups";
 import {nextDayOf, occurrenceOn} from "./occurrences";
 import {rememberEach} from "./remember";
 
-export const wishLogsByEvent = rememberEach((logs) => groupBy(logs, (log) => log.eventId));
+const wishLogsByEvent = rememberEach((logs) => groupBy(logs, (log) => log.eventId));
 
-export function wishLogOf(wishLogs, {event, day}) {
-  const year = yearOf(day);
-  return wishLogsByEvent(wishLogs)
-    .get(event.id)
-    ?.find((log) => log.occurrenceYear === year);
-}
+/** A wish belongs to its date, so it stays behind when the event's date is corrected. */
+export const isLogOf = (log, {event, day}) => log.eventId === event.id && log.date === isoOf(day);
+
+/** The log that shows the celebration as Wished, if any. */
+export const wishLogOf = (wishLogs, occurrence) =>
+  wishLogsByEvent(wishLogs)
+    .get(occurrence.event.id)
+    ?.find((log) => !log.undone && isLogOf(log, occurrence));
 
 /** The celebration that can be marked Wished now: today's, or one of the last three days. */
 export function wishableOccurrenceOf(event, today) {

@@ -2,16 +2,20 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import {getLocales} from "expo-localization";
 import {create} from "zustand";
 import {upsert} from "../domain/lookups";
+import {migrateRecords} from "../domain/migrations";
 import {assertWithinLimits, COLLECTIONS, emptyRecords} from "../domain/records";
 import {settingsSchema} from "../domain/schemas";
+import {settleStreakDays} from "../domain/streakDays";
 import {setLocale} from "../i18n/i18n";
 import {suggestRegion} from "../i18n/regions";
+import {currentDay} from "../lib/clock";
 import {reportError} from "../lib/crashReports";
 import {createRecordArchive} from "../lib/storage/recordArchive";
 import {NewerFormatError} from "../lib/storage/shelf";
 import {readSpareCopy, writeSpareCopy} from "../lib/storage/spareCopy";
 import {createTaskQueue} from "../lib/taskQueue";
 import {UserError} from "../lib/userError";
+import {currentTier, useDevice} from "./deviceStore";
 
 const SPARE_COPY_DELAY_MS = 5000;
 
@@ -28,21 +32,48 @@ export const useStorageStatus = create(() => ({
 }));
 
 const archive = createRecordArchive(AsyncStorage, readSpareCopy);
-const inTurn = createTaskQueue();
+const enqueue = createTaskQueue();
 let saved = null;
 let spareCopyTimer = null;
 
-useRecords.subscribe(({settings}) => setLocale(settings.locale));
+const isReady = () => useStorageStatus.getState().phase === "ready";
+const applyLanguage = ({settings}) => setLocale(settings.locale);
+
+/** Keeps the translator on the language of the settings. A second call changes nothing. */
+export const followLanguageSetting = () => useRecords.subscribe(applyLanguage);
+
+/** The records with the streak settled up to yesterday, which must come before any change. */
+function settledRecords(tier = currentTier()) {
+  const records = useRecords.getState();
+  const streakDays = settleStreakDays(records, {today: currentDay(), tier});
+  return streakDays === records.streakDays ? records : {...records, streakDays};
+}
+
+function settleStreak(tier) {
+  const records = settledRecords(tier);
+  if (records.events.length > 0) useRecords.setState(records, true);
+}
+
+// The days that have ended are judged by the tier that they had.
+function settleOnTierChange(device, old) {
+  if (!isReady() || device.entitlement.tier === old.entitlement.tier) return;
+  settleStreak(old.entitlement.tier);
+  saveRecords();
+}
 
 export const loadRecords = () =>
-  inTurn(async () => {
+  enqueue(async () => {
     try {
+      followLanguageSetting();
       const {records, isNew, ...findings} = await archive.load();
       if (isNew) records.settings = settingsSchema.parse(suggestRegion(getLocales()));
-      useRecords.setState(records, true);
-      saved = findings.recovered ? null : useRecords.getState();
+      saved = findings.recovered ? null : records;
+      useRecords.setState(migrateRecords(records), true);
+      // Later days can wait for the next change, since nothing that they depend on moves until then.
+      if (records.streakDays.length === 0) settleStreak();
+      useDevice.subscribe(settleOnTierChange);
       useStorageStatus.setState({phase: "ready", saveFailed: false, ...findings});
-      if (findings.recovered) saveRecords();
+      if (useRecords.getState() !== saved) saveRecords();
     } catch (error) {
       const newer = error instanceof NewerFormatError;
       if (!newer) reportError(error);
@@ -60,9 +91,9 @@ export async function flushSpareCopy() {
 
 /** Resolves to whether all changes so far are stored. A failure also shows as a banner. */
 export const saveRecords = () =>
-  inTurn(async () => {
+  enqueue(async () => {
     const records = useRecords.getState();
-    if (useStorageStatus.getState().phase !== "ready") return false;
+    if (!isReady()) return false;
     try {
       if (records !== saved) {
         await archive.save(records);
@@ -81,16 +112,17 @@ export const saveRecords = () =>
  * UserError past the limits. When the save fails, the change stays in memory for the next try.
  */
 export function changeRecords(recipe) {
-  if (useStorageStatus.getState().phase !== "ready") throw new UserError("errors.notLoaded");
-  const changes = recipe(useRecords.getState());
+  if (!isReady()) throw new UserError("errors.notLoaded");
+  const records = settledRecords();
+  const changes = recipe(records);
   assertWithinLimits(changes);
-  useRecords.setState(changes);
+  useRecords.setState({streakDays: records.streakDays, ...changes});
   return saveRecords();
 }
 
 /** For imports and restores: when the save fails, the change is taken back and this rejects. */
 export async function changeRecordsOrNothing(recipe) {
-  const before = useRecords.getState();
+  const before = settledRecords();
   const changes = recipe(before);
   if (await changeRecords(() => changes)) return;
   const names = Object.keys(changes);

@@ -1,24 +1,30 @@
-import {yearOf} from "../domain/days";
-import {wishLogOf} from "../domain/wishLogs";
+import {isoOf, yearOf} from "../domain/days";
+import {isLogOf, wishLogOf} from "../domain/wishLogs";
 import {currentDay, timestamp} from "../lib/clock";
 import {newId} from "../lib/newId";
 import {changeRecords, putRecord, useRecords} from "./recordStore";
 
-/** Counts once. `onTime` is settled here, so later travel cannot change it. */
+/** Counts once. `onTime` is fixed here, so neither travel nor a second tick can change it. */
 export async function markWished({event, day}) {
-  if (wishLogOf(useRecords.getState().wishLogs, {event, day})) return;
+  const {wishLogs} = useRecords.getState();
+  if (wishLogOf(wishLogs, {event, day})) return;
+  const {undone: _undone, ...earlier} = wishLogs.find((log) => isLogOf(log, {event, day})) ?? {};
   await putRecord("wishLogs", {
     id: newId(),
     eventId: event.id,
     occurrenceYear: yearOf(day),
+    date: isoOf(day),
     wishedAt: timestamp(),
     onTime: currentDay() === day,
+    ...earlier,
   });
 }
 
-export const undoWished = ({event, day}) =>
+/** Takes the tick away. Once its day has ended, an on-time wish stays in the streak. */
+export const undoWished = (occurrence) =>
   changeRecords(({wishLogs}) => ({
-    wishLogs: wishLogs.filter(
-      (log) => log.eventId !== event.id || log.occurrenceYear !== yearOf(day),
-    ),
+    wishLogs: wishLogs.flatMap((log) => {
+      if (!isLogOf(log, occurrence)) return log;
+      return log.onTime && occurrence.day < currentDay() ? {...log, undone: true} : [];
+    }),
   }));

@@ -9,14 +9,21 @@ import Row from "../../../shared/components/Row";
 import Typography from "../../../shared/components/Typography";
 import {formatDay, formatNumber} from "../../../shared/i18n/format";
 import {celebrantOf} from "../../../shared/i18n/phrases";
+import {byId} from "../../../shared/domain/lookups";
+import {useRecords} from "../../../shared/stores/recordStore";
 import BigFigure from "./BigFigure";
 import Section from "./Section";
 
 const OPEN_NAMED = 3;
 
-export default function StreakCard({streak: {current, best, recent, dueToday}, people, openList}) {
+export default function StreakCard({streak: {current, best, today, ...streak}, people, openList}) {
   const {t} = useTranslation();
-  const open = dueToday.filter(({wished}) => !wished);
+  const events = byId(useRecords((records) => records.events));
+  const recent = streak.recent
+    .map((mark) => ({...mark, event: events.get(mark.eventId)}))
+    .filter(({event}) => event);
+  const open = today.due.map((event) => ({event}));
+  const dueToday = {length: today.wished + open.length};
   const openNames = open.slice(0, OPEN_NAMED).map(({event}) => celebrantOf(event, people));
   return (
     <Section title={t("stats.streak.title")}>
@@ -28,7 +35,7 @@ export default function StreakCard({streak: {current, best, recent, dueToday}, p
           <View className="flex-row flex-wrap gap-0.5">
             {recent.map(({event, day, wished}) => (
               <View
-                key={event.id}
+                key={`${event.id} ${day}`}
                 accessible
                 role="img"
                 aria-label={t(wished ? "stats.streak.hit" : "stats.streak.miss", {

@@ -12,7 +12,7 @@ export function figuresOf(allRecords, {today, tier, groupId, full = true}) {
   const occurrences = upcomingOccurrences(records, today);
   return {
     nearest: nearestEvents(occurrences, today),
-    streak: streakOf(records, {today, tier}),
+    streak: streakOf(allRecords, {today, tier}),
     ...(full && {...splitEvents(occurrences), ages: ageFigures(occurrences, today)}),
   };
 }
