@@ -1,6 +1,8 @@
 import {screen} from "@testing-library/react-native";
 import {useRecords} from "../../src/shared/stores/recordStore";
-import {launch, openTab, relaunch, returnAt, tap} from "../support/app";
+import {launch, openTab, relaunch, returnAt, settle, tap} from "../support/app";
+import {shop} from "../support/fakeBilling";
+import {notifier} from "../support/notifier";
 import {eventOn, family} from "../support/records";
 
 const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
@@ -42,6 +44,38 @@ describe("notable days", () => {
     expect(chosenIds()).toEqual(["CZ.easter", "CZ.epiphany", "CZ.mothers-day"]);
     expect(screen.queryByText(/Reminders paused/)).toBeNull();
     expect(screen.getByRole("switch", {name: /^Bonfire Night/})).not.toBeChecked();
+  });
+
+  test("the day whose switch led to the Paywall is on once Pro is bought, and not otherwise", async () => {
+    shop.reachable = true;
+    await openCatalog({notableDays: choices("CZ.easter", "CZ.epiphany", "CZ.christmas")});
+    await tap(/^Father’s Day/);
+    await tap("Back");
+    await tap(/^Mother’s Day/);
+    await tap("Subscribe");
+    await settle(1000);
+    expect(chosenIds().slice(3)).toEqual(["CZ.mothers-day"]);
+  });
+
+  test("a day chosen in another country is already on where it has the same date", async () => {
+    await openCatalog({notableDays: choices("SK.mothers-day", "PL.fathers-day")});
+    expect(screen.getByRole("switch", {name: /^Mother’s Day/})).toBeChecked();
+    expect(screen.getAllByRole("switch", {name: /^Father’s Day/})).toHaveLength(2);
+    await tap(/^Mother’s Day/);
+    expect(chosenIds()).toEqual(["PL.fathers-day"]);
+  });
+
+  test("a day stored for two countries shows and reminds once, and one switch ends it", async () => {
+    await openCatalog({notableDays: choices("SK.womens-day", "CZ.womens-day")});
+    await settle(2000);
+    const onTheDay = notifier
+      .pending()
+      .filter(({fireAt}) => new Date(fireAt).toISOString().startsWith("2027-03-08"));
+    const texts = onTheDay.map(({title, body}) => `${title} ${body}`);
+    expect(texts.join().match(/Women/g)).toHaveLength(1);
+    shows("Chosen: 1. Free includes 3.");
+    await tap(/^Women’s Day/);
+    expect(chosenIds()).toEqual([]);
   });
 });
 

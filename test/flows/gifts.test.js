@@ -1,6 +1,6 @@
-import {screen} from "@testing-library/react-native";
+import {act, screen} from "@testing-library/react-native";
 import {t} from "../../src/shared/i18n/i18n";
-import {useRecords} from "../../src/shared/stores/recordStore";
+import {changeSettings, putRecord, useRecords} from "../../src/shared/stores/recordStore";
 import {
   fillDate,
   hold,
@@ -113,7 +113,7 @@ test("the budget counts its own year, kind and currency, and warns only past 100
   await tap("Change the limit");
   await type("Limit", "");
   await tap("Save");
-  shows("Spent: £2.30");
+  shows("Spent: £2.30 + €9");
   await tap("Previous year");
   shows("Spent: £20");
 });
@@ -216,4 +216,120 @@ test("after a downgrade everything stays viewable, and adding opens the Paywall"
   shows("Reminders paused on Free");
   await expectPaywall("Add gift: Jan");
   await expectPaywall(/^Reminder for Christmas/);
+});
+
+const storedGifts = () => useRecords.getState().gifts;
+
+test("Gifts & Shopping is one tap from Upcoming", async () => {
+  await launch({tier: "pro", data: PEOPLE});
+  await tap("Gifts & Shopping");
+  shows("No gift ideas yet");
+});
+
+test("a gift bought in December and given in January has that day, and the old year's budget", async () => {
+  const bought = {status: "bought", price: 10, year: 2026};
+  const gifts = [giftOf("Anna", "Book", bought), giftOf("Jan", "Kite", bought)];
+  await openGifts({gifts}, {now: "2027-01-12T08:00:00+01:00"});
+  await tap("Shopping list", "radio");
+  await tap("Mark as given: Book");
+  await tap(/^Kite/);
+  await tap("Given", "radio");
+  await tap("Save");
+  const given = {status: "given", year: 2026, givenAt: "2027-01-12"};
+  expect(storedGifts()).toMatchObject([given, given]);
+  await tap("History", "radio");
+  ["Given · £10 · 12 January 2027", "Spent: £0"].forEach(shows);
+  await tap("Previous year");
+  shows("Spent: £20");
+});
+
+test("an idea left over from last Christmas is bought for this one", async () => {
+  const leftOver = {occasion: "christmas", price: 10, year: 2026};
+  await openGifts({gifts: [giftOf("Anna", "Sledge", leftOver), giftOf("Jan", "Skis", leftOver)]});
+  await tap(/^Skis/);
+  await tap("Bought", "radio");
+  await tap("Save");
+  await tap("Add to the shopping list: Sledge");
+  shows("Moved to Christmas 2027");
+  await tap("Shopping list", "radio");
+  await tap("Bought: Sledge");
+  await tap(/Christmas view/);
+  shows("Spent: £20");
+});
+
+test("an old gift is not warned of the same title given later", async () => {
+  const given = (year) => giftOf("Anna", "Scarf", {id: `${year}`, status: "given", year});
+  await openGifts({gifts: [given(2024), given(2026)]});
+  await tap("History", "radio");
+  await tap("Given · 2024");
+  lacks("You have given this before");
+  await tap("Close");
+  await tap("Given · 2026");
+  shows("Already given in 2024");
+});
+
+test("without a budget, the spending stays through a change of country", async () => {
+  const gifts = [giftOf("Anna", "Book", {status: "bought", price: 500, currency: "CZK"})];
+  await openGifts({gifts, settings: {country: "CZ"}});
+  await act(() => changeSettings({country: "DE"}));
+  shows(/^Spent: CZK.500$/);
+  await tap("Set a limit");
+  await type("Limit", "800");
+  await tap("Save");
+  shows(/^Spent: CZK.500 of CZK.800$/);
+});
+
+test.each([
+  ["2027-12-10T08:00:00+01:00", "10 December 2027 · 09:00"],
+  ["2027-12-10T10:00:00+01:00", "11 December 2027 · 09:00"],
+])("at %s the Christmas reminder proposes a day that it accepts", async (now, proposed) => {
+  await openChristmas({}, {now});
+  await tap(/^Reminder for Christmas 2027/);
+  await tap("Save");
+  shows(proposed);
+});
+
+test("ticks do not carry over to another list", async () => {
+  await openGifts({gifts: [giftOf("Anna", "Book")]});
+  await hold(/^Book/);
+  await tap("History", "radio");
+  expect(screen.queryByRole("button", {name: "Delete selected"})).toBeNull();
+});
+
+describe("a sheet saves only what was changed in it, when a sync arrives meanwhile", () => {
+  const arrives = (name, record) => act(() => putRecord(name, record));
+
+  test("a gift", async () => {
+    const book = giftOf("Anna", "Book");
+    await openGifts({gifts: [book]});
+    await tap(/^Book/);
+    await arrives("gifts", {...book, price: 12, status: "given", givenAt: "2027-03-01"});
+    await type("Gift", "Atlas");
+    await tap("Save");
+    expect(storedGifts()).toMatchObject([
+      {title: "Atlas", price: 12, status: "given", givenAt: "2027-03-01"},
+    ]);
+  });
+
+  test("a budget", async () => {
+    const budget = {year: 2027, kind: "general", limit: 100, currency: "GBP"};
+    await openGifts({budgets: [budget]});
+    await tap("Change the limit");
+    await arrives("budgets", {...budget, currency: "EUR"});
+    await type("Limit", "150");
+    await tap("Save");
+    shows("Spent: €0 of €150");
+  });
+
+  test("the Christmas reminder", async () => {
+    const reminder = {year: 2027, enabled: true, reminderDate: "2027-12-01"};
+    await openChristmas({christmasSettings: [reminder]});
+    await tap(/^Reminder for Christmas 2027/);
+    await arrives("christmasSettings", {...reminder, reminderDate: "2027-11-15"});
+    await tap("Remind me");
+    await tap("Save");
+    expect(useRecords.getState().christmasSettings).toEqual([
+      {year: 2027, enabled: false, reminderDate: "2027-11-15"},
+    ]);
+  });
 });

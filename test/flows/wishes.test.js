@@ -1,6 +1,7 @@
-import {screen} from "@testing-library/react-native";
+import {act, screen} from "@testing-library/react-native";
+import {Platform} from "react-native";
 import Share from "react-native-share";
-import {useRecords} from "../../src/shared/stores/recordStore";
+import {putRecord, useRecords} from "../../src/shared/stores/recordStore";
 import {hold, launch, openTab, relaunch, tap, type} from "../support/app";
 import {family} from "../support/records";
 
@@ -40,6 +41,7 @@ test("a template is filled, edited and shared, and then Wished is offered", asyn
 test("an unknown age never shows, and a day still to come is not offered as Wished", async () => {
   await writeTo("06-01", {wishTemplates: [{id: "own", text: "Happy {age}th birthday, {name}!"}]});
   expect(screen.queryByText(/\{age\}|today!/)).toBeNull();
+  await tap("Happy birthday, Eva!", "radio");
   await tap("Share");
   expect(lastShared()).toBe("Happy birthday, Eva!");
   expect(screen.queryByText("Did you send your wishes?")).toBeNull();
@@ -76,4 +78,41 @@ test("templates are added, edited and deleted, and built-in ones can come back",
   await tap("Bring back the ready-made templates");
   expect(screen.getByText(/^Happy name day/)).toBeOnTheScreen();
   expect(useRecords.getState().wishTemplates).toEqual([]);
+});
+
+test("four days after a 40th birthday, the wish is for 40", async () => {
+  await writeTo({birthday: "1987-03-01", nameday: "12-24"});
+  expect(screen.getByText(/^40 today!/)).toBeOnTheScreen();
+});
+
+test("a name day gets a name-day wish first, and an own text loses its sentence on age", async () => {
+  const own = {id: "own", text: "Happy birthday, {name}! You are {age} years old."};
+  await writeTo({name: "Eva Malá", nameday: "03-05"}, {wishTemplates: [own]});
+  expect(screen.getByDisplayValue(/^Happy name day, Eva!/)).toBeOnTheScreen();
+  expect(screen.getByText("Happy birthday, Eva!")).toBeOnTheScreen();
+});
+
+test("on Android a share reported as dismissed still offers Wished, and Not yet keeps the text", async () => {
+  await writeTo("1990-03-05");
+  await type("Message", "Mine");
+  const android = jest.replaceProperty(Platform, "OS", "android");
+  Share.open.mockResolvedValueOnce({dismissedAction: true});
+  await tap("Share");
+  android.restore();
+  await tap("Not yet");
+  await tap("Back");
+  expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
+});
+
+test("a template's sheet saves only what was changed in it", async () => {
+  const own = {id: "own", text: "Cheers!", eventType: null};
+  await launch({tier: "pro", data: {wishTemplates: [own]}});
+  await openTemplates();
+  await tap("Cheers!");
+  await act(() => putRecord("wishTemplates", {...own, text: "From the other phone"}));
+  await tap("Name day", "radio");
+  await tap("Save");
+  expect(useRecords.getState().wishTemplates).toMatchObject([
+    {text: "From the other phone", eventType: "nameday"},
+  ]);
 });

@@ -1,9 +1,11 @@
 import {File, Paths} from "expo-file-system";
+import {Platform} from "react-native";
 import Share from "react-native-share";
 
 async function openShareSheet(content) {
   const {dismissedAction} = await Share.open({...content, failOnCancel: false});
-  return dismissedAction ? "cancelled" : "shared";
+  // Android reports many a finished share as dismissed: most apps answer RESULT_CANCELED.
+  return dismissedAction && Platform.OS !== "android" ? "cancelled" : "shared";
 }
 
 /** Resolves to "shared" or "cancelled". "Shared" does not prove that anything was sent. */

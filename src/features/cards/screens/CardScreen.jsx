@@ -8,6 +8,7 @@ import Button from "../../../shared/components/Button";
 import IconButton from "../../../shared/components/IconButton";
 import Page from "../../../shared/components/Page";
 import TextField from "../../../shared/components/TextField";
+import {greetingNameOf} from "../../../shared/domain/greetingName";
 import {byId} from "../../../shared/domain/lookups";
 import {useDiscardGuard} from "../../../shared/hooks/useDiscardGuard";
 import {useDraft} from "../../../shared/hooks/useDraft";
@@ -18,6 +19,7 @@ import {useRecords} from "../../../shared/stores/recordStore";
 import DesignPicker from "../components/DesignPicker";
 import GreetingCard from "../components/GreetingCard";
 import {MAX_CARD_TEXT, tidyText} from "../lib/cardText";
+import {captureView} from "../lib/captureView";
 import {shareCard} from "../lib/shareCard";
 
 const PHOTO_PIXELS = 1280;
@@ -25,14 +27,15 @@ const WIDEST_PREVIEW = 360;
 
 export default function CardScreen({route}) {
   const {t} = useTranslation();
-  const {locked, openPaywall} = useFeature("cards");
+  const {guard} = useFeature("cards");
   const person = useRecords(({people}) => byId(people).get(route.params.personId));
+  const name = useRecords((records) => (person ? greetingNameOf(person, records) : ""));
   const {draft, edit, bind, changed} = useDraft(() => ({
-    text: t("cards.greeting", {name: person?.name ?? ""}).trim(),
+    text: t("cards.greeting", {name}).trim(),
     photo: null,
   }));
   const [design, setDesign] = useState("balloons");
-  const [sharing, setSharing] = useState(false);
+  const [capturing, setCapturing] = useState(false);
   const [sharedDraft, setSharedDraft] = useState(null);
   const card = useRef(null);
   // A multiple of four, so that the card is a whole number of points high.
@@ -44,12 +47,10 @@ export default function CardScreen({route}) {
 
   async function share() {
     Keyboard.dismiss();
-    setSharing(true);
-    await shareCard(card.current).then(
-      (outcome) => outcome === "shared" && setSharedDraft(draft),
-      (error) => void showError(error),
-    );
-    setSharing(false);
+    setCapturing(true);
+    // The button does not wait for the sheet: on Android, some apps never report back.
+    const picture = await captureView(card.current).finally(() => setCapturing(false));
+    if ((await shareCard(picture)) === "shared") setSharedDraft(draft);
   }
 
   return (
@@ -59,8 +60,8 @@ export default function CardScreen({route}) {
         <Button
           icon={Share}
           label={t("cards.share")}
-          disabled={sharing}
-          onPress={locked ? openPaywall : share}
+          disabled={capturing}
+          onPress={guard(() => share().catch(showError))}
         />
       }
     >
@@ -73,14 +74,6 @@ export default function CardScreen({route}) {
           photo={draft.photo}
         />
       </View>
-      <DesignPicker value={design} onChange={setDesign} />
-      <TextField
-        multiline
-        label={t("cards.text")}
-        hint={t("cards.length", {used: draft.text.length, limit: MAX_CARD_TEXT})}
-        maxLength={MAX_CARD_TEXT}
-        {...bind("text")}
-      />
       <View className="flex-row items-center gap-2">
         <Button
           compact
@@ -98,6 +91,14 @@ export default function CardScreen({route}) {
           />
         )}
       </View>
+      <DesignPicker value={design} onChange={setDesign} />
+      <TextField
+        multiline
+        label={t("cards.text")}
+        hint={t("cards.length", {used: draft.text.length, limit: MAX_CARD_TEXT})}
+        maxLength={MAX_CARD_TEXT}
+        {...bind("text")}
+      />
     </Page>
   );
 }

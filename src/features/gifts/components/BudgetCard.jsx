@@ -23,7 +23,7 @@ export default function BudgetCard({records, kind, year, onYear, note}) {
   const isOver = left < 0;
   const edit = () => setEditing(true);
   const notes = [
-    others.size > 0 && t("budget.otherCurrencies", {amounts: formatTotals(others)}),
+    hasLimit && others.size > 0 && t("budget.otherCurrencies", {amounts: formatTotals(others)}),
     note,
   ].filter(Boolean);
 
@@ -47,7 +47,7 @@ export default function BudgetCard({records, kind, year, onYear, note}) {
       <Typography variant="title">
         {hasLimit
           ? t("budget.spentOf", {spent: money(spent), limit: money(limit)})
-          : t("budget.spent", {spent: money(spent)})}
+          : t("budget.spent", {spent: formatTotals([[currency, spent], ...others])})}
       </Typography>
       {hasLimit && (
         <View aria-hidden className="h-2 overflow-hidden rounded-full bg-fill">

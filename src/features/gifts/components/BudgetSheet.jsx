@@ -1,26 +1,28 @@
-import {useState} from "react";
 import {useTranslation} from "react-i18next";
 import Sheet from "../../../shared/components/Sheet";
 import {useDraft} from "../../../shared/hooks/useDraft";
+import {useSubmit} from "../../../shared/hooks/useSubmit";
+import {useRecords} from "../../../shared/stores/recordStore";
+import {budgetOf} from "../lib/budgets";
 import {amountInputOf, readAmount} from "../lib/money";
 import {saveBudget} from "../stores/giftActions";
 import MoneyField from "./MoneyField";
 
+const fieldsOf = ({limit, currency}) => ({limit: readAmount(limit).amount, currency});
+
 export default function BudgetSheet({year, kind, standing: {limit, currency}, onClose}) {
   const {t} = useTranslation();
-  const {draft, edit, bind, changed} = useDraft({
+  const {draft, edit, bind, changed, changes} = useDraft({
     limit: amountInputOf(limit && limit / 100),
     currency,
   });
-  const [tried, setTried] = useState(false);
-  const {amount, error} = readAmount(draft.limit);
 
-  function submit() {
-    setTried(true);
-    if (error) return;
-    saveBudget({year, kind, limit: amount, currency: draft.currency});
+  function save() {
+    const stored = budgetOf(useRecords.getState().budgets, year, kind);
+    if (changed) saveBudget({year, kind, ...fieldsOf(draft), ...stored, ...changes(fieldsOf)});
     onClose();
   }
+  const {submit, errorOf} = useSubmit({errors: {limit: readAmount(draft.limit).error}, save});
 
   return (
     <Sheet
@@ -31,7 +33,7 @@ export default function BudgetSheet({year, kind, standing: {limit, currency}, on
     >
       <MoneyField
         label={t("budget.limit")}
-        error={tried && error ? t(error) : null}
+        error={errorOf("limit")}
         hint={t("budget.hint")}
         currency={draft.currency}
         onCurrency={(chosen) => edit({currency: chosen})}

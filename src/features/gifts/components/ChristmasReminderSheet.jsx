@@ -4,37 +4,44 @@ import DateField from "../../../shared/components/DateField";
 import Sheet from "../../../shared/components/Sheet";
 import SwitchRow from "../../../shared/components/SwitchRow";
 import {useDraft} from "../../../shared/hooks/useDraft";
+import {useSubmit} from "../../../shared/hooks/useSubmit";
 import {formatTime} from "../../../shared/i18n/format";
 import {useClock} from "../../../shared/lib/clock";
 import {putRecord} from "../../../shared/stores/recordStore";
-import {readReminderDate} from "../lib/christmasReminder";
-import {dayMonthInputOf} from "../lib/giftForm";
+import {proposedDate, readReminderDate} from "../lib/christmasReminder";
+import {isoDateInputOf} from "../lib/giftForm";
 
+/** `saved` is the year's entry as it is stored now, if there is one. */
 export default function ChristmasReminderSheet({year, minutes, saved, onClose}) {
   const {t} = useTranslation();
-  const {draft, edit, changed} = useDraft({
+  const zone = useClock((clock) => clock.zone);
+  const [now] = useState(Date.now);
+  const timing = {year, minutes, zone, now};
+  const {draft, edit, changed, changes} = useDraft(() => ({
     enabled: saved?.enabled ?? true,
-    date: dayMonthInputOf(saved?.reminderDate ?? `${year}-12-01`),
+    date: isoDateInputOf(
+      saved?.enabled ? saved.reminderDate : proposedDate(saved?.reminderDate, timing),
+    ),
+  }));
+  const {reminderDate, error} = readReminderDate(draft.date, timing);
+  const isUntouched = Boolean(saved) && !changed;
+
+  function save() {
+    const {enabled = saved?.enabled ?? true, date} = changes();
+    const keepsDate = !draft.enabled || (saved?.enabled && !date);
+    if (!isUntouched) {
+      putRecord("christmasSettings", {
+        year,
+        enabled,
+        reminderDate: keepsDate ? saved?.reminderDate : reminderDate,
+      });
+    }
+    onClose();
+  }
+  const {submit, errorOf} = useSubmit({
+    errors: {date: draft.enabled && !isUntouched && error},
+    save,
   });
-  const [refusal, setRefusal] = useState(null);
-
-  function submit() {
-    const {enabled, date} = draft;
-    const {zone} = useClock.getState();
-    const {reminderDate, error} = readReminderDate(date, {year, minutes, zone, now: Date.now()});
-    if (enabled && error) return setRefusal(error);
-    putRecord("christmasSettings", {
-      year,
-      enabled,
-      reminderDate: reminderDate ?? saved?.reminderDate,
-    });
-    return onClose();
-  }
-
-  function changeDate(date) {
-    edit({date});
-    setRefusal(null);
-  }
 
   return (
     <Sheet
@@ -52,10 +59,10 @@ export default function ChristmasReminderSheet({year, minutes, saved, onClose}) 
         <DateField
           label={t("event.date")}
           withYear={false}
-          error={refusal && t(refusal)}
+          error={errorOf("date")}
           hint={t("christmas.reminderHint", {year, time: formatTime(minutes)})}
           value={draft.date}
-          onChange={changeDate}
+          onChange={(date) => edit({date})}
         />
       )}
     </Sheet>

@@ -1,3 +1,4 @@
+import {useEffect} from "react";
 import List from "../../../shared/components/List";
 import SelectionBar from "../../../shared/components/SelectionBar";
 import {useSelection} from "../../../shared/hooks/useSelection";
@@ -5,9 +6,12 @@ import {confirmGiftRemoval} from "../stores/giftActions";
 import GiftRow from "./GiftRow";
 import GiftSheet from "./GiftSheet";
 
-/** Items from `giftLists`, with multi-select and the sheet from `useGiftSheet`. */
-export default function GiftList({items, sheet, header, empty, renderHeading}) {
+/** Items from `giftLists`, with multi-select and the sheet from `useGiftSheet`. `view` names the list. */
+export default function GiftList({items, view, sheet, header, empty, renderHeading}) {
   const selection = useSelection();
+  // What was ticked in one list must not be deleted unseen from another.
+  const {stop} = selection;
+  useEffect(stop, [stop, view]);
   const renderItem = ({item}) =>
     item.gift ? (
       <GiftRow

@@ -31,7 +31,7 @@ function detailOf({status, price, currency, occasion, year, givenAt}, event, t) 
     t(`gifts.statuses.${status}`),
     typeof price === "number" && formatMoney(minorOf(price), currency),
     isChristmas ? t("gifts.christmasOf", {year}) : event && kindOf(event),
-    status === "given" && !isChristmas && (givenAt ? formatDay(dayOfIso(givenAt), "full") : year),
+    status === "given" && (givenAt ? formatDay(dayOfIso(givenAt), "full") : !isChristmas && year),
   ]
     .filter(Boolean)
     .join(" · ");

@@ -62,6 +62,7 @@ export default function GiftSheet({gift, onClose}) {
       <OccasionField draft={draft} edit={edit} />
       <TextField
         label={t("dateField.parts.year")}
+        hint={t("gifts.yearHint")}
         error={errorOf("year")}
         inputMode="numeric"
         maxLength={4}
@@ -70,7 +71,6 @@ export default function GiftSheet({gift, onClose}) {
       {draft.status === "given" && (
         <DateField
           label={t("gifts.givenOn")}
-          withYear={false}
           error={errorOf("givenOn")}
           value={draft.givenOn}
           onChange={(givenOn) => edit({givenOn})}

@@ -1,7 +1,7 @@
 import {useTranslation} from "react-i18next";
 import ChipGroup from "../../../shared/components/ChipGroup";
 import Field from "../../../shared/components/Field";
-import {CELEBRATION_TYPES} from "../../../shared/domain/eventTypes";
+import {TRAITS} from "../../../shared/domain/eventTypes";
 import {byPerson} from "../../../shared/domain/lookups";
 import {kindOf} from "../../../shared/i18n/phrases";
 import {useRecords} from "../../../shared/stores/recordStore";
@@ -13,7 +13,7 @@ export default function OccasionField({draft: {personId, occasion, eventId}, edi
   const choices = [
     {label: t("gifts.anyOccasion"), occasion: "event", eventId: null},
     ...events
-      .filter(({id, type}) => id === eventId || CELEBRATION_TYPES.has(type))
+      .filter(({id, type}) => id === eventId || TRAITS[type].celebration)
       .map((event) => ({label: kindOf(event), occasion: "event", eventId: event.id})),
     {label: t("gifts.christmas"), occasion: "christmas", eventId: null},
   ];

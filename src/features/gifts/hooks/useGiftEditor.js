@@ -1,47 +1,52 @@
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
+import {byId} from "../../../shared/domain/lookups";
 import {useDraft} from "../../../shared/hooks/useDraft";
+import {useSubmit} from "../../../shared/hooks/useSubmit";
 import {useToday} from "../../../shared/lib/clock";
 import {newId} from "../../../shared/lib/newId";
 import {useRecords} from "../../../shared/stores/recordStore";
-import {showToast} from "../../../shared/stores/toastStore";
-import {dayMonthInputOf, giftDraftOf, readGiftDraft} from "../lib/giftForm";
+import {giftDraftOf, isoDateInputOf, readGiftDraft} from "../lib/giftForm";
 import {withStatus, yearGivenBefore} from "../lib/giftRules";
 import {confirmGiftRemoval, saveGift} from "../stores/giftActions";
 
 /** `gift` is a stored gift, or without an id the values that a new one starts from. */
 export function useGiftEditor(gift, close) {
-  const {t} = useTranslation();
   const today = useToday();
   const form = useDraft(() => giftDraftOf(gift));
   const {draft, edit} = form;
   const [id] = useState(() => gift.id ?? newId());
-  const [tried, setTried] = useState(false);
-  const {errors, fields} = readGiftDraft(draft, {stored: gift, today});
-  const repeatYear = useRecords(({gifts}) => yearGivenBefore(gifts, {...draft, id}));
+  const people = useRecords((records) => records.people);
+  const read = (values) => readGiftDraft(values, {people, today});
+  const {errors, fields} = read(draft);
+  const repeatYear = useRecords(({gifts}) =>
+    // A year that is still being typed must not hide the warning.
+    yearGivenBefore(gifts, {...fields, id, year: fields.year ?? Infinity}),
+  );
 
   function chooseStatus(status) {
-    const expected = withStatus(gift, draft.status, today);
+    const after = (chosen) => withStatus({...gift, occasion: draft.occasion}, chosen, today);
     // A stored gift's year and date follow its status, unless the user has typed another year.
-    const follows = gift.id && status !== draft.status && draft.year === `${expected.year}`;
-    if (!follows) return edit({status});
-    const {year, givenAt} = withStatus(gift, status, today);
-    return edit({status, year: `${year}`, givenOn: dayMonthInputOf(givenAt)});
+    const isYearKept = [gift.year, after(draft.status).year].includes(fields.year);
+    if (!gift.id || status === draft.status || !isYearKept) return edit({status});
+    const {year, givenAt} = after(status);
+    return edit({status, year: `${year}`, givenOn: isoDateInputOf(givenAt)});
   }
 
-  function submit() {
-    setTried(true);
-    if (errors) return showToast(t(Object.values(errors).find(Boolean)));
-    if (form.changed) saveGift({...fields, id});
-    return close();
+  function save() {
+    if (form.changed) {
+      const stored = byId(useRecords.getState().gifts).get(id);
+      const changes = form.changes((values) => read(values).fields);
+      const saved = stored ? {...stored, ...changes} : {...fields, id};
+      saveGift(saved.status === "given" ? saved : {...saved, givenAt: null});
+    }
+    close();
   }
 
   return {
     ...form,
+    ...useSubmit({errors, save, toastErrors: true}),
     repeatYear,
     chooseStatus,
-    submit,
     remove: async () => (await confirmGiftRemoval([id])) && close(),
-    errorOf: (field) => (tried && errors?.[field] ? t(errors[field]) : null),
   };
 }

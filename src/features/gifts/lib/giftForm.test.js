@@ -17,9 +17,13 @@ test.each([
   [{givenOn: {day: "", month: null, year: ""}}, {fields: {givenAt: null}}],
   [{status: "bought"}, {fields: {givenAt: null}}],
   [{givenOn: {day: "29", month: 2, year: ""}}, {errors: {givenOn: "dateField.noSuchDate"}}],
-  [{year: "2028"}, {errors: {givenOn: "dateField.future"}}],
+  [{givenOn: {day: "2", month: 1, year: "2027"}}, {fields: {year: 2026, givenAt: "2027-01-02"}}],
+  [{givenOn: {day: "2", month: 1, year: "2028"}}, {errors: {givenOn: "dateField.future"}}],
+  [{personId: "deleted meanwhile"}, {errors: {personId: "gifts.personMissing"}}],
   [{year: "26"}, {errors: {year: "dateField.badYear"}}],
 ])("the edit %j gives %j", (edit, expected) => {
   const draft = {...giftDraftOf(stored), ...edit};
-  expect(readGiftDraft(draft, {stored, today: dayOf(2027, 3, 5)})).toMatchObject(expected);
+  expect(readGiftDraft(draft, {people: [{id: "Anna"}], today: dayOf(2027, 3, 5)})).toMatchObject(
+    expected,
+  );
 });

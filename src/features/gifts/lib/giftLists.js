@@ -1,13 +1,14 @@
 // A list's items are `{key, gift}`, under headings that are `{key, person}` or `{key, list}`.
 import {groupBy} from "../../../shared/domain/lookups";
-import {isForChristmas} from "./giftRules";
+import {isForChristmas, yearGivenOf} from "./giftRules";
 
 export const LISTS = ["ideas", "shopping", "history"];
 
 const LIST_BY_STATUS = {idea: "ideas", toBuy: "shopping", bought: "shopping", given: "history"};
 
 const newestFirst = (a, b) =>
-  b.year - a.year || Date.parse(b.givenAt ?? "1000") - Date.parse(a.givenAt ?? "1000");
+  yearGivenOf(b) - yearGivenOf(a) ||
+  Date.parse(b.givenAt ?? "1000") - Date.parse(a.givenAt ?? "1000");
 
 /** The gifts of one of `LISTS`, or for "christmas" all those of that year's Christmas. */
 export function giftsOfList(gifts, list, year) {

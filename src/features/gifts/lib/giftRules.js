@@ -1,4 +1,4 @@
-import {isoOf, yearOf} from "../../../shared/domain/days";
+import {dayOf, dayOfIso, isoOf, yearOf} from "../../../shared/domain/days";
 import {byPerson} from "../../../shared/domain/lookups";
 import {rememberEach} from "../../../shared/domain/remember";
 import {fold} from "../../../shared/domain/text";
@@ -11,27 +11,39 @@ export const isForChristmas = (gift, year) => gift.occasion === "christmas" && g
 
 const foldedTitleOf = rememberEach(({title}) => fold(title));
 
-/** The last year in which another gift of this title was given to the person, or null. */
-export function yearGivenBefore(gifts, {id, personId, title}) {
-  const wanted = fold(title);
-  let latest = null;
-  for (const gift of byPerson(gifts).get(personId) ?? []) {
-    if (gift.status === "given" && gift.id !== id && foldedTitleOf(gift) === wanted) {
-      latest = Math.max(latest, gift.year);
-    }
-  }
-  return latest;
+/** A gift can be given in another year than the one whose budget it counts toward. */
+export const yearGivenOf = ({givenAt, year}) => (givenAt ? yearOf(dayOfIso(givenAt)) : year);
+
+/** Within one year, a gift without a date may have come first. */
+const isGivenLater = (gift, other) =>
+  gift.givenAt && other.givenAt
+    ? gift.givenAt > other.givenAt
+    : yearGivenOf(gift) > yearGivenOf(other);
+
+/** The last year before this gift in which its title was given to the person, or null. */
+export function yearGivenBefore(gifts, gift) {
+  const title = fold(gift.title);
+  const years = (byPerson(gifts).get(gift.personId) ?? [])
+    .filter((other) => other.status === "given" && other.id !== gift.id)
+    .filter((other) => foldedTitleOf(other) === title)
+    .filter((other) => gift.status !== "given" || !isGivenLater(other, gift))
+    .map(yearGivenOf);
+  return years.length > 0 ? Math.max(...years) : null;
+}
+
+/** Until 7 January, when the last Christmas gifts are given, Christmas is still the old year's. */
+function currentChristmas(today) {
+  const year = yearOf(today);
+  return today <= dayOf(year, 1, 7) ? year - 1 : year;
 }
 
 /**
- * The gift after a change of status today. An idea from an earlier year counts toward the year in
- * which it is bought, while a Christmas gift stays with its Christmas.
+ * The gift after a change of status today. One that was left unbought in an earlier year, or for an
+ * earlier Christmas, moves to the present one. Money that is spent stays in its year.
  */
 export function withStatus(gift, status, today) {
-  const thisYear = yearOf(today);
-  const isBoughtNow = !isSpent(gift) && isSpent({status}) && gift.occasion !== "christmas";
-  const year = isBoughtNow ? Math.max(gift.year, thisYear) : gift.year;
-  const isGivenNow = gift.status !== "given" && year === thisYear;
-  const givenAt = isGivenNow ? isoOf(today) : gift.givenAt;
-  return {...gift, status, year, givenAt: status === "given" ? givenAt : null};
+  if (status === gift.status) return gift;
+  const present = gift.occasion === "christmas" ? currentChristmas(today) : yearOf(today);
+  const year = isSpent(gift) ? gift.year : Math.max(gift.year, present);
+  return {...gift, status, year, givenAt: status === "given" ? isoOf(today) : null};
 }

@@ -51,6 +51,7 @@ export default function ChristmasScreen({route, navigation}) {
       </View>
       <GiftList
         items={items}
+        view={year}
         sheet={sheet}
         header={query ? null : header}
         empty={<BlankSlate title={t(query ? "search.nothing" : "upcoming.empty")} />}

@@ -71,6 +71,7 @@ export default function GiftsScreen() {
     >
       <GiftList
         items={items}
+        view={`${list} ${year}`}
         sheet={sheet}
         header={header}
         empty={<NoGifts title={t(`gifts.empty.${list}`, {year})} onAdd={() => add()} />}

@@ -23,7 +23,14 @@ export function saveGift(gift) {
   }
 }
 
-export const changeStatus = (gift, status) => saveGift(withStatus(gift, status, currentDay()));
+/** A gift that moves to another Christmas leaves the list in view, so a toast says where it went. */
+export function changeStatus(gift, status) {
+  const changed = withStatus(gift, status, currentDay());
+  if (gift.occasion === "christmas" && changed.year !== gift.year) {
+    showToast(t("christmas.moved", {year: changed.year}));
+  }
+  saveGift(changed);
+}
 
 /** Asks, then deletes. Resolves to whether it did. */
 export async function confirmGiftRemoval(ids) {

@@ -1,15 +1,16 @@
+import {useFocusEffect} from "@react-navigation/native";
 import Bell from "lucide-react-native/icons/bell";
-import {useState} from "react";
+import {useCallback, useRef, useState} from "react";
 import {useTranslation} from "react-i18next";
 import Page from "../../../shared/components/Page";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
 import Typography from "../../../shared/components/Typography";
-import {byId} from "../../../shared/domain/lookups";
 import {
   chosenNotableEvents,
   notableDaysOf,
   notableEventOf,
+  sameDayKeyOf,
 } from "../../../shared/domain/notableDays";
 import {nextOccurrences} from "../../../shared/domain/occurrences";
 import {rulesByType} from "../../../shared/domain/reminderRules";
@@ -17,10 +18,12 @@ import {isPaused, notableDayLimit} from "../../../shared/domain/tiers";
 import {useFeature} from "../../../shared/hooks/useFeature";
 import {rulePhrase} from "../../../shared/i18n/rulePhrase";
 import {useToday} from "../../../shared/lib/clock";
-import {useTier} from "../../../shared/stores/deviceStore";
+import {currentTier, useTier} from "../../../shared/stores/deviceStore";
 import {useRecords, useSetting} from "../../../shared/stores/recordStore";
 import NotableRow from "../components/NotableRow";
 import {switchNotableDay} from "../stores/notableActions";
+
+const bySameDay = (events) => new Map(events.map((event) => [sameDayKeyOf(event), event]));
 
 export default function NotableDaysScreen({navigation}) {
   const {t} = useTranslation();
@@ -31,26 +34,42 @@ export default function NotableDaysScreen({navigation}) {
   const rule = useRecords(({reminderRules}) => rulesByType(reminderRules).notable);
   const chosen = chosenNotableEvents(useRecords((records) => records.notableDays));
   const limit = notableDayLimit(tier);
+  const choices = bySameDay(chosen);
+  const local = notableDaysOf(country).map(notableEventOf);
   // Another country's day stays listed after it is switched off, so a slip can be taken back.
   const [chosenOnOpening] = useState(chosen);
-  const abroad = [...byId([...chosenOnOpening, ...chosen]).values()].filter(
-    (event) => event.country !== country,
+  const localDays = bySameDay(local);
+  const abroad = [...bySameDay([...chosenOnOpening, ...chosen]).values()].filter(
+    (event) => !localDays.has(sameDayKeyOf(event)),
   );
+
+  // The day whose switch led to the Paywall goes on when the user comes back with Pro.
+  const wanted = useRef(null);
+  useFocusEffect(
+    useCallback(() => {
+      if (wanted.current && currentTier() === "pro") switchNotableDay(wanted.current, true);
+      wanted.current = null;
+    }, []),
+  );
+
+  function change(event, on) {
+    if (!on || chosen.length < limit) return switchNotableDay(event, on);
+    wanted.current = event;
+    return openPaywall();
+  }
 
   const rowsOf = (events) =>
     nextOccurrences(events, today).map((occurrence) => {
-      const {id} = occurrence.event;
-      const choice = byId(chosen).get(id);
+      const {event} = occurrence;
+      const choice = choices.get(sameDayKeyOf(event));
       return (
         <NotableRow
-          key={id}
+          key={event.id}
           occurrence={occurrence}
-          abroad={occurrence.event.country !== country}
+          abroad={event.country !== country}
           chosen={Boolean(choice)}
           paused={choice && isPaused(choice, tier)}
-          onChange={(on) =>
-            on && chosen.length >= limit ? openPaywall() : switchNotableDay(id, on)
-          }
+          onChange={(on) => change(event, on)}
         />
       );
     });
@@ -71,9 +90,7 @@ export default function NotableDaysScreen({navigation}) {
       {abroad.length > 0 && (
         <RowGroup title={t("notableDays.otherCountries")}>{rowsOf(abroad)}</RowGroup>
       )}
-      <RowGroup title={t(`countries.${country}`)}>
-        {rowsOf(notableDaysOf(country).map((entry) => notableEventOf(entry)))}
-      </RowGroup>
+      <RowGroup title={t(`countries.${country}`)}>{rowsOf(local)}</RowGroup>
     </Page>
   );
 }

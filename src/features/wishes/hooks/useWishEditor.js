@@ -1,5 +1,6 @@
 import {useState} from "react";
 import {useTranslation} from "react-i18next";
+import {greetingNameOf} from "../../../shared/domain/greetingName";
 import {byPerson} from "../../../shared/domain/lookups";
 import {wishableOccurrenceOf, wishLogOf} from "../../../shared/domain/wishLogs";
 import {useDiscardGuard} from "../../../shared/hooks/useDiscardGuard";
@@ -22,12 +23,11 @@ export function useWishEditor(person) {
   const [typed, setTyped] = useState(null);
   const [lastShared, setLastShared] = useState(null);
 
-  const occasions = occasionsOf(byPerson(records.events).get(person.id) ?? [], today);
+  const events = byPerson(records.events).get(person.id) ?? [];
+  const occasions = occasionsOf(person, events, today);
   const occasion = occasions.find(({event}) => event.id === choice.eventId) ?? occasions[0];
-  const subject = subjectOf(person, occasion);
-  const templates = templatesFor(allTemplates(records.wishTemplates), subject).map(
-    ({id, text}) => ({id, text: fillTemplate(text, subject)}),
-  );
+  const subject = subjectOf(greetingNameOf(person, records), occasion);
+  const templates = templatesFor(allTemplates(records.wishTemplates), subject);
   const template = templates.find(({id}) => id === choice.templateId) ?? templates[0];
   const text = typed ?? template?.text ?? "";
   const message = fillTemplate(text, subject);
@@ -45,6 +45,8 @@ export function useWishEditor(person) {
     if (!due || wishLogOf(useRecords.getState().wishLogs, due)) return;
     const question = {title: t("wishes.markTitle"), confirmLabel: t("common.wished")};
     if (await confirm({...question, cancelLabel: t("wishes.notYet")})) await markWished(due);
+    // Android cannot tell a cancelled share, so "Not yet" is what keeps the message guarded.
+    else setLastShared(null);
   }
 
   async function share() {

@@ -29,18 +29,31 @@ export function allTemplates(stored) {
 }
 
 const AGE = /\{age\}/gi;
-// The placeholder with what hangs on it, as in "{age}th" or "{age}.", and the space before it.
-const AGE_WORD = / ?\{age\}(?:\.(?= )|[^\s.,!?;:{]*)/gi;
+// An ordinal, as in "{age}th" or "{age}. Geburtstag", with the space before it.
+const ORDINAL_AGE = / ?\{age\}(?:\.(?= )|[^\s.,!?;:{]+)/gi;
+const SENTENCE = /[^.!?\n]+[.!?]* */g;
 
-/** Built-in texts are built around their `{age}`, so without one they are not offered. */
-export const templatesFor = (templates, {type, age}) =>
-  templates.filter(
-    ({eventType, builtIn, text}) =>
-      (!eventType || eventType === type) && (age || !builtIn || text.search(AGE) < 0),
-  );
+const hasAge = (text) => text.search(AGE) >= 0;
 
-/** An unknown age takes its whole word along: "Happy {age}th birthday" still reads well. */
+/** "Happy {age}th birthday" reads well without its ordinal. "You are {age} today" has to go whole. */
+const withoutAge = (text) =>
+  text.replace(ORDINAL_AGE, "").replace(SENTENCE, (sentence) => (hasAge(sentence) ? "" : sentence));
+
 export function fillTemplate(text, {name, age}) {
-  const aged = age ? text.replace(AGE, age) : text.replace(AGE_WORD, "");
+  const aged = age ? text.replace(AGE, age) : withoutAge(text);
   return aged.replace(/\{name\}/gi, () => name).trim();
+}
+
+/**
+ * The filled `{id, text}` of the templates for the occasion, then of those for any occasion. Built-in
+ * texts are built around their `{age}`, so without one they are not offered.
+ */
+export function templatesFor(templates, subject) {
+  const usable = templates.filter(({builtIn, text}) => subject.age || !builtIn || !hasAge(text));
+  return [
+    ...usable.filter(({eventType}) => eventType === subject.type),
+    ...usable.filter(({eventType}) => !eventType),
+  ]
+    .map(({id, text}) => ({id, text: fillTemplate(text, subject)}))
+    .filter(({text}) => text);
 }

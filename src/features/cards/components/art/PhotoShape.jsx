@@ -1,7 +1,7 @@
 import {useId} from "react";
 import {ClipPath, Defs, G, Image, Path} from "react-native-svg";
 
-/** The photo, filling `bounds` and cut to the outline `d`. Other props style the outline. */
+/** The photo on white, filling `bounds` and cut to the outline `d`. Other props style the outline. */
 export default function PhotoShape({photo, d, bounds: [x, y, width, height], ...outline}) {
   const id = `photo${useId().replace(/\W/g, "")}`;
   return (
@@ -11,6 +11,7 @@ export default function PhotoShape({photo, d, bounds: [x, y, width, height], ...
           <Path d={d} />
         </ClipPath>
       </Defs>
+      <Path d={d} fill="#FFFFFF" />
       <G clipPath={`url(#${id})`}>
         <Image href={photo} {...{x, y, width, height}} preserveAspectRatio="xMidYMid slice" />
       </G>
