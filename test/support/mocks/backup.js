@@ -3,3 +3,5 @@ jest.mock(
   "../../../src/features/backup/lib/drive/googleDrive",
   () => require("../network").googleDrive,
 );
+
+beforeEach(() => require("../fakeFileSystem").disk.reset());

@@ -1,13 +1,22 @@
 import {reportError} from "../../../shared/lib/crashReports";
 import {useDevice} from "../../../shared/stores/deviceStore";
-import {useRecords, useStorageStatus} from "../../../shared/stores/recordStore";
+import {useRecords} from "../../../shared/stores/recordStore";
 import {useSyncPosition, useSyncStatus} from "../stores/backupStore";
 import {DriveError} from "./drive/driveError";
 import {announceStop} from "./syncState";
 
+async function handleRecovery() {
+  const {base, writer} = useSyncPosition.getState();
+  if (base) await useSyncPosition.update({recovered: true});
+  // A storage that was reset has lost the sign-in too, which would end the backups unnoticed.
+  else if (!writer && useRecords.getState().settings.lastSyncAt) {
+    await announceStop(new DriveError("signIn"));
+  }
+  await useDevice.update({recoveryToSync: false});
+}
+
 /** Runs the automatic sync for as long as the user has Pro and is signed in to Drive. */
 export function startBackup() {
-  const {recovered} = useStorageStatus.getState();
   let stopped = false;
   let stopWatching = [];
   let stopSync = null;
@@ -24,12 +33,7 @@ export function startBackup() {
 
   async function begin() {
     await useSyncPosition.load();
-    const {base, writer} = useSyncPosition.getState();
-    if (recovered && base) await useSyncPosition.update({recovered}).catch(reportError);
-    // A storage that was reset has lost the sign-in too, which would end the backups unnoticed.
-    if (recovered && !base && !writer && useRecords.getState().settings.lastSyncAt) {
-      announceStop(new DriveError("signIn"));
-    }
+    if (useDevice.getState().recoveryToSync) await handleRecovery().catch(reportError);
     if (stopped) return;
     stopWatching = [useDevice.subscribe(follow), useSyncPosition.subscribe(follow)];
     follow();

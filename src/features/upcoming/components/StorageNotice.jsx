@@ -1,20 +1,22 @@
+import {useNavigation} from "@react-navigation/native";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import {useTranslation} from "react-i18next";
 import Notice from "../../../shared/components/Notice";
+import {reportError} from "../../../shared/lib/crashReports";
 import {useDevice} from "../../../shared/stores/deviceStore";
 import {useStorageStatus} from "../../../shared/stores/recordStore";
-import {useNavigation} from "@react-navigation/native";
 
 /** Reports records that were set aside, or taken from the spare copy, until the user has seen it. */
 export default function StorageNotice() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {setAside, damagedKeys, recovered} = useStorageStatus();
+  const {setAside, damagedKeys} = useStorageStatus();
   const seen = useDevice((device) => device.seenUnreadable);
+  const recovered = useDevice((device) => device.recoveryToShow);
   const unreadable = setAside.length + damagedKeys.length;
 
   function review() {
-    useDevice.update({seenUnreadable: unreadable});
+    useDevice.update({seenUnreadable: unreadable}).catch(reportError);
     navigation.navigate("SetAside");
   }
 
@@ -35,7 +37,7 @@ export default function StorageNotice() {
       icon={TriangleAlert}
       message={t("storage.recovered")}
       actionLabel={t("common.ok")}
-      onAction={() => useStorageStatus.setState({recovered: false})}
+      onAction={() => useDevice.update({recoveryToShow: false}).catch(reportError)}
     />
   );
 }

@@ -12,6 +12,10 @@ export async function collectPhotos(people) {
 
 export async function storePhotos(people, photos) {
   for (const {photoUri} of people) {
-    if (typeof photos[photoUri] === "string") await writePhoto(photoUri, photos[photoUri]);
+    const base64 = photos[photoUri];
+    // Writing a photo over itself would lose it on a full disk.
+    if (typeof base64 === "string" && base64 !== (await readPhoto(photoUri))) {
+      await writePhoto(photoUri, base64);
+    }
   }
 }

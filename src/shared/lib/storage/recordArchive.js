@@ -1,9 +1,38 @@
 // Loads and saves the records: validation, setting aside, and recovery from the spare copy.
 import {FORMAT_VERSION} from "../../domain/constants";
+import {byId} from "../../domain/lookups";
 import {COLLECTIONS, readRecords} from "../../domain/records";
 import {createShelf, NewerFormatError} from "./shelf";
 
-export function createRecordArchive(storage, readSpareCopy) {
+const OWNED_BY_PEOPLE = ["events", "gifts"];
+
+/** Adds what only `copy` has of the collections in `names`. Returns whether there was any. */
+function fillIn(records, copy, names) {
+  let filled = false;
+  for (const name of names.filter((other) => other in COLLECTIONS)) {
+    const {keyOf} = COLLECTIONS[name];
+    const present = new Set(records[name].map(keyOf));
+    const missing = copy[name].filter((item) => !present.has(keyOf(item)));
+    if (missing.length === 0) continue;
+    records[name] = records[name].concat(missing);
+    filled = true;
+  }
+  return filled;
+}
+
+/** Takes out the records whose person could not be read, which would show without a name. */
+function takeOrphans(records) {
+  const people = byId(records.people);
+  const isOrphan = ({personId}) => personId && !people.has(personId);
+  return OWNED_BY_PEOPLE.flatMap((collection) => {
+    const orphans = records[collection].filter(isOrphan);
+    if (orphans.length > 0) records[collection] = records[collection].filter((r) => !isOrphan(r));
+    return orphans.map((value) => ({collection, field: "personId", value}));
+  });
+}
+
+/** `onRecovery` is awaited when the spare copy has filled in, before anything can be saved. */
+export function createRecordArchive(storage, readSpareCopy, onRecovery) {
   const shelf = createShelf(storage, "records");
   let setAside = [];
 
@@ -18,24 +47,28 @@ export function createRecordArchive(storage, readSpareCopy) {
    * failed validation; they stay stored beside the others.
    */
   async function load() {
-    const {lists, found, damagedKeys, incomplete} = await shelf.read();
+    const {lists, found, damagedKeys, incomplete} = await shelf.read({withoutIndex: true});
     const {records, rejected} = readRecords({...lists, settings: lists.settings?.[0]});
     setAside = [...(lists.setAside ?? []), ...rejected];
     for (const name of Object.keys(COLLECTIONS)) shelf.adopt(name, records[name]);
 
-    const lost = found ? incomplete : Object.keys(records);
+    // Without an index, the pages may be only the first of a save that was cut off.
+    const lost = found
+      ? [...new Set([...incomplete, ...rejected.map(({collection}) => collection)])]
+      : Object.keys(records);
     const copy = lost.length > 0 ? await loadSpareCopy() : null;
-    for (const name of copy ? lost : []) {
-      if (name === "settings") records.settings = copy.settings;
-      else if (name in COLLECTIONS) {
-        const {keyOf} = COLLECTIONS[name];
-        const present = new Set(records[name].map(keyOf));
-        records[name] = records[name].concat(
-          copy[name].filter((item) => !present.has(keyOf(item))),
-        );
-      }
+    let recovered = Boolean(copy) && fillIn(records, copy, lost);
+    if (copy && lost.includes("settings") && !lists.settings) {
+      records.settings = copy.settings;
+      recovered = true;
     }
-    return {records, isNew: !found && !copy, recovered: Boolean(copy), setAside, damagedKeys};
+    if (setAside.length > 0 || damagedKeys.length > 0) {
+      setAside = setAside.concat(takeOrphans(records));
+    }
+    if (recovered) await onRecovery?.();
+
+    const isNew = !found && !copy && !lists.settings;
+    return {records, isNew, recovered, setAside, damagedKeys};
   }
 
   const save = (records) => shelf.write({...records, settings: [records.settings], setAside});

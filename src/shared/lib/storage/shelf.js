@@ -61,19 +61,21 @@ export function createShelf(storage, name) {
   /**
    * Gives `{lists, found, damagedKeys, incomplete}`. `incomplete` names the lists that lost a page
    * since the last write. A damaged page keeps its key for good and is never written over.
+   * With `withoutIndex`, pages whose index is missing are read too, and not taken for leftovers.
    */
-  async function read() {
+  async function read({withoutIndex = false} = {}) {
     const pageKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(pagePrefix));
     const indexText = await storage.getItem(indexKey);
     let index = parse(indexText);
     if (index?.formatVersion > FORMAT_VERSION) throw new NewerFormatError();
     nextNumber = Math.max(0, ...pageKeys.map(numberOf)) + 1;
-    if (indexText === null) index = {pages: [], damaged: []};
+    // Each page names its list, so the pages alone are enough. The newest come first.
+    const allPages = () => pageKeys.sort((a, b) => numberOf(b) - numberOf(a));
+    if (indexText === null) index = {pages: withoutIndex ? allPages() : [], damaged: []};
     else if (!isIndex(index)) {
-      // Each page names its list, so the pages alone are enough. The newest come first.
       const asideKey = `${name}/damaged-index/${nextNumber}`;
       await storage.setItem(asideKey, indexText);
-      index = {pages: pageKeys.sort((a, b) => numberOf(b) - numberOf(a)), damaged: [asideKey]};
+      index = {pages: allPages(), damaged: [asideKey]};
     }
 
     const texts = new Map(index.pages.length > 0 ? await storage.multiGet(index.pages) : []);

@@ -1,25 +1,42 @@
-// A last good copy in a file, because both systems reset AsyncStorage when they cannot open it.
-import {File, Paths} from "expo-file-system";
+// Keeps the records' spare file close behind the storage.
 import {writeDataFile} from "../../domain/dataFile";
+import {reportError} from "../crashReports";
+import {createTaskQueue} from "../taskQueue";
+import {readSpareFile, writeSpareFile} from "./spareFile";
 
-const copyFile = () => new File(Paths.document, "records-copy.json");
-const draftFile = () => new File(Paths.document, "records-copy.draft");
+const DELAY_MS = 5000;
+const RETRY_MS = 60000;
 
-/** The parsed copy, or null. The draft counts when a cut-off replacement left only that. */
-export async function readSpareCopy() {
-  for (const file of [copyFile(), draftFile()].filter(({exists}) => exists)) {
-    const text = await file.text();
+const enqueue = createTaskQueue();
+let unwritten = null;
+let timer;
+
+function flushIn(milliseconds) {
+  clearTimeout(timer);
+  timer = setTimeout(flushSpareCopy, milliseconds);
+}
+
+export const readSpareCopy = () => readSpareFile("records");
+
+export const writeSpareCopy = (records) => writeSpareFile("records", writeDataFile(records));
+
+/** Call it after every save, and after a load, since the app may have ended before the last copy. */
+export function scheduleSpareCopy(records) {
+  unwritten = records;
+  flushIn(DELAY_MS);
+}
+
+/** Writes the spare copy now, if one is waiting. It never rejects, and retries what fails. */
+export const flushSpareCopy = () =>
+  enqueue(async () => {
+    const records = unwritten;
+    if (!records) return;
+    clearTimeout(timer);
     try {
-      return JSON.parse(text);
-    } catch {
-      continue;
+      await writeSpareCopy(records);
+      if (unwritten === records) unwritten = null;
+    } catch (error) {
+      reportError(error);
+      flushIn(RETRY_MS);
     }
-  }
-  return null;
-}
-
-export async function writeSpareCopy(records) {
-  const draft = draftFile();
-  draft.write(writeDataFile(records));
-  await draft.move(copyFile(), {overwrite: true});
-}
+  });

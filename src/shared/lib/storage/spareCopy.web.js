@@ -1,3 +1,5 @@
-// A browser clears all of a site's storage together, so a second copy would protect nothing.
+// A browser keeps no spare files, so the records are not even turned into text.
 export const readSpareCopy = async () => null;
 export const writeSpareCopy = async () => {};
+export const scheduleSpareCopy = () => {};
+export const flushSpareCopy = async () => {};
