@@ -1,76 +1,58 @@
 import {useTranslation} from "react-i18next";
-import {View} from "react-native";
-import {LEAD_DAYS} from "../domain/constants";
+import {TRAITS} from "../domain/eventTypes";
+import {ruleErrorsOf} from "../domain/ruleErrors";
 import {useDraft} from "../hooks/useDraft";
-import {leadPhrase, rulePhrase} from "../i18n/rulePhrase";
-import Field from "./Field";
+import {showToast} from "../stores/toastStore";
+import RuleFields from "./RuleFields";
 import Sheet from "./Sheet";
 import SwitchRow from "./SwitchRow";
-import TimeField from "./TimeField";
-import Touchable from "./Touchable";
 import Typography from "./Typography";
 
-function RoundToggle({lead, checked, onPress}) {
-  const look = checked ? "border-accent-ink bg-accent-ink" : "border-muted bg-card";
-  return (
-    <Touchable
-      role="checkbox"
-      aria-checked={checked}
-      aria-label={leadPhrase(lead)}
-      onPress={onPress}
-      className="min-w-11 items-center justify-center"
-    >
-      <View
-        className={`min-h-10 min-w-10 items-center justify-center rounded-full border px-1 ${look}`}
-      >
-        <Typography variant="label" tone={checked ? "onSolid" : "ink"}>
-          {lead}
-        </Typography>
-      </View>
-    </Touchable>
-  );
-}
+// An event keeps its own rule when its type changes to one that has no follow-up.
+const draftOf = (rule) =>
+  TRAITS[rule.eventType].celebration ? rule : {...rule, followUpTime: undefined};
 
-/** Edits a type's rule or an event's own. `renderPreview(rule)` shows what it would send. */
-export default function RuleSheet({title, rule, onSave, onClose, renderPreview}) {
+/**
+ * Edits a type's rule or an event's own. `onSave` is called only for a rule that changed, and
+ * `renderPreview(rule)` shows what it would send.
+ */
+export default function RuleSheet({
+  title,
+  note,
+  rule,
+  offersAdvanceTime,
+  onSave,
+  onClose,
+  renderPreview,
+  children,
+}) {
   const {t} = useTranslation();
-  const {draft, edit, changed} = useDraft(rule);
-  const {enabled, timeOfDay, leadDays} = draft;
-  const error = enabled && leadDays.length === 0 ? t("rule.noLead") : null;
-  const toggle = (lead) =>
-    edit({leadDays: LEAD_DAYS.filter((other) => leadDays.includes(other) !== (other === lead))});
+  const {draft, edit, changed} = useDraft(() => draftOf(rule));
+  const errors = ruleErrorsOf(draft);
 
   function submit() {
-    if (error) return;
-    onSave(draft);
-    onClose();
+    if (errors) return showToast(t(Object.values(errors)[0]));
+    if (changed) onSave(draft);
+    return onClose();
   }
 
   return (
     <Sheet title={title} changed={changed} onSubmit={submit} onClose={onClose}>
-      <SwitchRow label={t("rule.enabled")} value={enabled} onChange={(on) => edit({enabled: on})} />
-      {enabled && (
-        <>
-          <TimeField
-            label={t("rule.time")}
-            value={timeOfDay}
-            onChange={(time) => edit({timeOfDay: time})}
-          />
-          <Field label={t("rule.leads")} error={error} hint={rulePhrase(draft)}>
-            <View className="flex-row flex-wrap justify-between">
-              {LEAD_DAYS.map((lead) => (
-                <RoundToggle
-                  key={lead}
-                  lead={lead}
-                  checked={leadDays.includes(lead)}
-                  onPress={() => toggle(lead)}
-                />
-              ))}
-            </View>
-          </Field>
-          {!error && renderPreview?.(draft)}
-        </>
+      {note && (
+        <Typography variant="detail" tone="secondary">
+          {note}
+        </Typography>
       )}
+      <SwitchRow
+        label={t("rule.enabled")}
+        value={draft.enabled}
+        onChange={(enabled) => edit({enabled})}
+      />
+      {draft.enabled && (
+        <RuleFields rule={draft} offersAdvanceTime={offersAdvanceTime} onChange={edit} />
+      )}
+      {draft.enabled && draft.leadDays.length > 0 && renderPreview?.(draft)}
+      {children}
     </Sheet>
   );
 }

@@ -5,15 +5,15 @@ import {Platform} from "react-native";
 import {minutesOf, timeOfDayOf} from "../domain/zones";
 import {formatTime, isAmerican} from "../i18n/format";
 import {useTheme} from "../styles/theme";
-import Field from "./Field";
-import PickerButton from "./PickerButton";
+import Button from "./Button";
+import InlineField from "./InlineField";
 
 const NEW_YEAR_2000 = Date.UTC(2000, 0, 1);
 
 /** `value` is "HH:mm". The picker runs in UTC, since Date's own zone can be out of date. */
-export default function TimeField({label, value, onChange}) {
+export default function TimeField({label, value, error, onChange}) {
   const {i18n} = useTranslation();
-  const {scheme} = useTheme();
+  const {colors, scheme} = useTheme();
   const [open, setOpen] = useState(false);
   const minutes = minutesOf(value);
   const isDialog = Platform.OS === "android";
@@ -24,25 +24,31 @@ export default function TimeField({label, value, onChange}) {
   }
 
   return (
-    <Field label={label}>
+    <InlineField label={label} error={error}>
       {isDialog && (
-        <PickerButton label={label} value={formatTime(minutes)} onPress={() => setOpen(true)} />
+        <Button
+          compact
+          kind="outline"
+          label={formatTime(minutes)}
+          aria-label={`${label}: ${formatTime(minutes)}`}
+          onPress={() => setOpen(true)}
+        />
       )}
       {(open || !isDialog) && (
         <DateTimePicker
           mode="time"
           display={isDialog ? "default" : "compact"}
           accessibilityLabel={label}
-          style={{alignSelf: "flex-start"}}
           timeZoneName="UTC"
           locale={i18n.language}
           is24Hour={!isAmerican()}
           themeVariant={scheme}
+          accentColor={colors["accent-ink"]}
           value={new Date(NEW_YEAR_2000 + minutes * 60000)}
           onValueChange={pick}
           onDismiss={() => setOpen(false)}
         />
       )}
-    </Field>
+    </InlineField>
   );
 }

@@ -1,14 +1,44 @@
+// Reminder rules and their times in words.
+import {yearOf} from "../domain/days";
 import {isRuleOn} from "../domain/reminderRules";
-import {minutesOf} from "../domain/zones";
-import {formatTime} from "./format";
+import {hasFollowUp} from "../domain/reminderTimes";
+import {minutesOf, wallClockAt} from "../domain/zones";
+import {formatDay, formatTime} from "./format";
 import {t} from "./i18n";
+
+export const formatTimeOfDay = (timeOfDay) => formatTime(minutesOf(timeOfDay));
 
 export const leadPhrase = (lead) =>
   lead === 0 ? t("rule.onTheDay") : t("rule.before", {count: lead});
 
-/** A reminder rule in words: "At 09:00: on the day, 7 days before". */
-export function rulePhrase(rule) {
+/** "on the day, 7 days before", or "Off". A group's rule has no more to it than this. */
+export const leadsPhrase = (rule) =>
+  isRuleOn(rule) ? rule.leadDays.map(leadPhrase).join(", ") : t("rule.off");
+
+export const followUpPhrase = (timeOfDay) => t("rule.followUp", {time: formatTimeOfDay(timeOfDay)});
+
+/** A rule in words, with a line for each of its times: "09:00 · on the day, 7 days before". */
+export function rulePhrase(rule, type = rule.eventType) {
   if (!isRuleOn(rule)) return t("rule.off");
-  const time = formatTime(minutesOf(rule.timeOfDay));
-  return t("rule.summary", {time, leads: rule.leadDays.map(leadPhrase).join(", ")});
+  const timeOf = (lead) => (lead > 0 && rule.advanceTime) || rule.timeOfDay;
+  const lines = [...new Set(rule.leadDays.map(timeOf))].map((time) => {
+    const leadDays = rule.leadDays.filter((lead) => timeOf(lead) === time);
+    return t("rule.summary", {
+      time: formatTimeOfDay(time),
+      leads: leadsPhrase({...rule, leadDays}),
+    });
+  });
+  if (hasFollowUp(rule, type)) lines.push(followUpPhrase(rule.followUpTime));
+  return lines.join("\n");
+}
+
+/** Whose rule it is, for what `ruleOf` gives. */
+export const ruleSourcePhrase = ({source, group}, type) =>
+  t(`rule.sources.${source}`, {name: group?.name ?? t(`types.${type}`)});
+
+/** "Tue 2 March, 09:00", with the year when it is not this one. */
+export function reminderTimePhrase(fireAt, {today, zone}) {
+  const {day, minutes} = wallClockAt(fireAt, zone);
+  const style = yearOf(day) === yearOf(today) ? "reminderDate" : "reminderDateYear";
+  return `${formatDay(day, style)}, ${formatTime(minutes)}`;
 }

@@ -1,0 +1,19 @@
+import {View} from "react-native";
+import Field from "./Field";
+import Typography from "./Typography";
+
+/** A label with a small input beside it, or under it when the two do not fit on a line. */
+export default function InlineField({label, error, children}) {
+  return (
+    <View className="py-1">
+      <Field error={error}>
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <Typography variant="strong" className="shrink grow basis-32">
+            {label}
+          </Typography>
+          {children}
+        </View>
+      </Field>
+    </View>
+  );
+}
