@@ -16,8 +16,6 @@ module.exports = defineConfig({
   expect: {timeout: 15000},
   fullyParallel: true,
   workers: 2,
-  // A test that passes only on its second try is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: "list",
   use: {
     baseURL: `http://127.0.0.1:${port}`,

@@ -5,8 +5,18 @@ import {test as base, expect} from "@playwright/test";
 
 export {expect};
 
+/** A script clicks faster than a hand, so the app would take two clicks for a double tap. */
+function spaceClicksOut() {
+  let time = 0;
+  const stamp = (event) => Object.defineProperty(event, "timeStamp", {value: (time += 1000)});
+  addEventListener("click", stamp, {capture: true});
+}
+
 export const test = base.extend({
-  page: async ({page, baseURL}, provide) => {
+  // With `test.use({realTapTimes: true})`, the app sees when each click really came.
+  realTapTimes: [false, {option: true}],
+  page: async ({page, baseURL, realTapTimes}, provide) => {
+    if (!realTapTimes) await page.addInitScript(spaceClicksOut);
     const faults = [];
     page.on("pageerror", (error) => faults.push(error.stack));
     page.on("console", (message) => {
@@ -61,7 +71,7 @@ export async function launch(
 const exactly = (name) => ({name, exact: typeof name === "string"});
 
 /** A sheet waits below the screen before it slides in, and a click during the slide can miss. */
-async function untilSheetsRest(page) {
+export async function untilSheetsRest(page) {
   const read = () =>
     page.evaluate(() =>
       [...document.querySelectorAll("[role=dialog]")].map(
@@ -71,6 +81,7 @@ async function untilSheetsRest(page) {
   await expect(async () => {
     const tops = await read();
     if (tops.length === 0) return;
+    expect(await page.locator("[inert] [role=dialog]").count()).toBe(0);
     await page.waitForTimeout(150);
     expect(await read()).toEqual(tops);
     expect(Math.max(...tops)).toBeLessThan(page.viewportSize().height - 44);

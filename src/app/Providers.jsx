@@ -2,8 +2,7 @@ import {StatusBar} from "expo-status-bar";
 import {setBackgroundColorAsync} from "expo-system-ui";
 import {useEffect} from "react";
 import {I18nextProvider} from "react-i18next";
-import {Appearance, Platform, useColorScheme} from "react-native";
-import {GestureHandlerRootView} from "react-native-gesture-handler";
+import {Appearance, Platform, useColorScheme, View} from "react-native";
 import {SafeAreaProvider} from "react-native-safe-area-context";
 import ThemeScope from "../shared/components/ThemeScope";
 import i18n from "../shared/i18n/i18n";
@@ -39,7 +38,7 @@ export default function Providers({children}) {
   }, [locale]);
 
   return (
-    <GestureHandlerRootView style={COLUMN}>
+    <View style={COLUMN}>
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <ThemeContext value={theme}>
@@ -50,6 +49,6 @@ export default function Providers({children}) {
           </ThemeContext>
         </I18nextProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }

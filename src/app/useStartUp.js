@@ -1,11 +1,9 @@
 import {useFonts} from "expo-font";
-import {hide, preventAutoHideAsync} from "expo-splash-screen";
+import {hide} from "expo-splash-screen";
 import {useEffect} from "react";
 import {loadStores} from "../shared/stores/loadStores";
 import {useStorageStatus} from "../shared/stores/recordStore";
 import {SERVICES} from "./services";
-
-preventAutoHideAsync();
 
 const FONTS = {
   PretendardRegular: require("pretendard-std/dist/public/static/PretendardStd-Regular.otf"),

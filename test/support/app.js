@@ -7,6 +7,7 @@ import {refreshClock} from "../../src/shared/lib/clock";
 import {createRecordArchive} from "../../src/shared/lib/storage/recordArchive";
 import {useDialogs} from "../../src/shared/stores/dialogStore";
 import {useStorageStatus} from "../../src/shared/stores/recordStore";
+import {useSheets} from "../../src/shared/stores/sheetStore";
 import {useToast} from "../../src/shared/stores/toastStore";
 import {files} from "./fakeFileSystem";
 import {phone} from "./phone";
@@ -39,6 +40,7 @@ export async function relaunch() {
   if (!screen.isDetached) screen.unmount();
   useStorageStatus.setState({phase: "loading"});
   useDialogs.setState({waiting: []});
+  useSheets.setState({sheets: []});
   useToast.setState({toast: null});
   refreshClock();
   render(<App />);

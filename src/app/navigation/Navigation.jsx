@@ -1,4 +1,3 @@
-import {BottomSheetModalProvider} from "@gorhom/bottom-sheet";
 import {
   DefaultTheme,
   NavigationContainer,
@@ -7,6 +6,7 @@ import {
 import {createNativeStackNavigator} from "@react-navigation/native-stack";
 import {useMemo, useState} from "react";
 import {useTranslation} from "react-i18next";
+import SheetHost from "../../shared/components/SheetHost";
 import {useDevice} from "../../shared/stores/deviceStore";
 import {useRecords} from "../../shared/stores/recordStore";
 import {useTheme} from "../../shared/styles/theme";
@@ -43,21 +43,20 @@ export default function Navigation() {
       theme={theme}
       documentTitle={{formatter: () => t("app.name")}}
     >
-      <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{headerShown: false}}>
-          {inApp ? (
-            <>
-              <Stack.Screen name="Tabs" component={Tabs} />
-              {Object.entries(INNER_SCREENS).map(([name, load]) => (
-                <Stack.Screen key={name} name={name} getComponent={() => load().default} />
-              ))}
-            </>
-          ) : (
-            <Stack.Screen name="Onboarding" getComponent={loadOnboarding} />
-          )}
-        </Stack.Navigator>
-        <SaveFailedBar />
-      </BottomSheetModalProvider>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        {inApp ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            {Object.entries(INNER_SCREENS).map(([name, load]) => (
+              <Stack.Screen key={name} name={name} getComponent={() => load().default} />
+            ))}
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" getComponent={loadOnboarding} />
+        )}
+      </Stack.Navigator>
+      <SaveFailedBar />
+      <SheetHost />
     </NavigationContainer>
   );
 }

@@ -1,14 +1,14 @@
-import {BottomSheetTextInput} from "@gorhom/bottom-sheet";
-import {useContext} from "react";
+import {createContext, useContext} from "react";
 import {Platform, TextInput, View} from "react-native";
 import {useTheme} from "../styles/theme";
-import {InsideSheet} from "./Sheet";
 
-/** A borderless text box. In a sheet it becomes the kind that lifts the sheet over the keyboard. */
+/** A sheet provides the kind of text input that lifts it over the keyboard. */
+export const TextInputContext = createContext(TextInput);
+
+/** A borderless text box. */
 export default function Input({label, invalid, before, after, multiline, ...props}) {
   const {colors} = useTheme();
-  const inSheet = useContext(InsideSheet);
-  const Box = inSheet && Platform.OS !== "web" ? BottomSheetTextInput : TextInput;
+  const Box = useContext(TextInputContext);
   const border = invalid ? "border-danger" : "border-line";
   return (
     <View

@@ -1,11 +1,23 @@
 import {Pressable} from "react-native";
+import {ignoringDoubleTap} from "../lib/doubleTap";
 
-/** Every tappable thing: at least 44 points high, with a role, and dimmed while pressed. */
-export default function Touchable({role = "button", disabled, className = "", ...props}) {
+/**
+ * Every tappable thing: at least 44 points high, with a role, and dimmed while pressed. A double tap
+ * counts once, unless the control is `repeatable`, as a stepper is.
+ */
+export default function Touchable({
+  role = "button",
+  disabled,
+  repeatable,
+  onPress,
+  className = "",
+  ...props
+}) {
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      onPress={ignoringDoubleTap(onPress, repeatable)}
       className={`min-h-11 active:opacity-60 ${disabled ? "opacity-40" : "opacity-100"} ${className}`}
       {...props}
     />
