@@ -14,6 +14,8 @@ export const useDevice = createSavedStore(
     lastOpenedAt: z.optional(z.number()),
     seenUnreadable: z._default(z.number(), 0),
     entitlement: z._default(entitlementSchema, FREE_ENTITLEMENT),
+    // The calendar last used in a form, and the app's country at that time.
+    nameDayCalendar: z.optional(z.object({country: z.nullable(z.string()), home: z.string()})),
     // The records were recovered, perhaps in a run with no screen, and these have yet to hear of it.
     recoveryToShow: z._default(z.boolean(), false),
     recoveryToSync: z._default(z.boolean(), false),

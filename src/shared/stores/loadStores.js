@@ -1,11 +1,12 @@
 import {reportError} from "../lib/crashReports";
 import {useDevice} from "./deviceStore";
-import {loadRecords, useStorageStatus} from "./recordStore";
+import {followLanguageSetting, loadRecords, useStorageStatus} from "./recordStore";
 
 const isReady = () => useStorageStatus.getState().phase === "ready";
 let loading = null;
 
 async function load() {
+  followLanguageSetting();
   try {
     await useDevice.load();
     await loadRecords();

@@ -12,12 +12,12 @@ import {currentDay} from "../lib/clock";
 import {reportError} from "../lib/crashReports";
 import {createRecordArchive} from "../lib/storage/recordArchive";
 import {NewerFormatError} from "../lib/storage/shelf";
-import {readSpareCopy, writeSpareCopy} from "../lib/storage/spareCopy";
+import {readSpareCopy, scheduleSpareCopy} from "../lib/storage/spareCopy";
 import {createTaskQueue} from "../lib/taskQueue";
 import {UserError} from "../lib/userError";
-import {currentTier, useDevice} from "./deviceStore";
+import {currentTier, noteRecovery, useDevice} from "./deviceStore";
 
-const SPARE_COPY_DELAY_MS = 5000;
+export {flushSpareCopy} from "../lib/storage/spareCopy";
 
 /** The records themselves. Change them only through the functions below. */
 export const useRecords = create(() => emptyRecords());
@@ -26,15 +26,13 @@ export const useRecords = create(() => emptyRecords());
 export const useStorageStatus = create(() => ({
   phase: "loading",
   saveFailed: false,
-  recovered: false,
   setAside: [],
   damagedKeys: [],
 }));
 
-const archive = createRecordArchive(AsyncStorage, readSpareCopy);
+const archive = createRecordArchive(AsyncStorage, readSpareCopy, noteRecovery);
 const enqueue = createTaskQueue();
 let saved = null;
-let spareCopyTimer = null;
 
 const isReady = () => useStorageStatus.getState().phase === "ready";
 const applyLanguage = ({settings}) => setLocale(settings.locale);
@@ -65,29 +63,22 @@ export const loadRecords = () =>
   enqueue(async () => {
     try {
       followLanguageSetting();
-      const {records, isNew, ...findings} = await archive.load();
+      const {records, isNew, recovered, ...findings} = await archive.load();
       if (isNew) records.settings = settingsSchema.parse(suggestRegion(getLocales()));
-      saved = findings.recovered ? null : records;
+      saved = recovered ? null : records;
       useRecords.setState(migrateRecords(records), true);
       // Later days can wait for the next change, since nothing that they depend on moves until then.
       if (records.streakDays.length === 0) settleStreak();
       useDevice.subscribe(settleOnTierChange);
       useStorageStatus.setState({phase: "ready", saveFailed: false, ...findings});
       if (useRecords.getState() !== saved) saveRecords();
+      else if (!isNew) scheduleSpareCopy(records);
     } catch (error) {
       const newer = error instanceof NewerFormatError;
       if (!newer) reportError(error);
       useStorageStatus.setState({phase: newer ? "newerFormat" : "unreadable"});
     }
   });
-
-/** Writes the spare copy now, if one is waiting. */
-export async function flushSpareCopy() {
-  if (spareCopyTimer === null) return;
-  clearTimeout(spareCopyTimer);
-  spareCopyTimer = null;
-  await writeSpareCopy(saved).catch(reportError);
-}
 
 /** Resolves to whether all changes so far are stored. A failure also shows as a banner. */
 export const saveRecords = () =>
@@ -98,7 +89,7 @@ export const saveRecords = () =>
       if (records !== saved) {
         await archive.save(records);
         saved = records;
-        spareCopyTimer ??= setTimeout(flushSpareCopy, SPARE_COPY_DELAY_MS);
+        scheduleSpareCopy(records);
       }
     } catch (error) {
       reportError(error);

@@ -1,7 +1,7 @@
 // Loads and saves the records: validation, setting aside, and recovery from the spare copy.
 import {FORMAT_VERSION} from "../../domain/constants";
 import {byId} from "../../domain/lookups";
-import {COLLECTIONS, readRecords} from "../../domain/records";
+import {readRecords, STORED_LISTS} from "../../domain/records";
 import {createShelf, NewerFormatError} from "./shelf";
 
 const OWNED_BY_PEOPLE = ["events", "gifts"];
@@ -9,8 +9,8 @@ const OWNED_BY_PEOPLE = ["events", "gifts"];
 /** Adds what only `copy` has of the collections in `names`. Returns whether there was any. */
 function fillIn(records, copy, names) {
   let filled = false;
-  for (const name of names.filter((other) => other in COLLECTIONS)) {
-    const {keyOf} = COLLECTIONS[name];
+  for (const name of names.filter((other) => other in STORED_LISTS)) {
+    const {keyOf} = STORED_LISTS[name];
     const present = new Set(records[name].map(keyOf));
     const missing = copy[name].filter((item) => !present.has(keyOf(item)));
     if (missing.length === 0) continue;
@@ -50,7 +50,7 @@ export function createRecordArchive(storage, readSpareCopy, onRecovery) {
     const {lists, found, damagedKeys, incomplete} = await shelf.read({withoutIndex: true});
     const {records, rejected} = readRecords({...lists, settings: lists.settings?.[0]});
     setAside = [...(lists.setAside ?? []), ...rejected];
-    for (const name of Object.keys(COLLECTIONS)) shelf.adopt(name, records[name]);
+    for (const name of Object.keys(STORED_LISTS)) shelf.adopt(name, records[name]);
 
     // Without an index, the pages may be only the first of a save that was cut off.
     const lost = found

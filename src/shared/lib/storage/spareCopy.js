@@ -18,8 +18,6 @@ function flushIn(milliseconds) {
 
 export const readSpareCopy = () => readSpareFile("records");
 
-export const writeSpareCopy = (records) => writeSpareFile("records", writeDataFile(records));
-
 /** Call it after every save, and after a load, since the app may have ended before the last copy. */
 export function scheduleSpareCopy(records) {
   unwritten = records;
@@ -33,7 +31,7 @@ export const flushSpareCopy = () =>
     if (!records) return;
     clearTimeout(timer);
     try {
-      await writeSpareCopy(records);
+      await writeSpareFile("records", writeDataFile(records));
       if (unwritten === records) unwritten = null;
     } catch (error) {
       reportError(error);
