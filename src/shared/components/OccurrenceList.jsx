@@ -1,15 +1,37 @@
+import {useTranslation} from "react-i18next";
+import {useOpenEvent} from "../hooks/useOpenEvent";
+import {useVisibleRecords} from "../hooks/useVisibleRecords";
 import BlankSlate from "./BlankSlate";
 import List from "./List";
-import OccurrenceRow from "./OccurrenceRow";
+import ListHeading from "./ListHeading";
+import {occurrenceProps} from "./occurrenceProps";
+import PlainOccurrenceRow from "./PlainOccurrenceRow";
 
-const keyOf = ({event, day}) => `${event.id} ${day}`;
+const keyOf = ({heading, event, day}) => heading ?? `${event.id} ${day}`;
+const kindOfItem = ({heading}) => (heading ? "heading" : "row");
 
-export default function OccurrenceList({occurrences, emptyTitle, onPress}) {
+/** A long list of occurrences. An item `{heading, kind}` among them is drawn as a pill. */
+export default function OccurrenceList({occurrences, emptyTitle, onPress, withCall}) {
+  const {t} = useTranslation();
+  const {records, today, tier} = useVisibleRecords();
+  const openEvent = useOpenEvent();
+  const renderItem = ({item}) =>
+    item.heading ? (
+      <ListHeading label={item.heading} kind={item.kind} />
+    ) : (
+      <PlainOccurrenceRow
+        t={t}
+        {...occurrenceProps(item, {people: records.people, today, tier})}
+        withCall={withCall}
+        onPress={onPress ?? openEvent}
+      />
+    );
   return (
     <List
       data={occurrences}
       keyExtractor={keyOf}
-      renderItem={({item}) => <OccurrenceRow occurrence={item} onPress={onPress} />}
+      getItemType={kindOfItem}
+      renderItem={renderItem}
       ListEmptyComponent={<BlankSlate title={emptyTitle} />}
     />
   );

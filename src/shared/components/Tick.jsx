@@ -6,7 +6,7 @@ import Icon from "./Icon";
 export default function Tick({checked}) {
   const look = checked ? "border-accent bg-accent" : "border-muted bg-card";
   return (
-    <View className={`h-6 w-6 items-center justify-center rounded-check border ${look}`}>
+    <View className={`h-6 w-6 items-center justify-center rounded-check border-[1.5px] ${look}`}>
       {checked && <Icon as={Check} tone="on-solid" size={18} />}
     </View>
   );

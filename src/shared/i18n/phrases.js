@@ -1,6 +1,9 @@
 // The words for an occurrence that lists, notifications and `inspect` share.
+import {TRAITS} from "../domain/eventTypes";
 import {byId} from "../domain/lookups";
 import {t} from "./i18n";
+
+const DAYS_IN_YEAR = 365.25;
 
 export const personOf = (event, people) => byId(people).get(event.personId);
 
@@ -10,7 +13,7 @@ export function nameOf(event, people) {
   return personOf(event, people)?.name ?? (event.title || t(`types.${event.type}`));
 }
 
-const isNamedPet = (event) => event.type === "pet" && Boolean(event.title);
+const isNamedPet = (event) => TRAITS[event.type].titleCelebrates && Boolean(event.title);
 
 /** Who celebrates. It is the pet that gets older, so its owner's name goes in brackets. */
 export function celebrantOf(event, people) {
@@ -21,30 +24,39 @@ export function celebrantOf(event, people) {
 /** What the event is: its title when a person's name heads it, else its type. */
 export const kindOf = (event) => (event.personId && event.title) || t(`types.${event.type}`);
 
-/** The line under `celebrantOf`: what the event is, and its date. */
-export const captionOf = (event, date) =>
-  `${isNamedPet(event) ? t("types.pet") : kindOf(event)} · ${date}`;
+/** `kindOf` for under `celebrantOf`, which already has a pet's name. */
+export const occasionOf = (event) => (isNamedPet(event) ? t(`types.${event.type}`) : kindOf(event));
 
-/** "Today", "in 5 days" or "yesterday". */
+/** The line under `celebrantOf`: what the event is, and its date. */
+export const captionOf = (event, date) => `${occasionOf(event)} · ${date}`;
+
+/** Days up to a year, then months, and from two years on years. */
+function roundedSpan(days) {
+  if (days <= Math.ceil(DAYS_IN_YEAR)) return ["days", days];
+  const months = Math.round((days / DAYS_IN_YEAR) * 12);
+  return months < 24 ? ["months", months] : ["years", Math.round(months / 12)];
+}
+
+/** "Today", "in 5 days", "Yesterday" or "in 4 years". */
 export function countdownPhrase(daysLeft) {
   if (daysLeft === 0) return t("countdown.today");
   if (daysLeft === 1) return t("countdown.tomorrow");
   if (daysLeft === -1) return t("countdown.yesterday");
-  return t(daysLeft > 0 ? "countdown.ahead" : "countdown.ago", {count: Math.abs(daysLeft)});
+  const [unit, count] = roundedSpan(Math.abs(daysLeft));
+  return t(daysLeft > 0 ? `countdown.ahead.${unit}` : `countdown.ago.${unit}`, {count});
 }
 
-/** "turns 35", "10 years" or "5 years since"; null when there is nothing to count. */
-function yearsPhrase({event, years}, past) {
+/** "turns 35", "10 years together" or "since 2019"; null when there is nothing to count. */
+export function yearsPhrase({event, day, years}, today) {
   if (!years) return null;
-  if (event.type === "memorial") return t("years.since", {count: years});
-  const isAge = event.type === "birthday" || event.type === "pet";
-  return t(isAge ? (past ? "years.turned" : "years.turns") : "years.count", {count: years});
+  const {counts} = TRAITS[event.type];
+  if (!counts) return t("years.from", {year: event.year});
+  if (counts === "age") return t(day < today ? "years.turned" : "years.turns", {count: years});
+  return t(`years.of.${event.type}`, {count: years});
 }
 
 /** "in 5 days, turns 35". */
-export function statusPhrase(occurrence, today) {
-  const daysLeft = occurrence.day - today;
-  return [countdownPhrase(daysLeft), yearsPhrase(occurrence, daysLeft < 0)]
+export const statusPhrase = (occurrence, today) =>
+  [countdownPhrase(occurrence.day - today), yearsPhrase(occurrence, today)]
     .filter(Boolean)
     .join(", ");
-}

@@ -1,4 +1,6 @@
+import {useNavigation} from "@react-navigation/native";
 import ListFilter from "lucide-react-native/icons/list-filter";
+import Users from "lucide-react-native/icons/users";
 import X from "lucide-react-native/icons/x";
 import {useTranslation} from "react-i18next";
 import {View} from "react-native";
@@ -9,12 +11,13 @@ import FilterSheet from "./FilterSheet";
 
 export default function SearchRow({query, onQuery, filter}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {group, groupId, type} = filter;
   const summary = [group?.name, type && t(`types.${type}`)].filter(Boolean).join(" · ");
   return (
-    <View className="gap-2 pb-2 pl-5 pr-4">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
+    <View className="gap-2 pb-1.5 pl-5 pr-4">
+      <View className="flex-row items-center">
+        <View className="mr-1 flex-1">
           <SearchField value={query} onChangeText={onQuery} />
         </View>
         <IconButton
@@ -22,6 +25,11 @@ export default function SearchRow({query, onQuery, filter}) {
           tone={filter.active ? "accent-ink" : "ink"}
           label={t("filter.title")}
           onPress={filter.open}
+        />
+        <IconButton
+          icon={Users}
+          label={t("person.everyone")}
+          onPress={() => navigation.navigate("People")}
         />
       </View>
       {filter.active && (

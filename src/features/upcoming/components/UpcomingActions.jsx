@@ -1,30 +1,34 @@
 import {useNavigation} from "@react-navigation/native";
+import BellRing from "lucide-react-native/icons/bell-ring";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Plus from "lucide-react-native/icons/plus";
-import Users from "lucide-react-native/icons/users";
+import {memo} from "react";
 import {useTranslation} from "react-i18next";
 import IconButton from "../../../shared/components/IconButton";
+import ProMark from "../../../shared/components/ProMark";
 import {useAddPerson} from "../../../shared/hooks/useAddPerson";
 import {useFeature} from "../../../shared/hooks/useFeature";
 
-export default function UpcomingActions() {
+export default memo(function UpcomingActions() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const addPerson = useAddPerson();
-  const {guard} = useFeature("allTypes");
+  const {locked, guard} = useFeature("allTypes");
   return (
     <>
       <IconButton
-        icon={Users}
-        label={t("person.everyone")}
-        onPress={() => navigation.navigate("People")}
+        icon={BellRing}
+        label={t("upcoming.reminders")}
+        onPress={() => navigation.navigate("Reminders")}
       />
-      <IconButton
-        icon={CalendarPlus}
-        label={t("event.add")}
-        onPress={guard(() => navigation.navigate("EventEdit"))}
-      />
+      <ProMark shown={locked}>
+        <IconButton
+          icon={CalendarPlus}
+          label={t("event.add")}
+          onPress={guard(() => navigation.navigate("EventEdit"))}
+        />
+      </ProMark>
       <IconButton filled icon={Plus} label={t("person.add")} onPress={() => addPerson()} />
     </>
   );
-}
+});

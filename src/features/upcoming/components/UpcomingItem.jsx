@@ -1,46 +1,88 @@
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Button from "../../../shared/components/Button";
-import OccurrenceRow from "../../../shared/components/OccurrenceRow";
+import ListHeading from "../../../shared/components/ListHeading";
+import {occurrenceProps} from "../../../shared/components/occurrenceProps";
 import PersonRow from "../../../shared/components/PersonRow";
-import Pill from "../../../shared/components/Pill";
+import PlainOccurrenceRow from "../../../shared/components/PlainOccurrenceRow";
+import Typography from "../../../shared/components/Typography";
+import {formatDay, formatMonth} from "../../../shared/i18n/format";
+import {isSelectable} from "../lib/upcomingItems";
+import MascotCorner from "./MascotCorner";
+import NameDayAnswer from "./NameDayAnswer";
+import TodayCard from "./TodayCard";
 
 const PILL_KINDS = {today: "accent", week: "ink", missed: "soft"};
 
-/** The Christmas reminder is switched off on its own screen, so it cannot be selected here. */
-export const isSelectable = ({event}) => Boolean(event) && event.type !== "christmas";
+const capitalized = (text) => text[0].toUpperCase() + text.slice(1);
 
-export default function UpcomingItem({item, selection, onShowMissed}) {
-  const {t} = useTranslation();
-  if (item.section) {
-    return (
-      <View className="pb-1 pt-4">
-        <Pill
-          role="heading"
-          kind={PILL_KINDS[item.section]}
-          label={t(`upcoming.sections.${item.section}`)}
+function rowProps(item, {t, records, today, tier, chosen, toggle, openEvent}) {
+  const selectable = isSelectable(item);
+  return {
+    t,
+    ...occurrenceProps(item, {people: records.people, today, tier}),
+    selected: selectable ? chosen?.has(item.event.id) : undefined,
+    onPress: selectable && chosen ? toggle : openEvent,
+    onLongPress: selectable ? toggle : undefined,
+  };
+}
+
+/** One item of `upcomingItems`. `screen` holds what the screen has looked up for all of them. */
+export default function UpcomingItem({item, index, screen}) {
+  const {t, records, today} = screen;
+  switch (item.kind) {
+    case "section":
+      return (
+        <ListHeading
+          kind={item.quiet ? "plain" : PILL_KINDS[item.name]}
+          label={t(`upcoming.sections.${item.name}`)}
         />
-      </View>
-    );
+      );
+    case "month":
+      return (
+        <ListHeading
+          label={capitalized(
+            item.withYear ? formatDay(item.day, "monthYear") : formatMonth(item.month),
+          )}
+        />
+      );
+    case "more":
+      return (
+        <Button
+          compact
+          kind="quiet"
+          label={t("common.showMore", {number: item.hidden})}
+          onPress={() => screen.unfold(item.name)}
+        />
+      );
+    case "guesses":
+      return (
+        <Typography variant="label" tone="secondary" role="heading" className="pt-3">
+          {t("search.guesses")}
+        </Typography>
+      );
+    case "corner":
+      return (
+        <MascotCorner
+          records={records}
+          today={today}
+          quiet={item.quiet}
+          isEmpty={screen.isEmpty}
+          isFirst={index === 0}
+        />
+      );
+    case "nameDay":
+      return <NameDayAnswer nameDay={item.nameDay} records={records} today={today} />;
+    case "person":
+      return <PersonRow person={item.person} />;
+    case "card":
+      return <TodayCard {...rowProps(item, screen)} />;
+    case "smallCard":
+      return (
+        <View className="mt-1 rounded-card bg-accent-soft py-1 pl-3 pr-2">
+          <PlainOccurrenceRow withCall {...rowProps(item, screen)} />
+        </View>
+      );
+    default:
+      return <PlainOccurrenceRow withCall={item.kind === "missed"} {...rowProps(item, screen)} />;
   }
-  if (item.more) {
-    return (
-      <Button
-        compact
-        kind="quiet"
-        label={t("common.showMore", {number: item.more})}
-        onPress={onShowMissed}
-      />
-    );
-  }
-  if (item.person) return <PersonRow person={item.person} />;
-  if (!isSelectable(item)) return <OccurrenceRow occurrence={item} />;
-  return (
-    <OccurrenceRow
-      occurrence={item}
-      selected={selection.chosen?.has(item.event.id)}
-      onPress={selection.active ? selection.toggle : undefined}
-      onLongPress={selection.toggle}
-    />
-  );
 }

@@ -1,84 +1,104 @@
-// The items of the Upcoming list: `{section}` headings, occurrences, `{more}` and `{person}`.
-import {LATE_DAYS} from "../../../shared/domain/constants";
-import {CELEBRATION_TYPES} from "../../../shared/domain/eventTypes";
-import {byId} from "../../../shared/domain/lookups";
-import {
-  activeEvents,
-  nextOccurrences,
-  upcomingOccurrences,
-} from "../../../shared/domain/occurrences";
-import {rememberEach, rememberLast} from "../../../shared/domain/remember";
-import {searchOrGuess} from "../../../shared/domain/search";
-import {wishLogOf} from "../../../shared/domain/wishLogs";
-import {nameOf} from "../../../shared/i18n/phrases";
+// The items of the Upcoming list. An occurrence stands for its own row. Any other item has a `kind`,
+// which UpcomingItem draws, and a `key`.
+import {dayOf, partsOf, yearOf} from "../../../shared/domain/days";
+import {TRAITS} from "../../../shared/domain/eventTypes";
+import {isOwnEvent, upcomingOccurrences} from "../../../shared/domain/occurrences";
+import {missedOccurrences} from "./missedOccurrences";
+import {narrow} from "./narrow";
 
-const MISSED_SHOWN = 3;
+const WEEK_DAYS = 7;
+const MOST_CARDS = 2;
+const FOLDED_ROWS = 3;
 
-const recentOccurrences = rememberLast((events, today) =>
-  nextOccurrences(events, today - LATE_DAYS, today - 1)
-    .filter(({event}) => CELEBRATION_TYPES.has(event.type))
-    .sort((a, b) => b.day - a.day),
-);
+export const keyOfItem = ({key, event, day}) => key ?? `${event.id} ${day}`;
 
-// People and named events are searched together, so a typo is assumed only when neither matches.
-const searchable = rememberLast((people, events, _locale) => {
-  const named = events.filter((event) => event.title || !event.personId);
-  return [
-    ...people,
-    ...named.map((event) => (event.title ? event : {id: event.id, title: nameOf(event, people)})),
-  ];
-});
+/** The Christmas reminder is switched off on its own screen, so it cannot be selected here. */
+export const isSelectable = ({event}) => Boolean(event) && event.type !== "christmas";
 
-const peopleWithEvents = rememberEach(
-  (occurrences) => new Set(occurrences.map(({event}) => event.personId)),
-);
+/** Notable days and one-offs that are over do not make the list any less empty. */
+export const hasNoOne = (records, today) =>
+  records.people.length === 0 &&
+  !upcomingOccurrences(records, today).some(({event}) => isOwnEvent(event));
 
-function firstFrom(occurrences, day) {
-  const index = occurrences.findIndex((occurrence) => occurrence.day >= day);
+const section = (name, items, quiet) =>
+  items.length > 0 ? [{kind: "section", key: name, name, quiet}, ...items] : [];
+
+/** The first few items and a button for the rest, until the section is among the `unfolded`. */
+function foldedSection(name, items, unfolded) {
+  if (unfolded.includes(name) || items.length <= FOLDED_ROWS + 1) return section(name, items);
+  const more = {kind: "more", key: `more ${name}`, name, hidden: items.length - FOLDED_ROWS};
+  return section(name, [...items.slice(0, FOLDED_ROWS), more]);
+}
+
+function firstFrom(occurrences, first) {
+  const index = occurrences.findIndex(({day}) => day >= first);
   return index < 0 ? occurrences.length : index;
 }
 
-export function upcomingItems(records, today, {query = "", groupId, type, allMissed} = {}) {
-  const events = activeEvents(records);
-  const all = upcomingOccurrences(records, today);
-  const hits = query.trim()
-    ? searchOrGuess(
-        searchable(records.people, events, records.settings.locale),
-        query,
-        records.groups,
-      ).matches
-    : null;
-  const found = hits && byId(hits);
-  const inGroup = (personId) => !groupId || byId(records.people).get(personId)?.groupId === groupId;
-  const matches = ({event}) =>
-    (!type || event.type === type) &&
-    (!found || found.has(event.personId) || found.has(event.id)) &&
-    inGroup(event.personId);
+const isCelebration = ({event}) => TRAITS[event.type].celebration;
+const isQuiet = ({event}) => TRAITS[event.type].quiet;
+const withKind = (kind) => (occurrence) => ({...occurrence, kind});
 
-  const coming = hits || groupId || type ? all.filter(matches) : all;
-  const missed = recentOccurrences(events, today).filter(
-    (occurrence) => matches(occurrence) && !wishLogOf(records.wishLogs, occurrence),
-  );
-  const missedItems =
-    allMissed || missed.length <= MISSED_SHOWN + 1
-      ? missed
-      : [...missed.slice(0, MISSED_SHOWN), {more: missed.length - MISSED_SHOWN}];
-  const withoutDates = (type ? [] : (hits ?? []))
-    .filter(({id, name}) => name && inGroup(id) && !peopleWithEvents(all).has(id))
-    .map((person) => ({person}));
-
-  const [tomorrow, nextWeek] = [firstFrom(coming, today + 1), firstFrom(coming, today + 8)];
-  const sections = {
-    today: coming.slice(0, tomorrow),
-    missed: missedItems,
-    week: coming.slice(tomorrow, nextWeek),
-    later: coming.slice(nextWeek),
-    undated: withoutDates,
-  };
-  const filled = Object.entries(sections).filter(([, items]) => items.length > 0);
-  return [].concat(...filled.flatMap(([section, items]) => [{section}, items]));
+function todayItems(occurrences) {
+  const celebrations = occurrences.filter(isCelebration);
+  const others = occurrences.filter((occurrence) => !isCelebration(occurrence));
+  const kind = celebrations.length <= MOST_CARDS ? "card" : "smallCard";
+  const items = [...celebrations.map(withKind(kind)), ...others];
+  return section("today", items, occurrences.every(isQuiet));
 }
 
-export function keyOfItem({section, more, person, event, day}) {
-  return event ? `${event.id} ${day}` : (section ?? (more ? "more" : person.id));
+function underMonths(occurrences, today) {
+  const items = [];
+  let nextMonth = -Infinity;
+  for (const occurrence of occurrences) {
+    if (occurrence.day >= nextMonth) {
+      const {year, month} = partsOf(occurrence.day);
+      const withYear = year !== yearOf(today);
+      items.push({kind: "month", key: `${year}-${month}`, day: occurrence.day, month, withYear});
+      nextMonth = dayOf(year, month, 31) + 1;
+    }
+    items.push(occurrence);
+  }
+  return items;
+}
+
+/** `filter` is `{query, groupId, type}`, or null for the whole list. */
+export function upcomingItems(records, {today, zone, filter, unfolded}) {
+  const found = filter && narrow(records, today, filter);
+  const all = upcomingOccurrences(records, today);
+  const recent = missedOccurrences(records, today, zone);
+  const [coming, missed] = found
+    ? [all.filter(found.keeps), recent.filter(found.keeps)]
+    : [all, recent];
+  const tomorrow = firstFrom(coming, today + 1);
+  const later = firstFrom(coming, today + WEEK_DAYS + 1);
+
+  const first = todayItems(coming.slice(0, tomorrow));
+  const rest = [].concat(
+    foldedSection("missed", missed.map(withKind("missed")), unfolded),
+    section("week", coming.slice(tomorrow, later)),
+    underMonths(coming.slice(later), today),
+  );
+  if (!found) {
+    // No grinning mascot beside a memorial of this week, or over one that heads the list.
+    const quiet = coming.slice(0, Math.max(later, tomorrow + 1)).some(isQuiet);
+    return first.concat({kind: "corner", key: "corner", quiet}, rest);
+  }
+
+  const own = first.concat(
+    rest,
+    section("past", found.past),
+    section(
+      "undated",
+      found.undated.map((person) => ({kind: "person", key: person.id, person})),
+    ),
+  );
+  const calendar = foldedSection(
+    "calendar",
+    found.nameDays.map((nameDay) => ({kind: "nameDay", key: nameDay.nameDayKey, nameDay})),
+    unfolded,
+  );
+  return found.guessed && own.length > 0
+    ? calendar.concat({kind: "guesses", key: "guesses"}, own)
+    : own.concat(calendar);
 }

@@ -1,22 +1,34 @@
+import {useMemo} from "react";
 import {useTranslation} from "react-i18next";
 import OccurrenceList from "../../../shared/components/OccurrenceList";
 import Page from "../../../shared/components/Page";
 import {activeEvents, nextOccurrences} from "../../../shared/domain/occurrences";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
-import {formatDay} from "../../../shared/i18n/format";
+import {formatDayUnbroken} from "../../../shared/i18n/format";
 
-/** The events of the day, or days, that a shared notification spoke of. */
+const titleOf = (day) => formatDayUnbroken(day, "weekdayDate");
+
+function itemsOfDays(events, days, today) {
+  return [...days]
+    .sort((a, b) => a - b)
+    .flatMap((day) => {
+      const occurrences = nextOccurrences(events, day, day);
+      if (days.length === 1 || occurrences.length === 0) return occurrences;
+      return [{heading: titleOf(day), kind: day === today ? "accent" : "plain"}, ...occurrences];
+    });
+}
+
+/** The events of the day, or days, that a shared notification or the weekly overview spoke of. */
 export default function DaysScreen({route}) {
   const {t} = useTranslation();
   const {days} = route.params;
-  const events = activeEvents(useVisibleRecords().records);
-  const title = days.length === 1 ? formatDay(days[0], "weekdayDate") : t("reminders.daysTitle");
+  const {records, today} = useVisibleRecords();
+  const events = activeEvents(records);
+  const items = useMemo(() => itemsOfDays(events, days, today), [events, days, today]);
+  const title = days.length === 1 ? titleOf(days[0]) : t("reminders.daysTitle");
   return (
     <Page title={title} ground="bg-page" scroll={false}>
-      <OccurrenceList
-        occurrences={days.flatMap((day) => nextOccurrences(events, day, day))}
-        emptyTitle={t("reminders.daysEmpty")}
-      />
+      <OccurrenceList withCall occurrences={items} emptyTitle={t("reminders.daysEmpty")} />
     </Page>
   );
 }

@@ -1,0 +1,92 @@
+import {useScrollToTop} from "@react-navigation/native";
+import {memo, useCallback, useEffect, useMemo, useRef, useState} from "react";
+import {useTranslation} from "react-i18next";
+import {View} from "react-native";
+import Obstacles from "../../../notifications/components/Obstacles";
+import BlankSlate from "../../../shared/components/BlankSlate";
+import List from "../../../shared/components/List";
+import SelectionBar from "../../../shared/components/SelectionBar";
+import {useOpenEvent} from "../../../shared/hooks/useOpenEvent";
+import {useSelection} from "../../../shared/hooks/useSelection";
+import {useClock} from "../../../shared/lib/clock";
+import {confirmRemoval} from "../../../shared/stores/removalActions";
+import {hasNoOne, isSelectable, keyOfItem, upcomingItems} from "../lib/upcomingItems";
+import ProBanner from "./ProBanner";
+import StorageNotice from "./StorageNotice";
+import UpcomingItem from "./UpcomingItem";
+
+const kindOfItem = ({kind}) => kind ?? "row";
+const removeEvents = (eventIds) => confirmRemoval({eventIds, dropEmptied: true});
+
+function peopleOfEvents(events, eventIds) {
+  const personIds = events.filter(({id}) => eventIds.has(id)).map(({personId}) => personId);
+  return [...new Set(personIds.filter(Boolean))];
+}
+
+function Notices() {
+  return (
+    <View className="gap-2">
+      <StorageNotice />
+      <Obstacles />
+    </View>
+  );
+}
+
+/** The list and the bar under it. It is apart from the screen so that typing does not wait for it. */
+export default memo(function UpcomingList({records, today, tier, query, groupId, type}) {
+  const {t} = useTranslation();
+  const zone = useClock((clock) => clock.zone);
+  const openEvent = useOpenEvent();
+  const selection = useSelection();
+  const [unfolded, setUnfolded] = useState([]);
+  const list = useRef(null);
+  const {chosen, toggle} = selection;
+  const narrowed = Boolean(query || groupId || type);
+  const isEmpty = hasNoOne(records, today);
+
+  const items = useMemo(() => {
+    const filter = narrowed ? {query, groupId, type} : null;
+    return upcomingItems(records, {today, zone, filter, unfolded});
+  }, [records, today, zone, narrowed, query, groupId, type, unfolded]);
+  const renderItem = useCallback(
+    ({item, index}) => {
+      const unfold = (name) => setUnfolded((names) => [...names, name]);
+      const screen = {t, records, today, tier, isEmpty, chosen, toggle, openEvent, unfold};
+      return <UpcomingItem item={item} index={index} screen={screen} />;
+    },
+    [t, records, today, tier, isEmpty, chosen, toggle, openEvent],
+  );
+
+  useScrollToTop(list);
+  useEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [query, groupId, type]);
+
+  const isBlank = narrowed ? items.length === 0 : !isEmpty && !items.some(({event}) => event);
+  const blank = (
+    <BlankSlate mascot={narrowed} title={t(narrowed ? "search.nothing" : "upcoming.noDates")} />
+  );
+  return (
+    <>
+      <List
+        ref={list}
+        data={items}
+        keyExtractor={keyOfItem}
+        getItemType={kindOfItem}
+        renderItem={renderItem}
+        ListHeaderComponent={narrowed ? null : Notices}
+        ListFooterComponent={isBlank ? blank : null}
+      />
+      {selection.active ? (
+        <SelectionBar
+          selection={selection}
+          allIds={items.filter(isSelectable).map(({event}) => event.id)}
+          personIds={peopleOfEvents(records.events, chosen)}
+          onDelete={removeEvents}
+        />
+      ) : (
+        <ProBanner />
+      )}
+    </>
+  );
+});
