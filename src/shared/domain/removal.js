@@ -1,5 +1,10 @@
+import {awaitsSettling} from "./streakDays";
+
+const COUNTED = ["people", "events", "gifts", "notableDays"];
+
 /**
- * Works out a deletion without making it. A person takes their events, gifts and wish logs along.
+ * Works out a deletion without making it. A person takes their events, gifts and wish logs along,
+ * except a wish that the streak has still to count.
  * With `dropEmptied`, so does a person who loses their last event.
  */
 export function planRemoval(records, {personIds = [], eventIds = [], dropEmptied = false}) {
@@ -20,11 +25,13 @@ export function planRemoval(records, {personIds = [], eventIds = [], dropEmptied
     gifts: records.gifts
       .filter(({personId}) => !gonePeople.has(personId))
       .map((gift) => (goneEvents.has(gift.eventId) ? {...gift, eventId: null} : gift)),
-    wishLogs: records.wishLogs.filter(({eventId}) => !goneEvents.has(eventId)),
+    wishLogs: records.wishLogs.filter(
+      (log) => !goneEvents.has(log.eventId) || awaitsSettling(log, records.streakDays),
+    ),
     notableDays: records.notableDays.filter(({id}) => !goneEvents.has(id)),
   };
   const counts = Object.fromEntries(
-    Object.entries(changes).map(([name, rest]) => [name, records[name].length - rest.length]),
+    COUNTED.map((name) => [name, records[name].length - changes[name].length]),
   );
   return {changes, counts};
 }
