@@ -24,16 +24,19 @@ const indexOf = rememberEach(({names, aliases}) => {
   };
 });
 
-/** The calendar's names for one word: as it is spelt, then without accents, then as a nickname. */
+/** The calendar's names for one word. Accents count only when the word is listed with its own. */
 function namesLike(word, calendar) {
   const {entriesByKey, aliasesByKey} = indexOf(calendar);
   const key = keyOf(word);
-  const own = (entriesByKey.get(key) ?? []).map(({name}) => name);
   const spelling = word.normalize().toLowerCase();
-  const full = (aliasesByKey.get(key) ?? []).flatMap(
-    ({name}) => calendar.aliases[name]?.split(",") ?? [],
-  );
-  return [...own.filter((name) => name.toLowerCase() === spelling), ...own, ...full];
+  const namesWhere = (fits) => [
+    ...(entriesByKey.get(key) ?? []).filter(fits).map(({name}) => name),
+    ...(aliasesByKey.get(key) ?? [])
+      .filter(fits)
+      .flatMap(({name}) => calendar.aliases[name]?.split(",") ?? []),
+  ];
+  const exact = namesWhere(({name}) => name.toLowerCase() === spelling);
+  return exact.length > 0 ? exact : namesWhere(() => true);
 }
 
 const wordsOf = (text) => (text ?? "").split(/[\s,.()"„“”/&+]+/).filter(Boolean);
@@ -47,8 +50,10 @@ function namesAmong(words, calendar) {
 
 /** The family name can be a given name too, so it counts only when no other word does. */
 function givenNames(fullName, country) {
-  const calendar = calendarOf(country);
   const words = wordsOf(fullName);
+  // An empty form should not pay for the calendar's index.
+  if (words.length === 0) return [];
+  const calendar = calendarOf(country);
   const whole = namesLike(words.join(" "), calendar);
   const family = words.splice(FAMILY_NAME_FIRST.has(country) ? 0 : -1, 1);
   const given = namesAmong(words, calendar);
@@ -81,8 +86,37 @@ function datesOfName(name, {country, birthday, today}) {
 export function nameDaysFor({country, name, nickname, birthday, today}) {
   const names = new Set([
     ...givenNames(name, country),
-    ...namesAmong(wordsOf(nickname), calendarOf(country)),
+    ...(nickname ? namesAmong(wordsOf(nickname), calendarOf(country)) : []),
   ]);
   const found = [...names].flatMap((each) => datesOfName(each, {country, birthday, today}));
   return [...groupBy(found, ({rule}) => rule).values()].map(([first]) => first);
+}
+
+/**
+ * The one name day that can be filled in unasked: the only date, or the main date of the only name.
+ * The nickname counts when the name has none. Null when there is a choice to make.
+ */
+export function soleNameDayFor({country, name, nickname, today}) {
+  const byName = nameDaysFor({country, name, today});
+  const [first, ...others] =
+    byName.length > 0 ? byName : nameDaysFor({country, name: "", nickname, today});
+  if (others.length === 0) return first ?? null;
+  const isMain = calendarOf(country).main[first.name] === first.rule;
+  return isMain && others.every((other) => other.name === first.name) ? first : null;
+}
+
+/** The name days of the names and nicknames that start with `query`, whole matches first. */
+export function searchNameDays({country, query, today}) {
+  const start = keyOf(query);
+  if (!start) return [];
+  const calendar = calendarOf(country);
+  const {entriesByKey, aliasesByKey} = indexOf(calendar);
+  const startingIn = (index) =>
+    [...index.keys()]
+      .filter((key) => key.startsWith(start))
+      .sort()
+      .flatMap((key) => index.get(key).map(({name}) => name));
+  const words = [query.trim(), ...startingIn(entriesByKey), ...startingIn(aliasesByKey)];
+  const names = new Set(words.flatMap((word) => namesLike(word, calendar)));
+  return [...names].flatMap((name) => datesOfName(name, {country, today}));
 }

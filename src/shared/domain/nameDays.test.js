@@ -2,7 +2,7 @@ import {NAME_DAY_COUNTRIES} from "./constants";
 import {dayOfRule} from "./dateRules";
 import {dayOfIso, isoOf} from "./days";
 import {calendarOf, nameDayOfKey, namesOn} from "./nameDayCalendars";
-import {nameDaysFor} from "./nameDays";
+import {nameDaysFor, searchNameDays, soleNameDayFor} from "./nameDays";
 
 const today = dayOfIso("2027-01-01");
 
@@ -17,6 +17,12 @@ describe("looking up a name", () => {
     ["CZ", "jiri", ["Jiří 04-24"]],
     ["CZ", "  JIR\u030CI\u0301 ", ["Jiří 04-24"]],
     ["CZ", "Honza", ["Jan 06-24"]],
+    ["CZ", "Verunka", ["Veronika 02-07"]],
+    ["CZ", "Zdena", ["Zdeňka 06-23"]],
+    ["CZ", "Míša", ["Michal 09-29", "Michaela 10-19"]],
+    ["CZ", "Láďa", ["Ladislav 06-27"]],
+    ["CZ", "Lada", ["Lada 08-07"]],
+    ["HU", "Nagy Matyi", ["Mátyás 02-24"]],
     ["CZ", "Jiří Pavel", ["Jiří 04-24"]],
     ["CZ", "Anna Marie Nová", ["Anna 07-26", "Marie 09-12"]],
     ["CZ", "Novák, Jiří", ["Jiří 04-24"]],
@@ -68,6 +74,30 @@ describe("looking up a name", () => {
     "the key %j names no calendar entry",
     (key) => expect(nameDayOfKey(key, today)).toBeNull(),
   );
+});
+
+test.each([
+  ["CZ", "Honza Novák", null, "Jan"],
+  ["CZ", "Jan Novák", "Míša", "Jan"],
+  ["CZ", "Babička", "Anička", "Anna"],
+  ["IT", "Andrea", null, "Andrea"],
+  ["CZ", "Míša", null, undefined],
+  ["CZ", "Anna Marie Nová", null, undefined],
+  ["PL", "Andrzej", null, undefined],
+  ["CZ", "Maminka", null, undefined],
+  ["US", "Anna", null, undefined],
+])("in %s, %s (%s) is filled in with %s", (country, name, nickname, expected) => {
+  expect(soleNameDayFor({country, name, nickname, today})?.name).toBe(expected);
+});
+
+test.each([
+  ["mari", ["Marián", "Mariana", "Marie", "Marika", "Marina"]],
+  ["LUDM", ["Ludmila"]],
+  ["honz", ["Jan"]],
+  ["Jana", ["Jana"]],
+  [" ", []],
+])("searching the Czech calendar for %j", (query, expected) => {
+  expect(searchNameDays({country: "CZ", query, today}).map(({name}) => name)).toEqual(expected);
 });
 
 describe("a day's names", () => {

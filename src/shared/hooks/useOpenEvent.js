@@ -1,4 +1,5 @@
 import {useNavigation} from "@react-navigation/native";
+import {useCallback} from "react";
 import {byId} from "../domain/lookups";
 import {useRecords} from "../stores/recordStore";
 
@@ -12,5 +13,5 @@ export function routeOfEvent(event) {
 
 export function useOpenEvent() {
   const navigation = useNavigation();
-  return (event) => navigation.navigate(...routeOfEvent(event));
+  return useCallback((event) => navigation.navigate(...routeOfEvent(event)), [navigation]);
 }

@@ -2,4 +2,7 @@ import {create} from "zustand";
 
 export const useToast = create(() => ({toast: null}));
 
-export const showToast = (message) => useToast.setState({toast: {message}});
+/** `action` is an optional `{label, onPress}`, shown as a button. */
+export const showToast = (message, action) => useToast.setState({toast: {message, action}});
+
+export const hideToast = () => useToast.setState({toast: null});
