@@ -226,6 +226,17 @@ describe("multi-select", () => {
     expect(screen.getAllByRole("checkbox", {checked: true})).toHaveLength(2);
   });
 
+  test("the people of the ticked rows can be put in a group", async () => {
+    await launch({tier: "pro", data: {...data, groups: [{id: "g", name: "Choir", color: "blue"}]}});
+    await hold(/Jan/);
+    await tap(/1\sApril/);
+    await tap("Put in a group");
+    await tap("Choir");
+    const members = useRecords.getState().people.filter(({groupId}) => groupId === "g");
+    expect(members).toMatchObject([{name: "Eva"}, {name: "Jan"}]);
+    lacks(/^Selected/);
+  });
+
   test("the dialog names who goes, and whose date alone goes", async () => {
     await launch({data});
     await hold(/Jan/);

@@ -4,7 +4,7 @@ import {yearOf} from "../domain/days";
 import {TRAITS} from "../domain/eventTypes";
 import {isRound} from "../domain/occurrences";
 import {wishableOccurrenceOf} from "../domain/wishLogs";
-import {formatDay, formatDayUnbroken} from "../i18n/format";
+import {formatDay, formatDayUnbroken, NO_BREAK_SPACE} from "../i18n/format";
 import {
   captionOf,
   countdownPhrase,
@@ -13,6 +13,7 @@ import {
   statusPhrase,
   yearsPhrase,
 } from "../i18n/phrases";
+import {hasLargeText} from "../styles/hasLargeText";
 import {textBasis} from "../styles/textBasis";
 import CallButton from "./CallButton";
 import EventAvatar from "./EventAvatar";
@@ -24,9 +25,56 @@ import WishedButton from "./WishedButton";
 
 const NEAR_DAYS = 7;
 
-function dateOf(day, today) {
+function title(text, roundLabel, roundKind) {
+  const words = (
+    <Typography variant="strong" className="shrink">
+      {text}
+    </Typography>
+  );
+  if (!roundLabel) return words;
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-1.5">
+      {words}
+      <Pill small inline kind={roundKind} label={roundLabel} />
+    </View>
+  );
+}
+
+/** "Birthday · 10 March (Wed)", or the date alone on a person's own page. */
+function dateLine({event, day}, today, byKind) {
   const needsYear = Math.abs(day - today) > 365 || (day < today && yearOf(day) !== yearOf(today));
-  return formatDayUnbroken(day, needsYear ? "full" : "dayMonth");
+  const date = formatDayUnbroken(day, needsYear ? "full" : "dayMonth");
+  return (
+    <Typography variant="caption" tone="caption">
+      <Text>{byKind ? date : captionOf(event, date)}</Text>
+      {`${hasLargeText() ? " " : NO_BREAK_SPACE}(${formatDay(day, "weekdayShort")})`}
+    </Typography>
+  );
+}
+
+/** "Birthday · Yesterday, turned 37". */
+const occasionLine = (occurrence, today, tone) => (
+  <Typography variant="caption" tone="caption">
+    {`${occasionOf(occurrence.event)} · `}
+    <Typography variant="caption" tone={tone}>
+      {statusPhrase(occurrence, today)}
+    </Typography>
+  </Typography>
+);
+
+/** "in 5 days, turns 35" at the row's end, broken after the comma. */
+function countdownColumn(occurrence, today, tone) {
+  const counted = yearsPhrase(occurrence, today);
+  return (
+    <Typography variant="label" tone={tone} className="max-w-[42%] text-right">
+      {countdownPhrase(occurrence.day - today) + (counted ? ",\n" : "")}
+      {counted && (
+        <Typography variant="caption" tone={tone}>
+          {counted}
+        </Typography>
+      )}
+    </Typography>
+  );
 }
 
 /**
@@ -45,13 +93,8 @@ export default memo(function PlainOccurrenceRow(props) {
   const hasCall = withCall && !quiet && person && !person.deceased;
   const hasWished = withCall ? celebration : wishable;
   const hasButtons = !selecting && (hasCall || hasWished);
+  const hasColumn = !withCall && !hasButtons && !hasLargeText();
   const tone = day >= today && day <= today + NEAR_DAYS && !quiet ? "accent" : "secondary";
-  const counted = yearsPhrase(occurrence, today);
-  const title = (
-    <Typography variant="strong" className="shrink">
-      {byKind ? kindOf(event) : name}
-    </Typography>
-  );
 
   const row = (
     <Touchable
@@ -59,53 +102,31 @@ export default memo(function PlainOccurrenceRow(props) {
       aria-checked={selected}
       onPress={() => onPress(event)}
       onLongPress={onLongPress && (() => onLongPress(event))}
-      style={hasButtons ? textBasis(10) : undefined}
-      className="shrink grow flex-row items-center gap-3 py-[5px]"
+      style={hasButtons ? textBasis(9) : undefined}
+      className="shrink grow flex-row items-center gap-x-3 py-[5px]"
     >
       {selecting && <Tick checked={selected} />}
       <EventAvatar type={event.type} name={face?.name} photoUri={face?.photoUri} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-        <View style={textBasis(7)} className="shrink grow">
-          {isRound(occurrence) ? (
-            <View className="flex-row flex-wrap items-center gap-x-1.5">
-              {title}
-              <Pill small inline kind="soft" label={t("years.round")} />
-            </View>
-          ) : (
-            title
-          )}
-          {withCall ? (
-            <Typography variant="caption" tone="caption">
-              {occasionOf(event)} ·{" "}
-              <Typography variant="caption" tone={tone}>
-                {statusPhrase(occurrence, today)}
-              </Typography>
-            </Typography>
-          ) : (
-            <Typography variant="caption" tone="caption">
-              <Text>{byKind ? dateOf(day, today) : captionOf(event, dateOf(day, today))}</Text>
-              {` (${formatDay(day, "weekdayShort")})`}
-            </Typography>
-          )}
-          {hasButtons && !withCall && (
-            <Typography variant="label" tone={tone}>
-              {statusPhrase(occurrence, today)}
-            </Typography>
-          )}
-          {paused && <Pill small label={t("common.paused")} />}
-        </View>
-        {!withCall && !hasButtons && (
-          <Typography variant="label" tone={tone} className="max-w-full text-right">
-            {countdownPhrase(day - today)}
-            {counted && <Typography variant="caption" tone={tone}>{`,\n${counted}`}</Typography>}
+      <View className="-mr-1.5 flex-1">
+        {title(
+          byKind ? kindOf(event) : name,
+          isRound(occurrence) && t("years.round"),
+          day === today ? "accent" : "soft",
+        )}
+        {withCall ? occasionLine(occurrence, today, tone) : dateLine(occurrence, today, byKind)}
+        {!withCall && !hasColumn && (
+          <Typography variant="label" tone={tone}>
+            {statusPhrase(occurrence, today)}
           </Typography>
         )}
+        {paused && <Pill small label={t("common.paused")} />}
       </View>
+      {hasColumn && countdownColumn(occurrence, today, tone)}
     </Touchable>
   );
   if (!hasButtons) return row;
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-1">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2">
       {row}
       <View className="max-w-full flex-row flex-wrap justify-end">
         {hasCall && <CallButton compact person={person} />}

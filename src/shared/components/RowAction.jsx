@@ -1,13 +1,19 @@
+import {hasLargeText} from "../styles/hasLargeText";
 import Touchable from "./Touchable";
 import Typography from "./Typography";
 
+const BOXES = {
+  card: "min-w-[47%] max-w-full grow flex-row gap-2 rounded-card bg-card px-3 py-2",
+  stacked: "min-w-12 max-w-[84px] gap-0.5 px-1",
+  // Large text has pushed it to a line of its own.
+  ownLine: "max-w-full flex-row gap-2 px-2",
+};
+
 /** A picture with its word: side by side as a card's button, or `compact` at the end of a row. */
 export default function RowAction({label, compact, children, ...props}) {
-  const box = compact
-    ? "min-w-12 gap-0.5 px-1"
-    : "min-w-[40%] grow flex-row gap-2 rounded-card bg-card px-3 py-2";
+  const box = compact ? BOXES[hasLargeText() ? "ownLine" : "stacked"] : BOXES.card;
   return (
-    <Touchable className={`max-w-full items-center justify-center ${box}`} {...props}>
+    <Touchable className={`items-center justify-center ${box}`} {...props}>
       {children}
       <Typography variant={compact ? "caption" : "heading"} className="shrink text-center">
         {label}

@@ -21,7 +21,7 @@ export default function SearchField({value, onChangeText, label}) {
   return (
     <Input
       label={label ?? t("search.label")}
-      placeholder={label ?? t("search.label")}
+      placeholder={label ?? t("search.placeholder")}
       value={value}
       onChangeText={onChangeText}
       maxLength={60}

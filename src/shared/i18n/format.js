@@ -17,7 +17,7 @@ const DAY_STYLES = {
   weekdayNarrow: {weekday: "narrow"},
 };
 const A_SUNDAY = 3;
-const NO_BREAK_SPACE = "\u00a0";
+export const NO_BREAK_SPACE = "\u00a0";
 
 const formatters = new Map();
 
