@@ -8,6 +8,8 @@ const DAY_STYLES = {
   full: {day: "numeric", month: "long", year: "numeric"},
   weekdayDate: {weekday: "long", day: "numeric", month: "long"},
   shortWeekdayDate: {weekday: "short", day: "numeric", month: "short"},
+  reminderDate: {weekday: "short", day: "numeric", month: "long"},
+  reminderDateYear: {weekday: "short", day: "numeric", month: "long", year: "numeric"},
   month: {month: "long"},
   monthYear: {month: "long", year: "numeric"},
   monthShort: {month: "short"},
