@@ -2,8 +2,9 @@
 // leaves the app.
 import {AxeBuilder} from "@axe-core/playwright";
 import {test as base, expect} from "@playwright/test";
+import {storageOf} from "./storage";
 
-export {expect};
+export {expect, storageOf};
 
 /** A script clicks faster than a hand, so the app would take two clicks for a double tap. */
 function spaceClicksOut() {
@@ -30,22 +31,6 @@ export const test = base.extend({
     expect(faults).toEqual([]);
   },
 });
-
-/** The storage entries of an app that holds `data`. */
-export function storageOf({settings, ...collections} = {}, tier = "free") {
-  const lists = {...collections, settings: [{locale: "en-GB", country: "GB", ...settings}]};
-  const pages = Object.entries(lists).map(([name, items], at) => [
-    `records/page/${name}/${at + 1}`,
-    items,
-  ]);
-  const entitlement =
-    tier === "pro" ? {tier, productId: "pro_lifetime", lifetime: true} : undefined;
-  return [
-    ...pages,
-    ["records/index", {formatVersion: 1, pages: pages.map(([key]) => key), damaged: []}],
-    ["device", {onboarded: true, permissionAsked: true, entitlement}],
-  ].map(([key, value]) => [key, JSON.stringify(value)]);
-}
 
 /** Opens the app at `now` with `data` stored. With `fresh`, nothing is stored and onboarding shows. */
 export async function launch(

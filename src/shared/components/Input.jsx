@@ -3,12 +3,12 @@ import {Platform, TextInput, View} from "react-native";
 import {useTheme} from "../styles/theme";
 
 /** A sheet provides the kind of text input that lifts it over the keyboard. */
-export const TextInputContext = createContext(TextInput);
+export const TextInputContext = createContext({Box: TextInput});
 
 /** A borderless text box. */
 export default function Input({label, invalid, before, after, multiline, ...props}) {
   const {colors} = useTheme();
-  const Box = useContext(TextInputContext);
+  const {Box} = useContext(TextInputContext);
   const border = invalid ? "border-danger" : "border-line";
   return (
     <View

@@ -34,6 +34,7 @@ const UNLABELLED = {
   accessibilityLabel: null,
   accessibilityHint: "",
 };
+const TEXT_INPUT = {Box: Platform.OS === "web" ? TextInput : BottomSheetTextInput};
 // A sheet that is sliding away takes no touch, key or screen reader.
 const INERT = {inert: true, "aria-hidden": true};
 
@@ -146,9 +147,7 @@ export default memo(function SheetFrame(props) {
               </View>
             </View>
             <View className="gap-4 px-5 pt-2" style={{paddingBottom: bottom + 20}}>
-              <TextInputContext value={Platform.OS === "web" ? TextInput : BottomSheetTextInput}>
-                {children}
-              </TextInputContext>
+              <TextInputContext value={TEXT_INPUT}>{children}</TextInputContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
