@@ -31,6 +31,7 @@ test.describe("at 390 × 844", () => {
     test(`with nothing today, eight rows are in view on ${tier}`, async ({page}) => {
       await launch(page, {tier, data: {...family(RELATIVES), settings: settingsIn()}});
       await expect(page.getByText("Today’s name day")).toBeVisible();
+      await expect(page.getByText("in 6 days, turns 69", {exact: true})).toBeVisible();
       await screenshot(page, `upcoming-rows-${tier}`);
       await expect(rowsOf(page).nth(7)).toBeInViewport({ratio: 1});
     });

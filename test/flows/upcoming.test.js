@@ -113,6 +113,14 @@ describe("the list", () => {
     expect(screen.getAllByRole("checkbox")).toEqual([control("Wished: Known")]);
   });
 
+  test("a late tick clears its row, and can be undone", async () => {
+    await launch({data: family({Eva: "03-04"})});
+    await tap("Wished: Eva");
+    lacks("Not wished yet");
+    await tap("Undo");
+    expect(control("Wished: Eva")).not.toBeChecked();
+  });
+
   test("the pet of an owner who died stays in the list and in search", async () => {
     const {people, events} = family({
       Eva: {birthday: "1940-03-09", pet: "2020-03-10", deceased: true},
@@ -200,7 +208,7 @@ describe("search", () => {
     ["Already past", "Dentist", "32 days ago"].forEach(shows);
   });
 
-  test.each(["Ludmila", "when is Ludmila’s name day?", "kdy má svátek Ludmila"])(
+  test.each(["ludmi", "Ludmila", "when is Ludmila’s name day?", "kdy má svátek Ludmila"])(
     "%j is answered from the calendar",
     async (query) => {
       await launch({data: {...rodina, settings: CZECH}});

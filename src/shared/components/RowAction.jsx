@@ -4,7 +4,7 @@ import Typography from "./Typography";
 
 const BOXES = {
   card: "min-w-[47%] max-w-full grow flex-row gap-2 rounded-card bg-card px-3 py-2",
-  stacked: "min-w-12 max-w-[84px] gap-0.5 px-1",
+  stacked: "min-w-12 max-w-[92px] gap-0.5 px-1",
   // Large text has pushed it to a line of its own.
   ownLine: "max-w-full flex-row gap-2 px-2",
 };

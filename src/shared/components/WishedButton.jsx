@@ -1,6 +1,8 @@
 import {useTranslation} from "react-i18next";
 import {wishLogOf} from "../domain/wishLogs";
+import {currentDay} from "../lib/clock";
 import {useRecords} from "../stores/recordStore";
+import {showToast} from "../stores/toastStore";
 import {markWished, undoWished} from "../stores/wishActions";
 import RowAction from "./RowAction";
 import Tick from "./Tick";
@@ -9,13 +11,22 @@ import Tick from "./Tick";
 export default function WishedButton({occurrence, name, ...props}) {
   const {t} = useTranslation();
   const wished = useRecords(({wishLogs}) => Boolean(wishLogOf(wishLogs, occurrence)));
+  const label = `${t("common.wished")}: ${name}`;
+
+  function tick() {
+    markWished(occurrence);
+    // A late one leaves "Not wished yet" at once, and takes its box along.
+    if (occurrence.day < currentDay())
+      showToast(label, {label: t("upcoming.undo"), onPress: () => undoWished(occurrence)});
+  }
+
   return (
     <RowAction
       role="checkbox"
       label={t("common.wished")}
-      aria-label={`${t("common.wished")}: ${name}`}
+      aria-label={label}
       aria-checked={wished}
-      onPress={() => (wished ? undoWished : markWished)(occurrence)}
+      onPress={wished ? () => undoWished(occurrence) : tick}
       {...props}
     >
       <Tick checked={wished} />

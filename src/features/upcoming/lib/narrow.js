@@ -1,5 +1,5 @@
 import {byId} from "../../../shared/domain/lookups";
-import {nameDaysFor} from "../../../shared/domain/nameDays";
+import {nameDaysFor, searchNameDays} from "../../../shared/domain/nameDays";
 import {
   activeEvents,
   isOwnEvent,
@@ -33,10 +33,12 @@ const pastOccurrences = (events, today) =>
     .map((event) => occurrenceOn(event, nextDayOf(event, -Infinity, 0)))
     .sort((a, b) => b.day - a.day);
 
-/** The calendar's answer to "Ludmila", or to "when is Ludmila's name day?". */
+/** The calendar's answer to "Ludm", to "Ludmila", or to "when is Ludmila's name day?". */
 function nameDaysAskedFor(query, country, today) {
   const name = wordsOf(query.replace(/['’]s\b/g, "")).join(" ");
-  return name.length < SHORTEST_NAME ? [] : nameDaysFor({country, name, today});
+  if (name.length < SHORTEST_NAME) return [];
+  const whole = nameDaysFor({country, name, today});
+  return whole.length > 0 ? whole : searchNameDays({country, query: name, today});
 }
 
 /**
