@@ -17,7 +17,8 @@ import Touchable from "./Touchable";
 /**
  * A Pro feature's list of records that are edited in a sheet and deleted by multi-select. On Free
  * they can still be read and deleted. `editor` is the sheet, and gets `{item, onClose}` with no
- * `item` for a new one. `onDelete(ids)` resolves to whether it deleted.
+ * `item` for a new one. With `onOpen(item)`, a tap on a record calls that instead. `onDelete(ids)`
+ * resolves to whether it deleted.
  */
 export default function EditableListPage({
   title,
@@ -28,13 +29,14 @@ export default function EditableListPage({
   renderRow,
   ending,
   editor: Editor,
+  onOpen,
   onDelete,
 }) {
   const {t} = useTranslation();
   const {locked, guard} = useFeature(feature);
   const selection = useSelection();
   const [editing, setEditing] = useState(null);
-  const open = (item) => guard(() => setEditing({item}));
+  const open = (item) => (item && onOpen ? () => onOpen(item) : guard(() => setEditing({item})));
   const selecting = selection.active;
 
   const renderItem = ({item}) => (

@@ -8,7 +8,7 @@ import {changeSettings, useRecords} from "../stores/recordStore";
 import ChoiceRow from "./ChoiceRow";
 
 /** Language, country and theme, as onboarding and Settings both offer them. */
-export default function RegionRows() {
+export default function RegionRows({onChange = changeSettings}) {
   const {t} = useTranslation();
   const settings = useRecords((records) => records.settings);
   const row = (name, icon, values, labelOf) => (
@@ -17,7 +17,7 @@ export default function RegionRows() {
       label={t(`preferences.${name}`)}
       options={values.map((value) => ({value, label: labelOf(value)}))}
       value={settings[name]}
-      onChange={(value) => changeSettings({[name]: value})}
+      onChange={(value) => onChange({[name]: value})}
     />
   );
   return (

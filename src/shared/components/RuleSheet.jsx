@@ -2,7 +2,7 @@ import {useTranslation} from "react-i18next";
 import {TRAITS} from "../domain/eventTypes";
 import {ruleErrorsOf} from "../domain/ruleErrors";
 import {useDraft} from "../hooks/useDraft";
-import {showToast} from "../stores/toastStore";
+import {useSubmit} from "../hooks/useSubmit";
 import RuleFields from "./RuleFields";
 import Sheet from "./Sheet";
 import SwitchRow from "./SwitchRow";
@@ -28,13 +28,14 @@ export default function RuleSheet({
 }) {
   const {t} = useTranslation();
   const {draft, edit, changed} = useDraft(() => draftOf(rule));
-  const errors = ruleErrorsOf(draft);
-
-  function submit() {
-    if (errors) return showToast(t(Object.values(errors)[0]));
-    if (changed) onSave(draft);
-    return onClose();
-  }
+  const {submit} = useSubmit({
+    errors: ruleErrorsOf(draft),
+    toastErrors: true,
+    save() {
+      if (changed) onSave(draft);
+      onClose();
+    },
+  });
 
   return (
     <Sheet title={title} changed={changed} onSubmit={submit} onClose={onClose}>

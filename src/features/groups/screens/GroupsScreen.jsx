@@ -1,24 +1,30 @@
 import {useMemo} from "react";
 import {useTranslation} from "react-i18next";
-import {View} from "react-native";
 import EditableListPage from "../../../shared/components/EditableListPage";
+import GroupDot from "../../../shared/components/GroupDot";
 import RowText from "../../../shared/components/RowText";
 import {groupBy} from "../../../shared/domain/lookups";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {sortByName} from "../../../shared/i18n/format";
-import {useTheme} from "../../../shared/styles/theme";
+import {leadsPhrase} from "../../../shared/i18n/rulePhrase";
 import GroupSheet from "../components/GroupSheet";
 import {confirmGroupRemoval} from "../stores/groupActions";
 
-export default function GroupsScreen() {
+export default function GroupsScreen({navigation}) {
   const {t} = useTranslation();
-  const {hues} = useTheme();
   const {groups, people} = useVisibleRecords().records;
   const members = useMemo(() => groupBy(people, (person) => person.groupId), [people]);
-  const renderRow = ({id, name, color}) => (
+  const detailOf = ({id, reminder}) =>
+    [
+      t("groups.members", {count: members.get(id)?.length ?? 0}),
+      reminder && t("groups.ruleSummary", {leads: leadsPhrase(reminder)}),
+    ]
+      .filter(Boolean)
+      .join("\n");
+  const renderRow = (group) => (
     <>
-      <View className="h-4 w-4 rounded-full" style={{backgroundColor: hues[color] ?? hues.blue}} />
-      <RowText label={name} detail={t("groups.members", {count: members.get(id)?.length ?? 0})} />
+      <GroupDot color={group.color} />
+      <RowText label={group.name} detail={detailOf(group)} />
     </>
   );
   return (
@@ -30,6 +36,7 @@ export default function GroupsScreen() {
       items={sortByName(groups)}
       renderRow={renderRow}
       editor={GroupSheet}
+      onOpen={({id}) => navigation.navigate("Group", {groupId: id})}
       onDelete={confirmGroupRemoval}
     />
   );

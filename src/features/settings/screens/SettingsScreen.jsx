@@ -21,16 +21,18 @@ import {NAME_DAY_COUNTRIES} from "../../../shared/domain/constants";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {changeSettings, useStorageStatus} from "../../../shared/stores/recordStore";
 import ProRows from "../components/ProRows";
+import {reminderSummaryOf} from "../lib/reminderSummary";
 
 export default function SettingsScreen({navigation}) {
   const {t} = useTranslation();
-  const {settings, gifts, budgets, groups, wishTemplates, christmasSettings} =
-    useVisibleRecords().records;
+  const {records, tier} = useVisibleRecords();
+  const {settings, gifts, budgets, groups, wishTemplates, christmasSettings} = records;
   const hasSetAside = useStorageStatus(
     ({setAside, damagedKeys}) => setAside.length + damagedKeys.length > 0,
   );
-  const link = (route, icon) => (
+  const link = (route, icon, detail) => (
     <Row
+      detail={detail}
       icon={icon}
       label={t(`settings.rows.${route}`)}
       onPress={() => navigation.navigate(route)}
@@ -50,7 +52,7 @@ export default function SettingsScreen({navigation}) {
     <TabPage caption={t("app.name")} title={t("tabs.Settings")} ground="bg-form">
       <ScrollArea>
         <RowGroup>
-          {link("Reminders", Bell)}
+          {link("Reminders", Bell, reminderSummaryOf(records, tier))}
           {link("NotableDays", Star)}
           {NAME_DAY_COUNTRIES.includes(settings.country) && (
             <SwitchRow

@@ -5,14 +5,19 @@ import Obstacles from "../../../notifications/components/Obstacles";
 import {useReminders} from "../../../notifications/stores/reminderStore";
 import Button from "../../../shared/components/Button";
 import Page from "../../../shared/components/Page";
+import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {showError} from "../../../shared/lib/showError";
 import {showToast} from "../../../shared/stores/toastStore";
 import CoverNotice from "../components/CoverNotice";
+import EventRules from "../components/EventRules";
+import GroupRules from "../components/GroupRules";
 import NextReminders from "../components/NextReminders";
-import RuleRows from "../components/RuleRows";
+import OverviewRow from "../components/OverviewRow";
+import TypeRules from "../components/TypeRules";
 
 export default function RemindersScreen() {
   const {t} = useTranslation();
+  const {records, today, tier} = useVisibleRecords();
   const granted = useReminders(({status}) => status?.granted);
 
   const sendTest = () =>
@@ -28,7 +33,10 @@ export default function RemindersScreen() {
     <Page title={t("settings.rows.Reminders")}>
       <CoverNotice />
       <Obstacles all />
-      <RuleRows />
+      <TypeRules records={records} tier={tier} />
+      <OverviewRow overview={records.settings.weeklyOverview} />
+      <GroupRules groups={records.groups} />
+      <EventRules records={records} today={today} tier={tier} />
       <NextReminders />
       <Button
         kind="outline"

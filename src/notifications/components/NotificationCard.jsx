@@ -1,6 +1,6 @@
 import {View} from "react-native";
-import Mascot from "../../../shared/components/Mascot";
-import Typography from "../../../shared/components/Typography";
+import Mascot from "../../shared/components/Mascot";
+import Typography from "../../shared/components/Typography";
 
 /** A notification as the phone will show it, under a caption such as its time. */
 export default function NotificationCard({caption, content: {title, body}}) {

@@ -1,0 +1,65 @@
+import {useMemo, useState} from "react";
+import {useTranslation} from "react-i18next";
+import EventRuleSheet from "../../../shared/components/EventRuleSheet";
+import Row from "../../../shared/components/Row";
+import RowGroup from "../../../shared/components/RowGroup";
+import ShowMore from "../../../shared/components/ShowMore";
+import TypeBadge from "../../../shared/components/TypeBadge";
+import {byId} from "../../../shared/domain/lookups";
+import {upcomingOccurrences} from "../../../shared/domain/occurrences";
+import {isPaused} from "../../../shared/domain/tiers";
+import {useFeature} from "../../../shared/hooks/useFeature";
+import {celebrantOf, kindOf} from "../../../shared/i18n/phrases";
+import {rulePhrase} from "../../../shared/i18n/rulePhrase";
+import {putRecord} from "../../../shared/stores/recordStore";
+
+const SHOWN_AT_FIRST = 5;
+
+/** The events to come that have a rule of their own, nearest first. */
+export default function EventRules({records, today, tier}) {
+  const {t} = useTranslation();
+  const {openPaywall} = useFeature("allTypes");
+  const [editingId, setEditingId] = useState(null);
+  const editing = byId(records.events).get(editingId);
+  const events = useMemo(
+    () =>
+      upcomingOccurrences(records, today)
+        .map(({event}) => event)
+        .filter((event) => event.reminderOverride),
+    [records, today],
+  );
+  if (events.length === 0) return null;
+
+  const labelOf = (event) =>
+    [...new Set([celebrantOf(event, records.people), kindOf(event)])].join(" · ");
+
+  function renderRow(event) {
+    const paused = isPaused(event, tier);
+    return (
+      <Row
+        key={event.id}
+        leading={<TypeBadge type={event.type} size={36} />}
+        label={labelOf(event)}
+        detail={paused ? t("common.paused") : rulePhrase(event.reminderOverride, event.type)}
+        locked={paused}
+        onPress={paused ? openPaywall : () => setEditingId(event.id)}
+      />
+    );
+  }
+
+  return (
+    <RowGroup title={t("reminders.eventRules")} note={t("reminders.eventRulesNote")}>
+      <ShowMore items={events} first={SHOWN_AT_FIRST}>
+        {(shown) => shown.map(renderRow)}
+      </ShowMore>
+      {editing && (
+        <EventRuleSheet
+          event={editing}
+          title={labelOf(editing)}
+          onSave={(reminderOverride) => putRecord("events", {...editing, reminderOverride})}
+          onClose={() => setEditingId(null)}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,67 @@
+import {useTranslation} from "react-i18next";
+import ChipGroup from "../../../shared/components/ChipGroup";
+import Field from "../../../shared/components/Field";
+import RowGroup from "../../../shared/components/RowGroup";
+import Sheet from "../../../shared/components/Sheet";
+import SwitchRow from "../../../shared/components/SwitchRow";
+import TimeField from "../../../shared/components/TimeField";
+import {useDraft} from "../../../shared/hooks/useDraft";
+import {firstWeekday, formatWeekday} from "../../../shared/i18n/format";
+import {changeSettings} from "../../../shared/stores/recordStore";
+import OverviewPreview from "./OverviewPreview";
+
+const SUGGESTED = {weekday: 1, timeOfDay: "08:00"};
+
+/** In the language's order. Monday is 1 and Sunday 7. */
+const weekdayOptions = () =>
+  Array.from({length: 7}, (_, at) => {
+    const value = (firstWeekday() + at) % 7 || 7;
+    return {value, label: formatWeekday(value, "weekdayShort"), "aria-label": formatWeekday(value)};
+  });
+
+export default function OverviewSheet({overview, onClose}) {
+  const {t} = useTranslation();
+  const {draft, edit, changed} = useDraft({enabled: Boolean(overview), ...(overview ?? SUGGESTED)});
+  const {enabled, ...chosen} = draft;
+
+  function save() {
+    changeSettings({weeklyOverview: enabled ? chosen : undefined});
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t("reminders.overview.title")}
+      changed={changed}
+      onSubmit={save}
+      onClose={onClose}
+    >
+      <SwitchRow
+        label={t("reminders.overview.enabled")}
+        detail={t("reminders.overview.help")}
+        value={enabled}
+        onChange={(on) => edit({enabled: on})}
+      />
+      {enabled && (
+        <>
+          <Field label={t("reminders.overview.weekday")}>
+            <ChipGroup
+              label={t("reminders.overview.weekday")}
+              options={weekdayOptions()}
+              value={chosen.weekday}
+              onChange={(weekday) => edit({weekday})}
+            />
+          </Field>
+          <RowGroup>
+            <TimeField
+              label={t("rule.time")}
+              value={chosen.timeOfDay}
+              onChange={(timeOfDay) => edit({timeOfDay})}
+            />
+          </RowGroup>
+          <OverviewPreview overview={chosen} />
+        </>
+      )}
+    </Sheet>
+  );
+}
