@@ -65,11 +65,11 @@ for (const [look, {colorScheme, width, textScale}] of Object.entries(LOOKS)) {
     await expect(page.getByRole("dialog")).toBeHidden();
     await tap(page, "Back");
     await expect(today).toBeInViewport();
-    await tap(page, "Show the whole year");
+    await tap(page, "Whole year", "radio");
     await check("year");
     await tap(page, "December, 1 event");
     await expect(page.getByRole("button", {name: /24 December/})).toBeInViewport();
-    await tap(page, "Past one-off reminders");
+    await tap(page, "Past events");
     await check("past-sheet");
     await tap(page, "Close");
 
@@ -90,11 +90,11 @@ test("with 4,000 people the calendar opens on this month and draws only a few", 
   await openTab(page, "Calendar");
   const today = page.getByRole("button", {name: /^Today, Friday/});
   await expect(today).toBeInViewport();
-  expect(await page.getByRole("button", {name: /\d events?, /}).count()).toBeLessThan(190);
+  expect(await page.getByRole("button", {name: /\d events?, /}).count()).toBeLessThan(95);
   await screenshot(page, "calendar-full");
-  await tap(page, "Show the whole year");
+  await tap(page, "Whole year", "radio");
   await screenshot(page, "year-full");
-  await tap(page, "Show month by month");
+  await tap(page, "Months", "radio");
   await tap(page, "Next year");
   await expect(page.getByRole("heading", {name: "January"})).toBeInViewport();
   await tap(page, "Today");

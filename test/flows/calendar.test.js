@@ -124,7 +124,7 @@ describe("the calendar", () => {
     await tap("Close");
     await tap("Today");
     await tap("Previous year");
-    await tap("Show the whole year");
+    await tap("Whole year", "radio");
     await tap("January, 4 events");
     await tap(/20 January, 1 event/);
     shows("Visa");
@@ -132,7 +132,7 @@ describe("the calendar", () => {
 
   test("a one-off event that is over can be found without knowing its year", async () => {
     await openCalendar();
-    await tap("Past one-off reminders");
+    await tap("Past events");
     await tap(/^Visa/);
     shows("Edit event");
     expect(screen.getByDisplayValue("2026")).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Typography from "../../../shared/components/Typography";
-import {EVENT_STYLES} from "../../../shared/styles/eventStyles";
+import {TRAITS} from "../../../shared/domain/eventTypes";
 import {useTheme} from "../../../shared/styles/theme";
 
 /** What the colours mean. A screen reader skips it, because each day names its own types. */
@@ -14,7 +14,7 @@ export default function DotLegend({types}) {
         <View key={type} className="max-w-full flex-row items-center gap-1.5">
           <View
             className="h-2 w-2 rounded-full"
-            style={{backgroundColor: hues[EVENT_STYLES[type].hue]}}
+            style={{backgroundColor: hues[TRAITS[type].hue]}}
           />
           <Typography variant="caption" tone="secondary" className="shrink">
             {t(`types.${type}`)}

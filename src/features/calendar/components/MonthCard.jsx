@@ -5,26 +5,26 @@ import DashedRule from "../../../shared/components/DashedRule";
 import Typography from "../../../shared/components/Typography";
 import {firstWeekday, formatWeekday} from "../../../shared/i18n/format";
 import {monthTitle} from "../lib/monthTitle";
-import {typesOf} from "../lib/typesOf";
-import {occurrencesOfWeeks, weeksOf} from "../lib/yearGrid";
-import DayButton from "./DayButton";
+import {cellsOf, typesOfCells} from "../lib/yearGrid";
+import DayGrid from "./DayGrid";
 import DotLegend from "./DotLegend";
 
+const COLUMNS = [0, 1, 2, 3, 4, 5, 6];
+
 /** One month, with the legend of the dots that it has. */
-export default memo(function MonthCard({year, month, byDay, today, openDay, onOpen}) {
+export default memo(function MonthCard({year, month, byDay, ...grid}) {
   // A change of language changes the names and the first weekday, though no prop does.
   useTranslation();
-  const weeks = weeksOf(year, month, firstWeekday());
-  const types = typesOf(occurrencesOfWeeks(weeks, byDay));
+  const cells = cellsOf({year, month, byDay, firstWeekday: firstWeekday()});
+  const types = typesOfCells(cells);
   return (
     <View className="gap-3 pt-4">
       <Typography variant="heading" role="heading">
         {monthTitle(month)}
       </Typography>
-      {/* Reaching into the margins keeps a day 44 points wide on a 320-point screen. */}
-      <View className="-mx-3.5">
+      <View className="self-center" style={{width: 7 * grid.cellWidth}}>
         <View aria-hidden className="flex-row pb-1">
-          {weeks[0].map((_, column) => (
+          {COLUMNS.map((column) => (
             <Typography
               key={column}
               variant="caption"
@@ -35,24 +35,7 @@ export default memo(function MonthCard({year, month, byDay, today, openDay, onOp
             </Typography>
           ))}
         </View>
-        {weeks.map((days, row) => (
-          <View key={row} className="flex-row">
-            {days.map((day, column) =>
-              day === null ? (
-                <View key={column} className="flex-1" />
-              ) : (
-                <DayButton
-                  key={column}
-                  day={day}
-                  occurrences={byDay.get(day)}
-                  isToday={day === today}
-                  isOpen={day === openDay}
-                  onOpen={onOpen}
-                />
-              ),
-            )}
-          </View>
-        ))}
+        <DayGrid cells={cells} {...grid} />
       </View>
       {types.length > 0 && <DotLegend types={types} />}
       <DashedRule />

@@ -15,6 +15,7 @@ export default function YearStepper({year, onChange, onToday}) {
     <View className="flex-row flex-wrap items-center justify-between border-b border-line px-2">
       <View className="flex-row items-center">
         <IconButton
+          repeatable
           icon={ChevronLeft}
           label={t("calendar.previousYear")}
           disabled={year <= FIRST_YEAR}
@@ -24,6 +25,7 @@ export default function YearStepper({year, onChange, onToday}) {
           {year}
         </Typography>
         <IconButton
+          repeatable
           icon={ChevronRight}
           label={t("calendar.nextYear")}
           disabled={year >= LAST_YEAR}

@@ -1,4 +1,5 @@
 import {dayOf, daysInMonth, weekdayOf} from "../../../shared/domain/days";
+import {ALL_TYPES} from "../../../shared/domain/eventTypes";
 import {groupBy} from "../../../shared/domain/lookups";
 import {
   isOwnEvent,
@@ -12,26 +13,36 @@ const BEFORE_ANY_EVENT = dayOf(1000, 1, 1);
 
 export const MONTHS = Array.from({length: 12}, (_, at) => at + 1);
 
+/** Each type once, and always in the same order. */
+const orderedTypes = (types) => ALL_TYPES.filter((type) => types.includes(type));
+
 /** A year's occurrences as a Map by day, and how many there are. */
 export function yearOfEvents(events, year) {
   const occurrences = occurrencesInYear(events, year);
   return {byDay: groupBy(occurrences, ({day}) => day), count: occurrences.length};
 }
 
-/** Rows of seven days, with null for those of the neighbouring months. Sunday is weekday 0. */
-export function weeksOf(year, month, firstWeekday) {
+/**
+ * A month's days in a grid of seven columns, each with how many events it has and of which types.
+ * Sunday is weekday 0.
+ */
+export function cellsOf({year, month, firstWeekday, byDay}) {
   const first = dayOf(year, month, 1);
-  const end = first + daysInMonth(year, month);
-  const weeks = [];
-  for (let start = first - ((weekdayOf(first) - firstWeekday + 7) % 7); start < end; start += 7) {
-    const days = Array.from({length: 7}, (_, offset) => start + offset);
-    weeks.push(days.map((day) => (day >= first && day < end ? day : null)));
-  }
-  return weeks;
+  const blanks = (weekdayOf(first) - firstWeekday + 7) % 7;
+  return Array.from({length: daysInMonth(year, month)}, (_, at) => {
+    const occurrences = byDay.get(first + at) ?? [];
+    return {
+      day: first + at,
+      dayOfMonth: at + 1,
+      column: (blanks + at) % 7,
+      row: Math.floor((blanks + at) / 7),
+      count: occurrences.length,
+      types: orderedTypes(occurrences.map(({event}) => event.type)),
+    };
+  });
 }
 
-export const occurrencesOfWeeks = (weeks, byDay) =>
-  weeks.flat().flatMap((day) => byDay.get(day) ?? []);
+export const typesOfCells = (cells) => orderedTypes(cells.flatMap(({types}) => types));
 
 const oneOffOccurrences = rememberEach((events) =>
   events

@@ -1,18 +1,24 @@
-import {dayOf, partsOf, weekdayOf} from "../../../shared/domain/days";
-import {MONTHS, weeksOf} from "./yearGrid";
+import {dayOf, weekdayOf} from "../../../shared/domain/days";
+import {cellsOf, MONTHS} from "./yearGrid";
+
+const cells = (year, month, firstWeekday) => cellsOf({year, month, firstWeekday, byDay: new Map()});
 
 test("a month starts in the column of its first weekday", () => {
-  const firstWeek = (firstWeekday) =>
-    weeksOf(2027, 8, firstWeekday)[0].map((day) => day && partsOf(day).day);
-  expect(firstWeek(0)).toEqual([1, 2, 3, 4, 5, 6, 7]);
-  expect(firstWeek(1)).toEqual([null, null, null, null, null, null, 1]);
+  const start = (firstWeekday) => cells(2027, 8, firstWeekday).slice(0, 2);
+  expect(start(0)).toMatchObject([
+    {row: 0, column: 0},
+    {row: 0, column: 1},
+  ]);
+  expect(start(1)).toMatchObject([
+    {row: 0, column: 6},
+    {row: 1, column: 0},
+  ]);
 });
 
 test.each([1969, 1970, 2027, 2028])("%i has each of its days once, in its column", (year) => {
-  const weeks = MONTHS.flatMap((month) => weeksOf(year, month, 1));
+  const all = MONTHS.flatMap((month) => cells(year, month, 1));
   const first = dayOf(year, 1, 1);
   const everyDay = Array.from({length: dayOf(year + 1, 1, 1) - first}, (_, at) => first + at);
-  expect(weeks.flat().filter((day) => day !== null)).toEqual(everyDay);
-  const misplaced = (day, column) => day !== null && weekdayOf(day) !== (column + 1) % 7;
-  expect(weeks.flatMap((week) => week.filter(misplaced))).toEqual([]);
+  expect(all.map(({day}) => day)).toEqual(everyDay);
+  expect(all.filter(({day, column}) => weekdayOf(day) !== (column + 1) % 7)).toEqual([]);
 });

@@ -1,9 +1,5 @@
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import Grid from "lucide-react-native/icons/layout-grid";
-import History from "lucide-react-native/icons/history";
 import {useMemo, useState} from "react";
 import {useTranslation} from "react-i18next";
-import IconButton from "../../../shared/components/IconButton";
 import TabPage from "../../../shared/components/TabPage";
 import {partsOf} from "../../../shared/domain/days";
 import {namesOn} from "../../../shared/domain/nameDayCalendars";
@@ -13,6 +9,7 @@ import {formatDay} from "../../../shared/i18n/format";
 import {namesPhrase} from "../../../shared/i18n/namesPhrase";
 import EventsSheet from "../components/EventsSheet";
 import MonthList from "../components/MonthList";
+import ViewSwitch from "../components/ViewSwitch";
 import YearOverview from "../components/YearOverview";
 import YearStepper from "../components/YearStepper";
 import {pastOneOffs, yearOfEvents} from "../lib/yearGrid";
@@ -22,7 +19,7 @@ export default function YearScreen() {
   const {records, today} = useVisibleRecords();
   // Without a `year` the calendar follows today. Each `jump` starts the list afresh.
   const [place, setPlace] = useState({year: null, month: null, jump: 0});
-  const [overview, setOverview] = useState(false);
+  const [view, setView] = useState("months");
   const [openDay, setOpenDay] = useState(null);
   const [pastOpen, setPastOpen] = useState(false);
   const now = partsOf(today);
@@ -36,32 +33,18 @@ export default function YearScreen() {
 
   function showMonth(chosen, month) {
     goTo(chosen, month);
-    setOverview(false);
+    setView("months");
   }
 
   return (
-    <TabPage
-      caption={t("calendar.events", {count})}
-      title={t("tabs.Calendar")}
-      actions={
-        <>
-          {past.length > 0 && (
-            <IconButton
-              icon={History}
-              label={t("calendar.past")}
-              onPress={() => setPastOpen(true)}
-            />
-          )}
-          <IconButton
-            icon={overview ? CalendarDays : Grid}
-            label={t(overview ? "calendar.byMonth" : "calendar.wholeYear")}
-            onPress={() => setOverview(!overview)}
-          />
-        </>
-      }
-    >
+    <TabPage caption={t("calendar.events", {count})} title={t("tabs.Calendar")}>
+      <ViewSwitch
+        view={view}
+        onChange={setView}
+        onPast={past.length > 0 ? () => setPastOpen(true) : null}
+      />
       <YearStepper year={year} onChange={goTo} onToday={() => showMonth(null)} />
-      {overview ? (
+      {view === "year" ? (
         <YearOverview {...grid} onOpen={(month) => showMonth(place.year, month)} />
       ) : (
         <MonthList
