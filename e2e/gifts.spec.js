@@ -111,19 +111,39 @@ function drawPortrait() {
   return canvas.toDataURL("image/png").split(",")[1];
 }
 
-/** The size of a JPEG, and whether it shows the portrait's magenta nose. */
+/** The size of a JPEG, whether it shows the picture's magenta spot, and how much of it is black. */
 async function examine(base64) {
   const image = Object.assign(new Image(), {src: `data:image/jpeg;base64,${base64}`});
   await image.decode();
   const {width, height} = image;
   const pen = new OffscreenCanvas(width, height).getContext("2d");
   pen.drawImage(image, 0, 0);
-  const hasPhoto = pen
-    .getImageData(0, 0, width, height)
-    .data.some(
-      (red, at, all) => at % 4 === 0 && red > 220 && all[at + 1] < 40 && all[at + 2] > 220,
-    );
-  return {width, height, hasPhoto};
+  const {data: bytes} = pen.getImageData(0, 0, width, height);
+  let [hasPhoto, blackPixels] = [false, 0];
+  for (let at = 0; at < bytes.length; at += 4) {
+    hasPhoto ||= bytes[at] > 220 && bytes[at + 1] < 40 && bytes[at + 2] > 220;
+    if (bytes[at] + bytes[at + 1] + bytes[at + 2] < 30) blackPixels++;
+  }
+  return {width, height, hasPhoto, blackShare: blackPixels / (width * height)};
+}
+
+async function choosePicture(page, draw) {
+  const buffer = Buffer.from(await page.evaluate(draw), "base64");
+  const choosing = page.waitForEvent("filechooser");
+  await tap(page, "Choose a photo");
+  await (await choosing).setFiles({name: "picture.png", mimeType: "image/png", buffer});
+  await page.getByRole("button", {name: "Remove the photo"}).waitFor();
+}
+
+/** The downloaded card in base64. It is also saved as `name` when SCREENSHOTS names a folder. */
+async function sharedCard(page, name) {
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    tap(page, "Share the card"),
+  ]);
+  if (name && process.env.SCREENSHOTS)
+    await download.saveAs(`${process.env.SCREENSHOTS}/${name}.jpg`);
+  return readFileSync(await download.path(), "base64");
 }
 
 test("each of the ten cards downloads with its photo and a long Greek text", async ({page}) => {
@@ -141,26 +161,38 @@ test("each of the ten cards downloads with its photo and a long Greek text", asy
   await expect.poll(overflow).toBeLessThanOrEqual(1);
 
   await type(page, "Text", GREEK);
-  const buffer = Buffer.from(await page.evaluate(drawPortrait), "base64");
-  const choosing = page.waitForEvent("filechooser");
-  await tap(page, "Choose a photo");
-  await (await choosing).setFiles({name: "portrait.png", mimeType: "image/png", buffer});
-  await page.getByRole("button", {name: "Remove the photo"}).waitFor();
+  await choosePicture(page, drawPortrait);
 
   for (const [at, design] of designs.entries()) {
     await design.click();
     await expect.poll(overflow).toBeLessThanOrEqual(1);
-    const [download] = await Promise.all([
-      page.waitForEvent("download"),
-      tap(page, "Share the card"),
-    ]);
-    const picture = readFileSync(await download.path(), "base64");
-    expect(await page.evaluate(examine, picture)).toEqual({
+    const picture = await sharedCard(page, `export-${at}`);
+    expect(await page.evaluate(examine, picture)).toMatchObject({
       width: 1080,
       height: 1350,
       hasPhoto: true,
     });
-    if (process.env.SCREENSHOTS)
-      await download.saveAs(`${process.env.SCREENSHOTS}/export-${at}.jpg`);
   }
+});
+
+function drawSticker() {
+  const canvas = Object.assign(document.createElement("canvas"), {width: 400, height: 400});
+  const pen = canvas.getContext("2d");
+  pen.fillStyle = "#FF00FF";
+  pen.fillRect(180, 180, 40, 40);
+  return canvas.toDataURL("image/png").split(",")[1];
+}
+
+test("a transparent picture stays light on the card, which is in view as it is chosen", async ({
+  page,
+}) => {
+  await launch(page, {tier: "pro", data});
+  await tap(page, /Anna Nováková/);
+  await tap(page, "Create card");
+  await choosePicture(page, drawSticker);
+  await expect(page.locator("svg image")).toBeInViewport({ratio: 1});
+  await screenshot(page, "card-transparent");
+  const {hasPhoto, blackShare} = await page.evaluate(examine, await sharedCard(page));
+  expect(hasPhoto).toBe(true);
+  expect(blackShare).toBeLessThan(0.001);
 });

@@ -1,29 +1,24 @@
 import {fireEvent, screen} from "@testing-library/react-native";
-import {launchImageLibraryAsync} from "expo-image-picker";
 import Share from "react-native-share";
 import {captureRef} from "react-native-view-shot";
 import {launch, tap, type} from "../support/app";
 import {files} from "../support/fakeFileSystem";
+import {gallery, pictureOf} from "../support/fakeGallery";
 import {family} from "../support/records";
 
 const PICTURE = Buffer.from([0xff, 0xd8, 0x00, 0x80, 0xff, 0xd9]);
 
 jest.mock("react-native-view-shot", () => ({captureRef: jest.fn()}));
-jest.mock("expo-image-picker", () => ({launchImageLibraryAsync: jest.fn()}));
-jest.mock("expo-image-manipulator", () => ({
-  SaveFormat: {JPEG: "jpeg"},
-  ImageManipulator: {
-    manipulate: () => ({
-      resize() {},
-      renderAsync: async () => ({saveAsync: async () => ({base64: "UEhPVE8="})}),
-    }),
-  },
-}));
+jest.mock("expo-image-picker", () => require("../support/fakeGallery").imagePicker);
+jest.mock("expo-image-manipulator", () => require("../support/fakeGallery").imageManipulator);
 
 async function openEditor() {
   Share.open.mockClear();
   captureRef.mockResolvedValue(PICTURE.toString("base64"));
-  await launch({tier: "pro", data: family({Anna: "1990-03-10"})});
+  await launch({
+    tier: "pro",
+    data: family({Anna: {name: "Anna Nováková", birthday: "1990-03-10"}}),
+  });
   await tap(/Anna/);
   await tap("Create card");
 }
@@ -35,11 +30,12 @@ test("a card with a design, a photo and a text reaches the share sheet as an ima
   expect(screen.getAllByRole("radio")).toHaveLength(10);
   await tap("Hearts");
   await type("Text", "Χρόνια πολλά!");
-  const assets = [{uri: "file:///cache/picked.heic", width: 4000, height: 3000}];
-  launchImageLibraryAsync.mockResolvedValue({canceled: false, assets});
+  gallery.choice = pictureOf("Anna");
   await tap("Choose a photo");
   expect(screen.getByText("Χρόνια πολλά!")).toBeOnTheScreen();
-  expect(photos()[0].props.src.uri).toBe("data:image/jpeg;base64,UEhPVE8=");
+  expect(photos()[0].props.src.uri).toBe(
+    `data:image/jpeg;base64,${btoa("picture of Anna, 1280 wide, jpeg")}`,
+  );
 
   await tap("Share the card");
   const [{url, type: kind}] = Share.open.mock.lastCall;
@@ -68,4 +64,24 @@ test("text that measures taller than its box shrinks", async () => {
   const before = text().props.style.fontSize;
   fireEvent(text(), "layout", {nativeEvent: {layout: {height: 400}}});
   expect(text().props.style.fontSize).toBeLessThan(before);
+});
+
+test("a card greets by the given name", async () => {
+  await openEditor();
+  expect(screen.getByDisplayValue(/^Anna\sAll the best/)).toBeOnTheScreen();
+});
+
+test("a picture that can be transparent is not turned into a JPEG", async () => {
+  await openEditor();
+  gallery.choice = pictureOf("a sticker", {mimeType: "image/png"});
+  await tap("Choose a photo");
+  expect(photos()[0].props.src.uri).toMatch(/^data:image\/png;/);
+});
+
+test("Share stays usable when the chosen app never reports back", async () => {
+  await openEditor();
+  Share.open.mockReturnValueOnce(new Promise(() => {}));
+  await tap("Share the card");
+  await tap("Share the card");
+  expect(Share.open).toHaveBeenCalledTimes(2);
 });

@@ -1,4 +1,4 @@
-import {act, screen} from "@testing-library/react-native";
+import {act, fireEvent, screen} from "@testing-library/react-native";
 import {t} from "../../src/shared/i18n/i18n";
 import {changeSettings, putRecord, useRecords} from "../../src/shared/stores/recordStore";
 import {
@@ -332,4 +332,19 @@ describe("a sheet saves only what was changed in it, when a sync arrives meanwhi
       {year: 2027, enabled: false, reminderDate: "2027-11-15"},
     ]);
   });
+});
+
+test("a double tap moves one idea to the shopping list, not also the one that takes its place", async () => {
+  await openGifts({gifts: [giftOf("Anna", "Atlas"), giftOf("Anna", "Boots")]});
+  async function touchFirstCart() {
+    const [cart] = screen.getAllByRole("button", {name: /^Add to the shopping list/});
+    fireEvent.press(cart, {nativeEvent: {pageX: 350, pageY: 400, timestamp: Date.now()}});
+    await settle(150);
+  }
+  await touchFirstCart();
+  await touchFirstCart();
+  expect(storedGifts().map(({status}) => status)).toEqual(["toBuy", "idea"]);
+  await settle(500);
+  await touchFirstCart();
+  expect(storedGifts().map(({status}) => status)).toEqual(["toBuy", "toBuy"]);
 });

@@ -1,6 +1,7 @@
 import {File, Paths} from "expo-file-system";
 import {Platform} from "react-native";
 import Share from "react-native-share";
+import {writeOrNoRoom} from "./storage/noRoom";
 
 async function openShareSheet(content) {
   const {dismissedAction} = await Share.open({...content, failOnCancel: false});
@@ -14,6 +15,6 @@ export const shareText = (message) => openShareSheet({message});
 /** `content` is text or bytes. Android shares only from the cache folder. */
 export async function shareFile({name, type, content}) {
   const file = new File(Paths.cache, name);
-  file.write(content);
+  await writeOrNoRoom(() => file.write(content));
   return openShareSheet({url: file.uri, type, filename: name});
 }

@@ -2,7 +2,6 @@ import {LinearGradient} from "expo-linear-gradient";
 import {memo} from "react";
 import {StyleSheet, View} from "react-native";
 import Svg from "react-native-svg";
-import {sourceOfBase64} from "../../../shared/lib/photos/pickPhoto";
 import {DESIGNS} from "../lib/designs";
 import {CARD_HEIGHT, CARD_WIDTH} from "../lib/drawing";
 import FittedText from "./FittedText";
@@ -18,13 +17,13 @@ const Artwork = memo(function Artwork({design, photo}) {
         viewBox={`0 0 ${CARD_WIDTH} ${CARD_HEIGHT}`}
         preserveAspectRatio="none"
       >
-        <Art photo={photo && sourceOfBase64(photo)} panel={panel} />
+        <Art photo={photo && {uri: photo}} panel={panel} />
       </Svg>
     </LinearGradient>
   );
 });
 
-/** One of `DESIGNS` at any width. `photo` is a base64 JPEG, and `ref` is the view to capture. */
+/** One of `DESIGNS` at any width. `photo` is a data URI, and `ref` is the view to capture. */
 export default function GreetingCard({ref, design, width, text, photo}) {
   const {type, textBox} = DESIGNS[design];
   const scale = width / CARD_WIDTH;

@@ -13,7 +13,7 @@ import {byId} from "../../../shared/domain/lookups";
 import {useDiscardGuard} from "../../../shared/hooks/useDiscardGuard";
 import {useDraft} from "../../../shared/hooks/useDraft";
 import {useFeature} from "../../../shared/hooks/useFeature";
-import {pickPhoto} from "../../../shared/lib/photos/pickPhoto";
+import {pickPicture} from "../../../shared/lib/photos/pickPhoto";
 import {showError} from "../../../shared/lib/showError";
 import {useRecords} from "../../../shared/stores/recordStore";
 import DesignPicker from "../components/DesignPicker";
@@ -27,7 +27,7 @@ const WIDEST_PREVIEW = 360;
 
 export default function CardScreen({route}) {
   const {t} = useTranslation();
-  const {guard} = useFeature("cards");
+  const {locked, openPaywall} = useFeature("cards");
   const person = useRecords(({people}) => byId(people).get(route.params.personId));
   const name = useRecords((records) => (person ? greetingNameOf(person, records) : ""));
   const {draft, edit, bind, changed} = useDraft(() => ({
@@ -43,7 +43,7 @@ export default function CardScreen({route}) {
   useDiscardGuard(changed && draft !== sharedDraft);
 
   const choosePhoto = () =>
-    pickPhoto(PHOTO_PIXELS).then((photo) => photo && edit({photo}), showError);
+    pickPicture(PHOTO_PIXELS).then((photo) => photo && edit({photo}), showError);
 
   async function share() {
     Keyboard.dismiss();
@@ -61,7 +61,7 @@ export default function CardScreen({route}) {
           icon={Share}
           label={t("cards.share")}
           disabled={capturing}
-          onPress={guard(() => share().catch(showError))}
+          onPress={locked ? openPaywall : () => share().catch(showError)}
         />
       }
     >

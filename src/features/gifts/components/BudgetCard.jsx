@@ -34,11 +34,13 @@ export default function BudgetCard({records, kind, year, onYear, note}) {
           {t(`budget.kinds.${kind}`, {year})}
         </Typography>
         <IconButton
+          repeatable
           icon={ChevronLeft}
           label={t("gifts.previousYear")}
           onPress={() => onYear(year - 1)}
         />
         <IconButton
+          repeatable
           icon={ChevronRight}
           label={t("gifts.nextYear")}
           onPress={() => onYear(year + 1)}

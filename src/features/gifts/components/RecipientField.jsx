@@ -8,7 +8,7 @@ import PickerButton from "../../../shared/components/PickerButton";
 import SearchField from "../../../shared/components/SearchField";
 import Typography from "../../../shared/components/Typography";
 import {byId} from "../../../shared/domain/lookups";
-import {search} from "../../../shared/domain/search";
+import {searchOrGuess} from "../../../shared/domain/search";
 import {useRecords} from "../../../shared/stores/recordStore";
 
 const FIRST_SHOWN = 4;
@@ -22,7 +22,10 @@ export default function RecipientField({personId, error, onChange}) {
   const [shown, setShown] = useState(FIRST_SHOWN);
   const query = useDeferredValue(typed);
   const living = useMemo(() => people.filter(({deceased}) => !deceased), [people]);
-  const matches = useMemo(() => (query ? search(living, query) : living), [living, query]);
+  const {matches, guessed} = useMemo(
+    () => (query ? searchOrGuess(living, query) : {matches: living}),
+    [living, query],
+  );
   const chosen = byId(people).get(personId);
   const label = t("person.title");
   if (chosen) {
@@ -42,6 +45,11 @@ export default function RecipientField({personId, error, onChange}) {
     <Field label={label} error={error}>
       <SearchField value={typed} onChangeText={find} />
       <View>
+        {guessed && (
+          <Typography variant="detail" tone="caption">
+            {t("search.guesses")}
+          </Typography>
+        )}
         {matches.slice(0, shown).map((person) => (
           <PersonRow
             key={person.id}

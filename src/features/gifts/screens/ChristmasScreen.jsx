@@ -4,8 +4,9 @@ import {View} from "react-native";
 import BlankSlate from "../../../shared/components/BlankSlate";
 import Page from "../../../shared/components/Page";
 import SearchField from "../../../shared/components/SearchField";
+import Typography from "../../../shared/components/Typography";
 import {yearOf} from "../../../shared/domain/days";
-import {search} from "../../../shared/domain/search";
+import {searchOrGuess} from "../../../shared/domain/search";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {sortByName} from "../../../shared/i18n/format";
 import BudgetCard from "../components/BudgetCard";
@@ -26,10 +27,11 @@ export default function ChristmasScreen({route, navigation}) {
   const query = useDeferredValue(typed);
   const people = useMemo(() => sortByName(records.people), [records.people]);
   const gifts = useMemo(() => giftsOfList(records.gifts, "christmas", year), [records.gifts, year]);
-  const items = useMemo(
-    () => itemsByPerson(query ? search(people, query) : people, gifts, true),
-    [people, gifts, query],
+  const {matches, guessed} = useMemo(
+    () => (query ? searchOrGuess(people, query) : {matches: people}),
+    [people, query],
   );
+  const items = useMemo(() => itemsByPerson(matches, gifts, true), [matches, gifts]);
   const amounts = formatTotals(totalsOf(gifts));
 
   const header = (
@@ -46,8 +48,13 @@ export default function ChristmasScreen({route, navigation}) {
   );
   return (
     <Page title={t("settings.rows.Christmas")} ground="bg-page" scroll={false}>
-      <View className="px-5 pb-2">
+      <View className="gap-2 px-5 pb-2">
         <SearchField value={typed} onChangeText={setTyped} />
+        {guessed && (
+          <Typography variant="detail" tone="caption">
+            {t("search.guesses")}
+          </Typography>
+        )}
       </View>
       <GiftList
         items={items}
