@@ -54,7 +54,7 @@ for (const {name: look, colorScheme, textScale, viewport} of LOOKS) {
       file,
     );
     await context.setOffline(false);
-    await expect(page.getByText(/On this phone – people: 3/)).toBeVisible();
+    await expect(page.getByText(/Eva, Jan, Olga\s+Only in the backup: Ida/)).toBeVisible();
     await check("question");
     await tap(page, "Decide later");
     await check("stopped");
@@ -62,8 +62,44 @@ for (const {name: look, colorScheme, textScale, viewport} of LOOKS) {
     await tap(page, "Use the backup");
     await expect(page.getByText("Up to date")).toBeVisible();
     await check("synced");
+    await tap(page, /Undo the last restore/);
+    await tap(page, "Restore");
+    await page.getByText("What the last restores replaced").scrollIntoViewIfNeeded();
+    await check("copies");
   });
 }
+
+for (const {name: look, colorScheme, textScale, viewport} of LOOKS) {
+  test(`a person who cannot be read is set aside, and leads to Backup, ${look}`, async ({page}) => {
+    await page.emulateMedia({colorScheme});
+    if (viewport) await page.setViewportSize(viewport);
+    const events = [{id: "b", personId: "Eva", type: "birthday", month: 3, day: 10, year: 1990}];
+    await launch(page, {tier: "pro", data: {...data, events}, textScale});
+    await page.evaluate(() => {
+      const key = Object.keys(localStorage).find((name) => name.includes("/people/"));
+      localStorage[key] = localStorage[key].replace('"name":"Eva"', '"name":"Eva","phone":7');
+    });
+    await page.reload();
+    await tap(page, "See what it is");
+    await expect(page.getByText(/Birthday · 10\sMarch 1990/)).toBeVisible();
+    await screenshot(page, `set-aside-${look}`);
+    await expectAccessible(page);
+    await tap(page, "Restore from a backup");
+    await expect(page.getByText("Restore from a file")).toBeVisible();
+  });
+}
+
+test("a file that is no picture is called so", async ({page}) => {
+  await launch(page, {data});
+  await tap(page, "Add person");
+  for (const mimeType of ["image/jpeg", "application/pdf"]) {
+    const chooser = page.waitForEvent("filechooser");
+    await tap(page, "Choose a photo");
+    await (await chooser).setFiles({name: "scan", mimeType, buffer: Buffer.from("%PDF")});
+    await expect(page.getByText(/This file is not a picture/)).toBeVisible();
+    await tap(page, "OK");
+  }
+});
 
 test("without Drive, a file is restored and the restore undone", async ({page}) => {
   await launch(page, {tier: "pro", data});

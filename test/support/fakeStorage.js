@@ -2,13 +2,15 @@ const ANDROID_ROW_BYTES = 2 * 1024 * 1024;
 
 /**
  * AsyncStorage with the worse of each system: Android cannot read back a large value, and iOS writes
- * a batch key by key. After `cutAfter(n)`, n more writes succeed and the rest fail.
+ * a batch key by key. After `cutAfter(n)`, n more writes succeed and the rest fail. `onChange`
+ * is called before each.
  */
 export function createFakeStorage(entries = []) {
   const values = new Map(entries);
   let writesLeft = Infinity;
   const change = (apply) => {
     if (writesLeft-- <= 0) throw new Error("The write was cut off");
+    storage.onChange?.();
     storage.writes++;
     apply();
   };
@@ -20,6 +22,7 @@ export function createFakeStorage(entries = []) {
   const storage = {
     values,
     writes: 0,
+    onChange: null,
     cutAfter: (count) => (writesLeft = count),
     getAllKeys: async () => [...values.keys()],
     getItem: async (key) => read(key),

@@ -8,6 +8,11 @@ export function createMemoryDrive() {
   let made = 0;
   const drive = {files: new Map(), failures: {}, during: {}, calls: []};
 
+  drive.reset = () => {
+    made = 0;
+    Object.assign(drive, {files: new Map(), failures: {}, during: {}, calls: []});
+  };
+
   drive.put = ({content, deviceName, tags}) => {
     const properties = Object.entries(tags);
     if (properties.length >= 30 || properties.some((pair) => bytesOf(pair.join("")) > 124)) {

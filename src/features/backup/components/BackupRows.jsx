@@ -2,9 +2,9 @@ import {useTranslation} from "react-i18next";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
 import {showError} from "../../../shared/lib/showError";
-import {formatMoment, sourceOf} from "../lib/wording";
+import {formatDateTime, sourceOf} from "../lib/wording";
 import {restoreFromDrive} from "../stores/backupActions";
-import {useSyncStatus} from "../stores/backupStore";
+import {useSyncStatus} from "../stores/syncStatus";
 
 export default function BackupRows() {
   const {t} = useTranslation();
@@ -15,7 +15,7 @@ export default function BackupRows() {
       {backups.map((backup) => (
         <Row
           key={backup.fileId}
-          label={formatMoment(backup.createdAt)}
+          label={formatDateTime(backup.createdAt)}
           detail={sourceOf(backup)}
           disabled={working || !online}
           onPress={() => restoreFromDrive(backup).catch(showError)}

@@ -7,11 +7,11 @@ import {useTranslation} from "react-i18next";
 import Notice from "../../../shared/components/Notice";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
-import {errorText} from "../../../shared/i18n/errorText";
 import {useSetting} from "../../../shared/stores/recordStore";
-import {stateOf, troubleOf} from "../lib/syncState";
-import {formatMoment} from "../lib/wording";
-import {useSyncPosition, useSyncStatus} from "../stores/backupStore";
+import {currentError, isRetryable, syncErrorText} from "../lib/syncErrors";
+import {formatDateTime} from "../lib/wording";
+import {useSyncMetadata} from "../stores/syncMetadata";
+import {useSyncStatus} from "../stores/syncStatus";
 
 const ICONS = {
   offline: CloudOff,
@@ -21,15 +21,23 @@ const ICONS = {
   done: CloudCheck,
 };
 
+/** Names a text under `backup.states`. */
+function stateOf({online, working, pending, question}, error) {
+  if (!online) return "offline";
+  if (working) return "working";
+  if (question || (error && !isRetryable(error))) return "stopped";
+  return pending ? "waiting" : "done";
+}
+
 /** How the sync stands, and what it needs from the user. */
 export default function SyncSummary() {
   const {t} = useTranslation();
   const status = useSyncStatus();
-  const blocked = useSyncPosition((position) => position.blocked);
+  const blocked = useSyncMetadata((metadata) => metadata.blocked);
   const lastSyncAt = useSetting("lastSyncAt");
   const {question, problem, online} = status;
-  const trouble = troubleOf(blocked, online ? problem : null);
-  const state = stateOf(status, trouble);
+  const error = currentError(blocked, online ? problem : null);
+  const state = stateOf(status, error);
   return (
     <>
       <RowGroup>
@@ -39,12 +47,12 @@ export default function SyncSummary() {
           label={t(`backup.states.${state}`)}
           detail={
             lastSyncAt
-              ? t("backup.lastSync", {time: formatMoment(lastSyncAt)})
+              ? t("backup.lastSync", {time: formatDateTime(lastSyncAt)})
               : t("backup.neverSynced")
           }
         />
       </RowGroup>
-      {trouble && <Notice message={errorText(trouble)} />}
+      {error && <Notice message={syncErrorText(error)} />}
       {question && (
         <Notice title={t(`backup.questions.${question.kind}`)} message={t("backup.chooseHelp")} />
       )}

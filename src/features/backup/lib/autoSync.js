@@ -3,11 +3,12 @@ import {AppState} from "react-native";
 import {DAY_MS} from "../../../shared/domain/days";
 import {useRecords} from "../../../shared/stores/recordStore";
 import {askWhichVersion} from "../stores/backupActions";
-import {useSyncPosition, useSyncStatus} from "../stores/backupStore";
+import {useSyncMetadata} from "../stores/syncMetadata";
+import {syncStatus} from "../stores/syncStatus";
 import {watchConnection} from "./connection";
 import {isUntouched} from "./summary";
+import {announceStop, currentError, isRetryable} from "./syncErrors";
 import {sync} from "./syncRunner";
-import {announceStop, isPassing, troubleOf} from "./syncState";
 
 const AFTER_LAUNCH_MS = 2000;
 // One sitting's edits make one backup, so that the last ten reach further back.
@@ -33,41 +34,41 @@ export function startAutoSync() {
 
   /** Once a launch, and again after a day, on whichever screen is open. */
   function tell({question, problem}) {
-    const trouble = troubleOf(useSyncPosition.getState().blocked, problem);
-    const stopped = trouble && !isPassing(trouble);
-    const topic = stopped ? trouble.key : question?.kind;
+    const error = currentError(useSyncMetadata.getState().blocked, problem);
+    const stopped = error && !isRetryable(error);
+    const topic = stopped ? error.key : question?.kind;
     if (!topic) told = null;
     if (!topic || (told?.topic === topic && Math.abs(Date.now() - told.at) < DAY_MS)) return;
     told = {topic, at: Date.now()};
-    if (stopped) announceStop(trouble);
+    if (stopped) announceStop(error);
     else askWhichVersion(question);
   }
 
-  function afterTurn(status) {
+  function afterWork(status) {
     const {problem, pending, question, online} = status;
     failures = problem ? failures + 1 : 0;
-    if (problem && isPassing(problem)) {
+    if (problem && isRetryable(problem)) {
       const wait = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
       syncIn(wait * (1 + Math.random() / 2));
-    } else if (pending && online && !problem && !question && !useSyncPosition.getState().blocked) {
+    } else if (pending && online && !problem && !question && !useSyncMetadata.getState().blocked) {
       syncIn(AFTER_CHANGE_MS);
     }
     tell(status);
   }
 
   const appState = AppState.addEventListener("change", (state) => {
-    const leavingWithChanges = state === "background" && useSyncStatus.getState().pending;
+    const leavingWithChanges = state === "background" && syncStatus.get().pending;
     if (state === "active" || leavingWithChanges) syncNow();
   });
   const stops = [
     watchConnection(),
-    useSyncStatus.subscribe((status, old) => {
+    syncStatus.subscribe((status, old) => {
       if (status.online && !old.online) syncNow();
-      if (old.working && !status.working) afterTurn(status);
+      if (old.working && !status.working) afterWork(status);
     }),
     useRecords.subscribe((records, old) => {
       if (isUntouched(records, old)) return;
-      useSyncStatus.setState({pending: true});
+      syncStatus.recordsChanged();
       syncIn(AFTER_CHANGE_MS);
     }),
   ];

@@ -1,4 +1,4 @@
-import {useSyncStatus} from "../stores/backupStore";
+import {syncStatus} from "../stores/syncStatus";
 
 let configured = false;
 
@@ -9,6 +9,6 @@ export function watchConnection() {
   if (!configured) NetInfo.configure({reachabilityShouldRun: () => false});
   configured = true;
   return NetInfo.addEventListener(({isConnected}) =>
-    useSyncStatus.setState({online: isConnected !== false}),
+    syncStatus.connectionChanged(isConnected !== false),
   );
 }

@@ -1,56 +1,63 @@
-import {parseJson, readDataFile, writeDataFile} from "../../../shared/domain/dataFile";
-import {timestamp} from "../../../shared/lib/clock";
+import {restoredStreakDays} from "../../../shared/domain/streakDays";
+import {currentDay} from "../../../shared/lib/clock";
 import {reportError} from "../../../shared/lib/crashReports";
-import {collectPhotos, storePhotos} from "../../../shared/lib/photos/photoBundle";
-import {deletePhoto} from "../../../shared/lib/photos/photoFiles";
-import {UserError} from "../../../shared/lib/userError";
-import {changeRecordsOrNothing, useRecords} from "../../../shared/stores/recordStore";
-import {useSyncPosition} from "../stores/backupStore";
-import {isUntouched} from "./summary";
-import {deleteUndoCopy, writeUndoCopy} from "./undoCopy";
+import {storePhotos} from "../../../shared/lib/photos/photoBundle";
+import {currentTier} from "../../../shared/stores/deviceStore";
+import {deleteUnusedPhotos} from "../../../shared/stores/photoActions";
+import {changeRecordsOrNothing, saveRecords, useRecords} from "../../../shared/stores/recordStore";
+import {
+  addLocalCopy,
+  closeUndo,
+  finishRestore,
+  loadLocalCopies,
+  removeLocalCopy,
+} from "../stores/localCopies";
+import {isUntouched, summarise} from "./summary";
 
-export const packBackup = async (records) =>
-  writeDataFile(records, await collectPhotos(records.people));
+/** Resolves to false, with nothing changed, when the records have been edited since `before`. */
+async function replaceRecords({records, photos}, before, streakDaysOf) {
+  let replaced = false;
+  try {
+    await storePhotos(records.people, photos);
+    if (!isUntouched(useRecords.getState(), before)) return false;
+    await changeRecordsOrNothing((current) => ({
+      ...records,
+      streakDays: streakDaysOf(current),
+      settings: {...records.settings, lastSyncAt: current.settings.lastSyncAt},
+    }));
+    replaced = true;
+    return true;
+  } finally {
+    await deleteUnusedPhotos((replaced ? before : records).people);
+  }
+}
 
-/** Gives `{records, photos}`, or throws a UserError. */
-export const unpackBackup = (text) => readDataFile(parseJson(text));
-
-async function deleteUnusedPhotos(people) {
-  const used = new Set(useRecords.getState().people.map(({photoUri}) => photoUri));
-  for (const {photoUri} of people) if (photoUri && !used.has(photoUri)) await deletePhoto(photoUri);
+/** For a backup that grew out of `before`, which therefore needs no copy. */
+export async function takeBackup(content, before) {
+  await closeUndo();
+  return replaceRecords(content, before, () => content.records.streakDays);
 }
 
 /**
- * Puts a backup in place of `before`, which is kept for undoing. Resolves to false, with nothing
- * changed, when the records have been edited since `before`.
+ * For a restore that the user has confirmed. What it replaces is copied first, a late edit included.
+ * `undone` is the local copy that `content` came from, when this undoes a restore.
  */
-export async function replaceRecords({records, photos}, before) {
-  const {undo} = useSyncPosition.getState();
-  const slot = undo?.slot === 1 ? 2 : 1;
-  let replaced = false;
-  try {
-    await writeUndoCopy(slot, await packBackup(before));
-    await storePhotos(records.people, photos);
-    await useSyncPosition.update({undo: {slot, savedAt: timestamp()}});
-    if (isUntouched(useRecords.getState(), before)) {
-      await changeRecordsOrNothing(({settings: {lastSyncAt}}) => ({
-        ...records,
-        settings: {...records.settings, lastSyncAt},
-      }));
-      replaced = true;
+export async function restoreRecords(content, {undone} = {}) {
+  await loadLocalCopies();
+  const {fingerprint} = await summarise(content.records);
+  const streakDaysOf = (current) =>
+    restoredStreakDays(current, content.records, {today: currentDay(), tier: currentTier()});
+  for (let replaced = false; !replaced;) {
+    const before = useRecords.getState();
+    const isSame = (await summarise(before)).fingerprint === fingerprint;
+    const copy = isSame ? null : await addLocalCopy(before, {undoable: !undone});
+    try {
+      replaced = await replaceRecords(content, before, streakDaysOf);
+    } finally {
+      // The copy of a restore that failed goes only when the storage is known to hold the old data.
+      if (copy && !replaced && (await saveRecords()))
+        await removeLocalCopy(copy).catch(reportError);
     }
-  } catch (error) {
-    reportError(error);
-    throw new UserError("errors.notSaved");
-  } finally {
-    if (!replaced) await useSyncPosition.update({undo}).catch(reportError);
-    await deleteUndoCopy(replaced ? 3 - slot : slot).catch(reportError);
-    await deleteUnusedPhotos((replaced ? before : records).people).catch(reportError);
   }
-  return replaced;
-}
-
-/** For a restore that the user has confirmed: a late edit goes into the undo copy too. */
-export async function restoreRecords(backup) {
-  while (!(await replaceRecords(backup, useRecords.getState())));
+  await finishRestore(fingerprint, undone).catch(reportError);
 }

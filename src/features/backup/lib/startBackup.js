@@ -1,16 +1,16 @@
+// Most phones never sign in, so the rest of this feature is evaluated only when it is needed.
 import {reportError} from "../../../shared/lib/crashReports";
 import {useDevice} from "../../../shared/stores/deviceStore";
 import {useRecords} from "../../../shared/stores/recordStore";
-import {useSyncPosition, useSyncStatus} from "../stores/backupStore";
-import {DriveError} from "./drive/driveError";
-import {announceStop} from "./syncState";
+import {useSyncMetadata} from "../stores/syncMetadata";
+import {syncStatus} from "../stores/syncStatus";
 
 async function handleRecovery() {
-  const {base, writer} = useSyncPosition.getState();
-  if (base) await useSyncPosition.update({recovered: true});
+  const {base, writer} = useSyncMetadata.getState();
+  if (base) await useSyncMetadata.update({recovered: true});
   // A storage that was reset has lost the sign-in too, which would end the backups unnoticed.
   else if (!writer && useRecords.getState().settings.lastSyncAt) {
-    await announceStop(new DriveError("signIn"));
+    await require("./syncErrors").announceSignedOut();
   }
   await useDevice.update({recoveryToSync: false});
 }
@@ -22,8 +22,7 @@ export function startBackup() {
   let stopSync = null;
 
   function follow() {
-    // Most phones never sign in, and so never load the rest.
-    const on = useSyncPosition.getState().writer && require("./syncRunner").isSyncOn();
+    const on = useSyncMetadata.getState().writer && require("./syncRunner").isSyncOn();
     if (on) stopSync ??= require("./autoSync").startAutoSync();
     else {
       stopSync?.();
@@ -32,14 +31,14 @@ export function startBackup() {
   }
 
   async function begin() {
-    await useSyncPosition.load();
+    await useSyncMetadata.load();
     if (useDevice.getState().recoveryToSync) await handleRecovery().catch(reportError);
     if (stopped) return;
-    stopWatching = [useDevice.subscribe(follow), useSyncPosition.subscribe(follow)];
+    stopWatching = [useDevice.subscribe(follow), useSyncMetadata.subscribe(follow)];
     follow();
   }
 
-  useSyncStatus.setState(useSyncStatus.getInitialState());
+  syncStatus.reset();
   begin().catch(reportError);
   return () => {
     stopped = true;

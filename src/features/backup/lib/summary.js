@@ -1,14 +1,26 @@
 // A change is told from the records themselves, not from a flag, so none is missed when the app is
 // killed or a notification's button changes them in the background.
 import {digestStringAsync} from "expo-crypto";
-import {COLLECTIONS} from "../../../shared/domain/records";
+import {COLLECTIONS, readRecords} from "../../../shared/domain/records";
 import {rememberEach} from "../../../shared/domain/remember";
+import {settingsSchema} from "../../../shared/domain/schemas";
 
 const NAMES = Object.keys(COLLECTIONS);
 
+/** A collection as it would be after a restart, with each record's keys in its schema's order. */
+export const normalised = (name, list) => readRecords({[name]: list}).records[name];
+
+// The migration dates the wish logs of format 1, which must not look like an edit.
+const withoutDate = ({date, ...log}) => log;
+
 const digest = (text) => digestStringAsync("SHA-256", text);
-const digestOfList = rememberEach((list) => digest(JSON.stringify(list)));
-const settingsText = ({settings}) => JSON.stringify({...settings, lastSyncAt: undefined});
+const LIST_DIGESTS = NAMES.map((name) =>
+  rememberEach((list) =>
+    digest(JSON.stringify(normalised(name, name === "wishLogs" ? list.map(withoutDate) : list))),
+  ),
+);
+const settingsText = ({settings}) =>
+  JSON.stringify(settingsSchema.parse({...settings, lastSyncAt: undefined}));
 
 export const isUntouched = (records, before) =>
   NAMES.every((name) => records[name] === before[name]) &&
@@ -16,12 +28,15 @@ export const isUntouched = (records, before) =>
 
 export const countsOf = ({people, events}) => ({people: people.length, events: events.length});
 
-/** `print` is a fingerprint of everything but the time of the last sync. */
+/**
+ * The fingerprint covers all but the time of the last sync and the streak's settled days. Phones
+ * store it across updates, so a new format must leave that of older data as it is.
+ */
 export async function summarise(records) {
-  const digests = await Promise.all(NAMES.map((name) => digestOfList(records[name])));
+  const digests = await Promise.all(NAMES.map((name, at) => LIST_DIGESTS[at](records[name])));
   return {
     ...countsOf(records),
-    print: await digest(digests.join() + settingsText(records)),
+    fingerprint: await digest(digests.join() + settingsText(records)),
     empty: NAMES.every((name) => records[name].length === 0),
   };
 }

@@ -1,4 +1,4 @@
-// One round with Drive. Callers run these one at a time, through `inTurn` in syncRunner.js.
+// One round with Drive. Callers run these one at a time, through `runExclusively` in syncRunner.js.
 import Constants from "expo-constants";
 import {t} from "../../../shared/i18n/i18n";
 import {timestamp} from "../../../shared/lib/clock";
@@ -10,46 +10,53 @@ import {
   useStorageStatus,
 } from "../../../shared/stores/recordStore";
 import {showToast} from "../../../shared/stores/toastStore";
-import {useSyncPosition, useSyncStatus} from "../stores/backupStore";
+import {useSyncMetadata} from "../stores/syncMetadata";
+import {syncStatus} from "../stores/syncStatus";
+import {packBackup, unpackBackup} from "./backupFile";
 import {openDrive} from "./drive/googleDrive";
-import {hasSeen, mergeSeen, tagsOf, trimSeen, withLineage} from "./lineage";
-import {packBackup, replaceRecords, unpackBackup} from "./replaceRecords";
+import {takeBackup} from "./replaceRecords";
 import {isUntouched, summarise} from "./summary";
-import {marksToKeep, nextStep, outdated} from "./syncRules";
+import {nextStep, outdated, versionsToKeep} from "./syncRules";
+import {hasSeen, mergeSeen, tagsOf, trimSeen, withVersion} from "./versions";
 
-const position = () => useSyncPosition.getState();
+const metadata = () => useSyncMetadata.getState();
 
 function unreadableCount() {
   const {setAside, damagedKeys} = useStorageStatus.getState();
   return setAside.length + damagedKeys.length;
 }
 
-/** Notes that the records, as they were summarised, equal a backup in Drive. */
-async function settleOn({writer, stamp, seen, print, people, events}, changes) {
-  await useSyncPosition.update({
-    base: {writer, stamp, seen, print, people, events},
-    seen: mergeSeen(position().seen, seen),
-    sending: undefined,
-    ...changes,
-  });
+/** The metadata which says that whatever the storage has lost is dealt with. */
+export const lossSettled = () => ({recovered: false, unreadable: unreadableCount()});
+
+async function noteSync(changes) {
+  await useSyncMetadata.update({requested: false, ...changes});
   await changeSettings({lastSyncAt: timestamp()});
 }
 
-const trusted = () => ({recovered: false, unreadable: unreadableCount()});
+/** The metadata which says that the records, as they were summarised, equal a backup in Drive. */
+const basedOn = ({writer, stamp, seen, fingerprint, people, events}) => ({
+  base: {writer, stamp, seen, fingerprint, people, events},
+  seen: mergeSeen(metadata().seen, seen),
+  sending: undefined,
+});
+
+const noteInSync = (version, changes) =>
+  noteSync({...basedOn(version), ...lossSettled(), restored: undefined, ...changes});
 
 async function listBackups() {
-  const backups = (await openDrive().list()).map(withLineage);
-  useSyncStatus.setState({backups});
-  const {sending} = position();
+  const backups = (await openDrive().list()).map(withVersion);
+  syncStatus.backupsListed(backups);
+  const {sending} = metadata();
   if (sending && backups.some(({seen, aside}) => !aside && hasSeen(seen, sending))) {
-    await settleOn(sending, {requested: false});
+    await noteSync(basedOn(sending));
   }
   return backups;
 }
 
 /** An upload `aside` is only there to be restored by hand: no phone syncs to it. */
 export async function uploadRecords(records, backups, {aside = false} = {}) {
-  const {writer, seen, lastStamp, replaced} = position();
+  const {writer, seen, lastStamp, replaced} = metadata();
   const stamp = Math.max(lastStamp, ...Object.values(seen)) + 1;
   const version = {
     ...(await summarise(records)),
@@ -58,10 +65,10 @@ export async function uploadRecords(records, backups, {aside = false} = {}) {
     seen: {...trimSeen(seen, backups), [writer]: stamp},
   };
   const content = await packBackup(records);
-  await useSyncPosition.update({lastStamp: stamp, ...(!aside && {sending: version})});
-  const tags = tagsOf({...version, aside, kept: marksToKeep(backups, replaced)});
+  await useSyncMetadata.update({lastStamp: stamp, ...(!aside && {sending: version})});
+  const tags = tagsOf({...version, aside, kept: versionsToKeep(backups, replaced)});
   const deviceName = Constants.deviceName ?? "";
-  return withLineage(await openDrive().upload({content, deviceName, tags}));
+  return withVersion(await openDrive().upload({content, deviceName, tags}));
 }
 
 async function prune(backups) {
@@ -75,44 +82,59 @@ async function prune(backups) {
         () => {},
       );
   }
-  useSyncStatus.setState({backups: backups.filter((backup) => !gone.has(backup))});
+  syncStatus.backupsListed(backups.filter((backup) => !gone.has(backup)));
 }
 
-/** Resolves to the kind of question to ask, when the backup cannot simply be taken. */
-async function take(backup, before) {
+/** Resolves to `{records, photos}`, or to `{error}` when the backup cannot be opened. */
+async function openBackup(backup) {
   const text = await openDrive().download(backup);
-  let content;
   try {
-    content = unpackBackup(text);
-  } catch {
-    return "unusable";
+    return unpackBackup(text);
+  } catch (error) {
+    return {error};
   }
-  const summary = await summarise(content.records);
-  if (!(await replaceRecords(content, before))) return "conflict";
-  await settleOn({...backup, ...summary}, trusted());
-  showToast(t("backup.taken"));
-  return null;
 }
 
-/** Resolves to `{question, pending}`, as in `useSyncStatus`. */
+/** Resolves to whether it did; an edit made meanwhile stands in the way. */
+async function take(backup, content, before) {
+  const summary = await summarise(content.records);
+  if (!(await takeBackup(content, before))) return false;
+  await noteInSync({...backup, ...summary});
+  showToast(t("backup.taken"));
+  return true;
+}
+
+/** Resolves to `{question, pending}`, as in syncStatus.js. */
 export async function syncOnce() {
   const backups = await listBackups();
   const records = useRecords.getState();
   // Were unsaved records uploaded, the older ones would pass for a change at the next launch.
   if (!(await saveRecords())) throw new UserError("storage.saveFailedHelp");
   const local = await summarise(records);
-  const doubtful = position().recovered || unreadableCount() > position().unreadable;
-  const {action, backup, question} = nextStep({...position(), backups, local, doubtful});
+  const mayHaveLostData = metadata().recovered || unreadableCount() > metadata().unreadable;
+  const {action, backup, question} = nextStep({...metadata(), backups, local, mayHaveLostData});
+
+  const ask = (kind, {records: theirs, error}) => ({
+    question: {kind: error ? "unusable" : kind, backup, backups, records: theirs, error},
+    pending: true,
+  });
+  if (action === "ask") {
+    const open = syncStatus.get().question;
+    return ask(question, open?.backup.fileId === backup.fileId ? open : await openBackup(backup));
+  }
+  if (action === "take") {
+    const content = await openBackup(backup);
+    const taken = !content.error && (await take(backup, content, records));
+    return taken ? {question: null, pending: false} : ask("conflict", content);
+  }
 
   if (action === "upload") {
     const uploaded = await uploadRecords(records, backups);
-    await settleOn(uploaded, {...trusted(), requested: false, replaced: []});
+    await noteInSync(uploaded, {replaced: []});
     await prune([uploaded, ...backups]);
+  } else if (action === "adopt") await noteInSync(backup);
+  else if (metadata().requested || metadata().restored || mayHaveLostData) {
+    await noteSync({...lossSettled(), restored: undefined});
   }
-  if (action === "adopt") await settleOn(backup, trusted());
-  if (action === "rest" && doubtful) await useSyncPosition.update(trusted());
-  const kind = action === "take" ? await take(backup, records) : question;
-  if (kind) return {question: {kind, backup, backups}, pending: true};
-  const edited = action !== "take" && !isUntouched(useRecords.getState(), records);
-  return {question: null, pending: edited || position().requested};
+  return {question: null, pending: !isUntouched(useRecords.getState(), records)};
 }

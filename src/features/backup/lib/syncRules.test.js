@@ -1,16 +1,23 @@
 import fc from "fast-check";
-import {markOf, mergeSeen, tagsOf, trimSeen, withLineage} from "./lineage";
-import {marksToKeep, nextStep, outdated, unseenTips} from "./syncRules";
+import {versionId, mergeSeen, tagsOf, trimSeen, withVersion} from "./versions";
+import {versionsToKeep, nextStep, outdated, unseenHeads} from "./syncRules";
 
 const listed = (version) =>
-  withLineage({
-    fileId: markOf(version),
-    tags: tagsOf({people: 1, events: 1, kept: [], print: markOf(version), seen: {}, ...version}),
+  withVersion({
+    fileId: versionId(version),
+    tags: tagsOf({
+      people: 1,
+      events: 1,
+      kept: [],
+      fingerprint: versionId(version),
+      seen: {},
+      ...version,
+    }),
   });
 
-test("a file with no lineage is a stranger's, and is asked about", () => {
+test("a file with no version is a stranger's, and is asked about", () => {
   const base = listed({writer: "a", stamp: 1});
-  const backups = [withLineage({fileId: "unknown", tags: {}}), base];
+  const backups = [withVersion({fileId: "unknown", tags: {}}), base];
   expect(nextStep({backups, local: base, base, seen: base.seen}).question).toBe("conflict");
 });
 
@@ -42,9 +49,14 @@ test("three phones that edit and sync in any order lose no edit without a questi
       const phone = phones[at];
       if (move === "edit") return phone.edits.push(edit);
       if (move === "sync") phone.backups = drive;
-      const local = {print: phone.edits.join(), people: 1, events: 1, empty: !phone.edits.length};
+      const local = {
+        fingerprint: phone.edits.join(),
+        people: 1,
+        events: 1,
+        empty: !phone.edits.length,
+      };
       const {action, backup} = nextStep({...phone, local});
-      const editsOf = ({print}) => print.split(",").map(Number);
+      const editsOf = ({fingerprint}) => fingerprint.split(",").map(Number);
       const settle = (base) => Object.assign(phone, {base, seen: mergeSeen(phone.seen, base.seen)});
       if (action === "take") {
         expect(editsOf(backup)).toEqual(expect.arrayContaining(phone.edits));
@@ -53,14 +65,14 @@ test("three phones that edit and sync in any order lose no edit without a questi
       if (action === "take" || action === "adopt") settle(backup);
       if (action === "ask") {
         // This user keeps every edit of both sides.
-        const tips = unseenTips(phone.backups, phone.seen);
-        phone.edits = [...new Set([...phone.edits, ...tips.flatMap(editsOf)])];
-        phone.seen = mergeSeen(phone.seen, ...tips.map(({seen}) => seen));
+        const heads = unseenHeads(phone.backups, phone.seen);
+        phone.edits = [...new Set([...phone.edits, ...heads.flatMap(editsOf)])];
+        phone.seen = mergeSeen(phone.seen, ...heads.map(({seen}) => seen));
       }
       if (action === "ask" || action === "upload") {
         const stamp = Math.max(0, ...Object.values(phone.seen)) + 1;
-        const kept = marksToKeep(phone.backups, []);
-        const uploaded = listed({...phone, stamp, kept, print: phone.edits.join()});
+        const kept = versionsToKeep(phone.backups, []);
+        const uploaded = listed({...phone, stamp, kept, fingerprint: phone.edits.join()});
         settle(uploaded);
         phone.backups = [uploaded, ...phone.backups];
         const gone = outdated(phone.backups);

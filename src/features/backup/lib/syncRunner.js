@@ -3,7 +3,8 @@ import {reportError} from "../../../shared/lib/crashReports";
 import {createTaskQueue} from "../../../shared/lib/taskQueue";
 import {UserError} from "../../../shared/lib/userError";
 import {currentTier} from "../../../shared/stores/deviceStore";
-import {useSyncPosition, useSyncStatus} from "../stores/backupStore";
+import {useSyncMetadata} from "../stores/syncMetadata";
+import {syncStatus} from "../stores/syncStatus";
 import {isDriveSetUp} from "./drive/googleDrive";
 import {syncOnce} from "./syncPass";
 
@@ -11,33 +12,31 @@ const BLOCKING = ["signIn", "full"];
 const queue = createTaskQueue();
 
 export const isSyncOn = () =>
-  allows(currentTier(), "backup") && Boolean(useSyncPosition.getState().writer) && isDriveSetUp();
+  allows(currentTier(), "backup") && Boolean(useSyncMetadata.getState().writer) && isDriveSetUp();
 
 /** Syncs, restores and sign-ins take turns, so none works on what another is changing. */
-export const inTurn = (task) =>
+export const runExclusively = (task) =>
   queue(async () => {
-    useSyncStatus.setState({working: true});
+    syncStatus.workStarted();
     try {
       return await task();
     } finally {
-      useSyncStatus.setState({working: false});
+      syncStatus.workEnded();
     }
   });
 
-/** Never rejects: the outcome is in `useSyncStatus`, and the job stays until it is done. */
+/** Never rejects: the outcome is in `syncStatus`, and the job stays until it is done. */
 export const sync = () =>
-  inTurn(async () => {
-    const {online} = useSyncStatus.getState();
-    if (!isSyncOn() || !online || useSyncPosition.getState().blocked) return;
+  runExclusively(async () => {
+    const {online} = syncStatus.get();
+    if (!isSyncOn() || !online || useSyncMetadata.getState().blocked) return;
     try {
-      useSyncStatus.setState({...(await syncOnce()), problem: null});
+      syncStatus.syncEnded(await syncOnce());
     } catch (error) {
-      const foreseen = error instanceof UserError;
-      if (!foreseen) reportError(error);
+      if (!(error instanceof UserError)) reportError(error);
       if (BLOCKING.includes(error.kind)) {
-        await useSyncPosition.update({blocked: error.kind}).catch(reportError);
+        await useSyncMetadata.update({blocked: error.kind}).catch(reportError);
       }
-      const problem = foreseen ? error : new UserError("errors.unexpected");
-      useSyncStatus.setState({problem, pending: true});
+      syncStatus.syncFailed(error);
     }
   });

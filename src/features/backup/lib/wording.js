@@ -1,9 +1,12 @@
 import {wallClockAt} from "../../../shared/domain/zones";
 import {formatDay, formatNumber, formatTime} from "../../../shared/i18n/format";
 import {t} from "../../../shared/i18n/i18n";
+import {namesPhrase} from "../../../shared/i18n/namesPhrase";
 import {useClock} from "../../../shared/lib/clock";
+import {differencesOf} from "./differences";
+import {countsOf} from "./summary";
 
-export function formatMoment(instant) {
+export function formatDateTime(instant) {
   const {day, minutes} = wallClockAt(Date.parse(instant), useClock.getState().zone);
   return `${formatDay(day, "full")}, ${formatTime(minutes)}`;
 }
@@ -17,11 +20,22 @@ function formatSize(bytes) {
 export const sourceOf = ({deviceName, sizeBytes}) =>
   [deviceName, formatSize(sizeBytes)].filter(Boolean).join(" · ");
 
-const figures = ({people, events}) => ({
+export const formatCounts = ({people, events}) => ({
   people: formatNumber(people),
   events: formatNumber(events),
 });
 
-/** Both take `{people, events}` as numbers. */
-export const comparison = (onPhone, inBackup) =>
-  `${t("backup.onPhone", figures(onPhone))}\n${t("backup.inBackup", figures(inBackup))}`;
+/** Two versions of the records in words: who is in one and not the other, then their sizes. */
+export function comparison(onPhone, inBackup) {
+  const differences = Object.entries(differencesOf(onPhone, inBackup))
+    .filter(([, names]) => names.length > 0)
+    .map(([kind, names]) =>
+      t(`backup.differences.${kind}`, {names: namesPhrase(names.map((name) => ({name})))}),
+    );
+  return [
+    differences.join("\n") || t("backup.samePeople"),
+    "",
+    t("backup.onPhone", formatCounts(countsOf(onPhone))),
+    t("backup.inBackup", formatCounts(countsOf(inBackup))),
+  ].join("\n");
+}

@@ -11,13 +11,15 @@ import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
 import Typography from "../../../shared/components/Typography";
 import {useFeature} from "../../../shared/hooks/useFeature";
+import {reportError} from "../../../shared/lib/crashReports";
 import {showError} from "../../../shared/lib/showError";
 import BackupRows from "../components/BackupRows";
+import LocalCopyRows from "../components/LocalCopyRows";
 import SyncSummary from "../components/SyncSummary";
 import {watchConnection} from "../lib/connection";
 import {isDriveSetUp} from "../lib/drive/googleDrive";
 import {sync} from "../lib/syncRunner";
-import {formatMoment} from "../lib/wording";
+import {formatDateTime} from "../lib/wording";
 import {
   askWhichVersion,
   backUpNow,
@@ -26,16 +28,24 @@ import {
   signOut,
   undoRestore,
 } from "../stores/backupActions";
-import {useSyncPosition, useSyncStatus} from "../stores/backupStore";
+import {loadLocalCopies, undoTargetOf, useLocalCopies} from "../stores/localCopies";
+import {useSyncMetadata} from "../stores/syncMetadata";
+import {useSyncStatus} from "../stores/syncStatus";
 
 export default function BackupScreen() {
   const {t} = useTranslation();
   const {locked, guard} = useFeature("backup");
-  const {writer, blocked, undo} = useSyncPosition();
+  const {writer, blocked} = useSyncMetadata();
+  const {copies} = useLocalCopies();
+  const undo = undoTargetOf(copies);
   const {working, online, question} = useSyncStatus();
   const setUp = isDriveSetUp();
   const signedIn = setUp && !locked && Boolean(writer);
   const press = (action) => ({disabled: working, onPress: guard(() => action().catch(showError))});
+
+  useEffect(() => {
+    loadLocalCopies().catch(reportError);
+  }, []);
 
   useEffect(() => {
     if (!setUp) return undefined;
@@ -75,12 +85,13 @@ export default function BackupScreen() {
           <Row
             icon={Undo}
             label={t("backup.undo")}
-            detail={t("backup.undoHelp", {time: formatMoment(undo.savedAt)})}
-            {...press(undoRestore)}
+            detail={t("backup.undoHelp", {time: formatDateTime(undo.savedAt)})}
+            {...press(() => undoRestore(undo))}
           />
         )}
         {signedIn && <Row icon={LogOut} label={t("backup.signOut")} {...press(signOut)} />}
       </RowGroup>
+      <LocalCopyRows copies={copies.filter((copy) => copy !== undo)} press={press} />
     </Page>
   );
 }

@@ -1,30 +1,34 @@
 // What the user can ask for.
+import {errorText} from "../../../shared/i18n/errorText";
 import {t} from "../../../shared/i18n/i18n";
+import {reportError} from "../../../shared/lib/crashReports";
 import {newId} from "../../../shared/lib/newId";
 import {showError} from "../../../shared/lib/showError";
 import {UserError} from "../../../shared/lib/userError";
 import {confirm, showDialog} from "../../../shared/stores/dialogStore";
 import {useRecords} from "../../../shared/stores/recordStore";
 import {showToast} from "../../../shared/stores/toastStore";
+import {pickBackupFile, unpackBackup} from "../lib/backupFile";
+import {readCopyFile} from "../lib/copyFiles";
 import {openDrive} from "../lib/drive/googleDrive";
-import {markOf, mergeSeen} from "../lib/lineage";
-import {pickBackupFile} from "../lib/pickBackupFile";
-import {restoreRecords, unpackBackup} from "../lib/replaceRecords";
+import {restoreRecords} from "../lib/replaceRecords";
 import {countsOf, summarise} from "../lib/summary";
-import {uploadRecords} from "../lib/syncPass";
-import {unseenTips} from "../lib/syncRules";
-import {inTurn, sync} from "../lib/syncRunner";
-import {readUndoCopy} from "../lib/undoCopy";
-import {comparison, formatMoment, sourceOf} from "../lib/wording";
-import {useSyncPosition, useSyncStatus} from "./backupStore";
+import {lossSettled, uploadRecords} from "../lib/syncPass";
+import {unseenHeads} from "../lib/syncRules";
+import {runExclusively, sync} from "../lib/syncRunner";
+import {mergeSeen, versionId} from "../lib/versions";
+import {comparison, formatDateTime, sourceOf} from "../lib/wording";
+import {removeLocalCopy} from "./localCopies";
+import {useSyncMetadata} from "./syncMetadata";
+import {syncStatus} from "./syncStatus";
 
-const position = () => useSyncPosition.getState();
+const metadata = () => useSyncMetadata.getState();
 
 export async function signIn() {
-  await inTurn(async () => {
+  await runExclusively(async () => {
     if (!(await openDrive().signIn())) return;
-    useSyncStatus.setState({problem: null, question: null, pending: true, backups: []});
-    await useSyncPosition.update({writer: newId().slice(0, 8), blocked: undefined});
+    syncStatus.accountChanged();
+    await useSyncMetadata.update({writer: newId().slice(0, 8), blocked: undefined});
   });
   await sync();
 }
@@ -32,39 +36,41 @@ export async function signIn() {
 export async function signOut() {
   const title = t("backup.signOut");
   if (!(await confirm({title, message: t("backup.signOutHelp"), confirmLabel: title}))) return;
-  await inTurn(async () => {
-    await useSyncPosition.update({writer: undefined, blocked: undefined});
-    useSyncStatus.setState({problem: null, question: null, backups: []});
+  await runExclusively(async () => {
+    await useSyncMetadata.update({writer: undefined, blocked: undefined});
+    syncStatus.accountChanged();
     await openDrive().signOut();
   });
 }
 
 export async function backUpNow() {
-  useSyncStatus.setState({pending: true, problem: null});
-  await useSyncPosition.update({requested: true, blocked: undefined});
+  syncStatus.backupRequested();
+  await useSyncMetadata.update({requested: true, blocked: undefined});
   await sync();
 }
 
-/** Shields versions from pruning. */
-function keep(...versions) {
-  const marks = versions.filter(Boolean).map(markOf);
-  return useSyncPosition.update({replaced: [...new Set([...marks, ...position().replaced])]});
-}
+/** The ids to shield from pruning, with those of `versions` first. */
+const replacedWith = (...versions) => [
+  ...new Set([...versions.filter(Boolean).map(versionId), ...metadata().replaced]),
+];
 
-/** Makes the phone's records the successor of `backups`, but not of any that came after them. */
-async function supersede(backups) {
-  const {seen} = position();
+/**
+ * Makes the phone's records the successor of `backups`, but not of any that came after them. `own`
+ * is the backup that holds what the phone had before, if that was replaced too.
+ */
+function supersede(backups, own) {
+  const {seen} = metadata();
   const synced = backups.filter(({aside}) => !aside);
-  const tips = unseenTips(backups, seen);
-  await keep(...(tips.length > 0 ? tips : synced.slice(0, 1)));
-  await useSyncPosition.update({
+  const heads = unseenHeads(backups, seen);
+  syncStatus.questionAnswered();
+  return useSyncMetadata.update({
+    replaced: replacedWith(own, ...(heads.length > 0 ? heads : synced.slice(0, 1))),
     seen: mergeSeen(seen, ...synced.map((backup) => backup.seen)),
     base: undefined,
     sending: undefined,
     requested: true,
     blocked: undefined,
   });
-  useSyncStatus.setState({question: null, pending: true});
 }
 
 async function download(backup) {
@@ -76,33 +82,40 @@ async function download(backup) {
   }
 }
 
-/** What Drive lacks of this phone goes there first, so that both versions are kept. */
-async function switchTo(content, backups) {
+/** Resolves to the backup that holds this phone's records, uploading one if need be, or to null. */
+async function secureInDrive(backups) {
   const records = useRecords.getState();
-  const {print, empty} = await summarise(records);
-  const inDrive = backups.find((backup) => backup.print === print);
-  const own = inDrive ?? (empty ? null : await uploadRecords(records, backups, {aside: true}));
-  await restoreRecords(content);
-  await supersede(backups);
-  await keep(own);
+  const {fingerprint, empty} = await summarise(records);
+  const inDrive = backups.find((backup) => backup.fingerprint === fingerprint);
+  if (inDrive || empty) return inDrive ?? null;
+  // A full Drive must not stand in the way of a restore. The local copy holds this phone's data.
+  return uploadRecords(records, backups, {aside: true}).catch((error) =>
+    error.kind === "full" ? null : Promise.reject(error),
+  );
 }
 
-async function settleQuestion({kind, backup, backups}) {
+async function switchTo(content, backups) {
+  const own = await secureInDrive(backups);
+  await restoreRecords(content);
+  await supersede(backups, own).catch(reportError);
+}
+
+async function settleQuestion({kind, backup, backups, records, error}) {
   const choice = await showDialog({
     title: t(`backup.questions.${kind}`),
     message: [
-      comparison(countsOf(useRecords.getState()), backup),
-      `${formatMoment(backup.createdAt)} · ${sourceOf(backup)}\n`,
+      error ? errorText(error) : comparison(useRecords.getState(), records),
+      t("backup.madeAt", {source: `${formatDateTime(backup.createdAt)} · ${sourceOf(backup)}`}),
       t("backup.chooseHelp"),
-    ].join("\n"),
+    ].join("\n\n"),
     actions: [
-      {label: t("backup.useBackup"), value: "backup", kind: "outline"},
+      ...(error ? [] : [{label: t("backup.useBackup"), value: "backup", kind: "outline"}]),
       {label: t("backup.keepPhone"), value: "phone", kind: "outline"},
       {label: t("backup.later"), kind: "quiet"},
     ],
   });
   if (!choice) return;
-  await inTurn(async () =>
+  await runExclusively(async () =>
     choice === "phone" ? supersede(backups) : switchTo(await download(backup), backups),
   );
   await sync();
@@ -111,47 +124,48 @@ async function settleQuestion({kind, backup, backups}) {
 export const askWhichVersion = (question) => settleQuestion(question).catch(showError);
 
 async function confirmRestore({records}, restore) {
-  const counts = comparison(countsOf(useRecords.getState()), countsOf(records));
   const confirmed = await confirm({
     title: t("backup.restoreTitle"),
-    message: `${counts}\n\n${t("backup.restoreHelp")}`,
+    message: `${comparison(useRecords.getState(), records)}\n\n${t("backup.restoreHelp")}`,
     confirmLabel: t("backup.restore"),
     danger: true,
   });
   if (!confirmed) return;
-  await inTurn(restore);
+  await runExclusively(restore);
   showToast(t("backup.restored"));
   await sync();
 }
 
 export async function restoreFromDrive(backup) {
-  const {backups} = useSyncStatus.getState();
-  const content = await inTurn(() => download(backup));
-  await confirmRestore(content, async () => {
-    // A full Drive must not stand in the way of a restore. The undo copy holds this phone's data.
-    await switchTo(content, backups).catch(async (error) => {
-      if (error.kind !== "full") throw error;
-      await restoreRecords(content);
-      await supersede(backups);
-    });
-  });
+  const {backups} = syncStatus.get();
+  const content = await runExclusively(() => download(backup));
+  await confirmRestore(content, () => switchTo(content, backups));
 }
 
-function restoreFromText(text) {
-  const content = unpackBackup(text);
-  return confirmRestore(content, async () => {
-    await keep(position().base);
-    await restoreRecords(content);
+const restoreWithoutDrive = (content, options) =>
+  confirmRestore(content, async () => {
+    await restoreRecords(content, options);
+    const {base} = metadata();
+    if (!base) return;
+    await useSyncMetadata
+      .update({replaced: replacedWith(base), restored: countsOf(content.records), ...lossSettled()})
+      .catch(reportError);
   });
-}
 
 export async function restoreFromFile() {
-  const text = await pickBackupFile();
-  if (text !== null) await restoreFromText(text);
+  const content = await pickBackupFile();
+  if (content) await restoreWithoutDrive(content);
 }
 
-export async function undoRestore() {
-  const text = await inTurn(() => readUndoCopy(position().undo.slot));
-  if (text === null) throw new UserError("backup.copyGone");
-  await restoreFromText(text);
-}
+const openLocalCopy = (copy) =>
+  runExclusively(async () => {
+    const text = await readCopyFile(copy.slot);
+    if (text !== null) return unpackBackup(text);
+    await removeLocalCopy(copy);
+    throw new UserError("backup.copyGone");
+  });
+
+export const restoreLocalCopy = async (copy) => restoreWithoutDrive(await openLocalCopy(copy));
+
+export const undoRestore = async (copy) =>
+  restoreWithoutDrive(await openLocalCopy(copy), {undone: copy});

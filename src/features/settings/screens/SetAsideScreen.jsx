@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import {useNavigation} from "@react-navigation/native";
 import {useTranslation} from "react-i18next";
 import Button from "../../../shared/components/Button";
 import List from "../../../shared/components/List";
@@ -7,21 +8,15 @@ import Row from "../../../shared/components/Row";
 import Typography from "../../../shared/components/Typography";
 import {shareFile} from "../../../shared/lib/sharing";
 import {showError} from "../../../shared/lib/showError";
-import {useStorageStatus} from "../../../shared/stores/recordStore";
+import {useRecords, useStorageStatus} from "../../../shared/stores/recordStore";
+import {setAsideRows} from "../lib/setAsideRows";
 
-const PREVIEW_LENGTH = 200;
-
-/** Shows what could not be read, and hands it over whole as a file. */
+/** Shows what could not be read, leads to the backups, and hands it over whole as a file. */
 export default function SetAsideScreen() {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {setAside, damagedKeys} = useStorageStatus();
-  const rows = [
-    ...setAside.map(({collection, field, value}) => ({
-      label: `${collection}: ${field}`,
-      detail: `${JSON.stringify(value)}`.slice(0, PREVIEW_LENGTH),
-    })),
-    ...damagedKeys.map((key) => ({label: t("storage.damagedPart"), detail: key})),
-  ];
+  const people = useRecords((records) => records.people);
 
   async function saveCopy() {
     const damaged = damagedKeys.length > 0 ? await AsyncStorage.multiGet(damagedKeys) : [];
@@ -33,11 +28,25 @@ export default function SetAsideScreen() {
     <Page
       title={t("settings.rows.SetAside")}
       scroll={false}
-      footer={<Button label={t("storage.saveCopy")} onPress={() => saveCopy().catch(showError)} />}
+      footer={
+        <Button label={t("storage.openBackup")} onPress={() => navigation.navigate("Backup")} />
+      }
     >
       <List
-        data={rows}
-        ListHeaderComponent={<Typography tone="secondary">{t("storage.setAsideHelp")}</Typography>}
+        data={setAsideRows({setAside, damagedKeys}, people)}
+        ListHeaderComponent={
+          <Typography tone="secondary" className="pb-2">
+            {t("storage.setAsideHelp")}
+          </Typography>
+        }
+        ListFooterComponent={
+          <Button
+            kind="outline"
+            className="mt-4"
+            label={t("storage.saveCopy")}
+            onPress={() => saveCopy().catch(showError)}
+          />
+        }
         renderItem={({item}) => <Row {...item} />}
       />
     </Page>

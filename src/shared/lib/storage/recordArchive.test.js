@@ -122,6 +122,40 @@ test("a damaged index is kept, and the records come back from their pages", asyn
   expect([records, storage.values.get(damagedKeys[0])]).toEqual([FAMILY, "{broken"]);
 });
 
+test("with the index missing, the pages are read, and the next save keeps them", async () => {
+  const storage = await storageWith(FAMILY);
+  storage.values.delete("records/index");
+  const {records, isNew, save} = await open(storage);
+  expect([records, isNew]).toEqual([FAMILY, false]);
+  await save(records);
+  expect(await open(storage)).toMatchObject({records: FAMILY, setAside: [], damagedKeys: []});
+});
+
+test("a recovery cut off at any write is finished by the next launch", async () => {
+  for (let writes = 0; writes < 4; writes++) {
+    const storage = createFakeStorage();
+    const {records, save} = await open(storage, FAMILY);
+    storage.cutAfter(writes);
+    await expect(save(records)).rejects.toThrow();
+    expect(await open(storage, FAMILY)).toMatchObject({records: FAMILY, setAside: []});
+  }
+});
+
+test("an invalid person comes back from the spare copy, or else takes their events aside", async () => {
+  const [eva, jan] = FAMILY.people;
+  const storage = await storageWith({...FAMILY, people: [{...eva, name: 7}, jan]});
+  expect(await open(storage, FAMILY)).toMatchObject({
+    records: {people: [jan, eva], events: FAMILY.events},
+    recovered: true,
+  });
+  for (let launch = 0; launch < 2; launch++) {
+    const {records, setAside, save} = await open(storage);
+    expect(records.events).toEqual([FAMILY.events[1]]);
+    expect(setAside).toMatchObject([{collection: "people"}, {value: FAMILY.events[0]}]);
+    await save(records);
+  }
+});
+
 test("storage that the system reset is restored from the spare copy", async () => {
   expect(await open(createFakeStorage(), FAMILY)).toMatchObject({
     records: FAMILY,

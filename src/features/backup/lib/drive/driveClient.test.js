@@ -115,7 +115,8 @@ test("a refusal gives Google's reason, and carries neither token nor data", asyn
   server.script = [failure(403, "domainPolicy", "Drive apps are disabled."), "drop"];
   const [refusal, drop] = [await rejection(upload()), await rejection(upload())];
   expect(errorText(refusal)).toBe("Google refused the request: Drive apps are disabled.");
-  expect(Object.keys(drop).sort()).toEqual(["key", "kind"]);
+  expect(Object.keys(drop).sort()).toEqual(["key", "kind", "values"]);
+  expect(drop.values).toEqual({});
 });
 
 test("a missing file fails a download and satisfies a delete", async () => {

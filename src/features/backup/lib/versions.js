@@ -1,12 +1,12 @@
-// Which backup grew out of which, without trusting any clock. Each sign-in is a `writer`, each
-// backup has a `stamp` above all that its writer knew, and `seen` maps every writer to the highest
-// stamp whose changes the data has taken in or knowingly replaced.
+// Version vectors: which backup grew out of which, without trusting any clock. Each sign-in is a
+// `writer`, each backup has a `stamp` above all that its writer knew, and `seen` maps every writer
+// to the highest stamp whose changes the data has taken in or knowingly replaced.
 
 const SEEN_PREFIX = "seen.";
 // Drive allows a file 30 properties.
 const MOST_WRITERS = 20;
 
-export const markOf = ({writer, stamp}) => `${writer}:${stamp}`;
+export const versionId = ({writer, stamp}) => `${writer}:${stamp}`;
 
 export const hasSeen = (seen, {writer, stamp}) => seen[writer] >= stamp;
 
@@ -27,17 +27,17 @@ export function trimSeen(seen, backups) {
   return Object.fromEntries(entries.slice(0, MOST_WRITERS));
 }
 
-/** The lineage as the strings that Drive stores with a file. */
-export function tagsOf({writer, stamp, seen, print, people, events, kept, aside}) {
-  const tags = {writer, stamp, print, people, events};
+/** The version as the strings that Drive stores with a file. */
+export function tagsOf({writer, stamp, seen, fingerprint, people, events, kept, aside}) {
+  const tags = {writer, stamp, print: fingerprint, people, events};
   if (kept.length > 0) tags.kept = kept.join(" ");
   if (aside) tags.aside = aside;
   for (const [other, highest] of Object.entries(seen)) tags[SEEN_PREFIX + other] = highest;
   return Object.fromEntries(Object.entries(tags).map(([key, value]) => [key, `${value}`]));
 }
 
-/** A listed file with its lineage read. One that has none counts as the work of a stranger. */
-export function withLineage({tags, ...meta}) {
+/** A listed file with its version read. One that has none counts as the work of a stranger. */
+export function withVersion({tags, ...meta}) {
   const writer = tags.writer ?? meta.fileId.slice(-8);
   const stamp = Number(tags.stamp) || 1;
   const seen = Object.entries(tags)
@@ -48,7 +48,7 @@ export function withLineage({tags, ...meta}) {
     writer,
     stamp,
     seen: {...Object.fromEntries(seen), [writer]: stamp},
-    print: tags.print,
+    fingerprint: tags.print,
     people: Number(tags.people) || 0,
     events: Number(tags.events) || 0,
     kept: tags.kept?.split(" ") ?? [],
