@@ -1,4 +1,4 @@
-import {act, screen} from "@testing-library/react-native";
+import {act, fireEvent, screen} from "@testing-library/react-native";
 import {figuresOf} from "../../src/features/stats/lib/figures";
 import {putRecord} from "../../src/shared/stores/recordStore";
 import {addPerson, launch, openTab, returnAt, settle, tap, type} from "../support/app";
@@ -10,6 +10,16 @@ jest.mock("../../src/features/stats/lib/figures", () => ({
 
 const streakIs = (count) =>
   expect(screen.getByLabelText(`${count} Wished on time in a row`)).toBeOnTheScreen();
+
+/** Later sections are drawn as the end of the content comes into view. */
+function scrollToEnd() {
+  const sections = screen.getByTestId("stats-sections");
+  fireEvent(sections, "contentSizeChange", 390, 400);
+  for (let step = 0; step < 5; step++) {
+    fireEvent.scroll(sections, {nativeEvent: {contentOffset: {y: 400}}});
+  }
+}
+
 const DATA = {
   ...family({
     Eva: {birthday: "1997-03-06", nameday: "12-24", groupId: "home"},
@@ -42,12 +52,52 @@ test("acceptance check 12: Wished on two consecutive events gives a streak of 2"
   expect(screen.getByLabelText("Jan, 7 March: missed")).toBeOnTheScreen();
 });
 
+const headings = () => screen.getAllByRole("heading").map(({props}) => props.children);
+
+test.each([
+  ["pro", ["Nearest events", "Split by type", "Average age", "Streak"], "By month"],
+  ["free", ["Nearest events", "Streak", "More in Pro"], "The next 30 days"],
+])("on %s it leads with %j, and draws the rest on scrolling", async (tier, first, next) => {
+  await launch({tier, data: DATA});
+  await openTab("Stats");
+  expect(headings()).toEqual(["Stats", ...first]);
+  scrollToEnd();
+  expect(headings()[first.length + 1]).toBe(next);
+});
+
+test("the headline names everyone of the nearest day, and its tile is the solid one", async () => {
+  const data = family({Eva: {birthday: "03-08", nameday: "03-08"}, Petr: "03-08", Olga: "05-05"});
+  await launch({data});
+  await openTab("Stats");
+  expect(screen.getByText("Next up: Eva, Petr")).toBeOnTheScreen();
+  const isSolid = (name) =>
+    screen.getByRole("button", {name}).findAllByProps({tone: "onSolid"}).length > 0;
+  expect([/^Today:/, /^Within 7/, /^Within 30/].map(isSolid)).toEqual([false, true, false]);
+  scrollToEnd();
+  expect(screen.queryByText("Petr")).toBeNull();
+  expect(screen.getByText("Olga")).toBeOnTheScreen();
+});
+
+test("ages are ranges from the youngest to the oldest, and nothing is commonest alone", async () => {
+  await launch({tier: "pro", data: family({Eva: "1997-04-06", Jan: "1980-01-10"})});
+  await openTab("Stats");
+  scrollToEnd();
+  const ranges = screen.getAllByText(/^\d+–\d+$/).map(({props}) => props.children);
+  expect(ranges).toEqual(["20–29", "30–39", "40–49"]);
+  expect(screen.queryByText(/^Commonest|^Busiest/)).toBeNull();
+  await tap("Details: Average age");
+  await tap(/^Oldest/);
+  expect(screen.getByText(/^47 years old/)).toBeOnTheScreen();
+});
+
 test("each figure leads to the people behind it", async () => {
   await launch({tier: "pro", data: DATA});
   await openTab("Stats");
   expect(
     screen.getByLabelText("5 events. Birthday: 60%; Name day: 20%; Anniversary: 20%"),
   ).toBeOnTheScreen();
+  await tap("Details: Split by type");
+  scrollToEnd();
   for (const [figure, name] of [
     [/^Anniversary$/, "Jan"],
     ["May: 1 event", "Olga"],
@@ -66,14 +116,19 @@ test("the average follows a filled-in year, midnight and the group filter", asyn
   await launch({now: "2027-03-05T23:58:00+01:00", tier: "pro", data: DATA});
   await openTab("Stats");
   expect(screen.getByLabelText("39.5 from 2 people with a birth year")).toBeOnTheScreen();
-  await tap(/^No birth year/);
-  await tap(/Olga/);
-  await type("Date: Year", "2016");
+  await tap(/^Left out, with no birth year: Olga/);
+  await tap(/^Olga/);
+  await type("Birth year", "2030");
   await tap("Save");
+  expect(screen.getByRole("alert")).toBeOnTheScreen();
+  await type("Birth year", "2016");
+  await tap("Save");
+  expect(screen.getByText("Everyone has a birth year.")).toBeOnTheScreen();
   await tap("Back");
   expect(screen.getByText("29.7")).toBeOnTheScreen();
   await settle(3 * 60000);
   expect(screen.getByLabelText("30.0 from 3 people with a birth year")).toBeOnTheScreen();
+  await tap("Group: Everyone");
   await tap("Home");
   expect(screen.getByLabelText("30.0 from 1 person with a birth year")).toBeOnTheScreen();
 });

@@ -29,6 +29,9 @@ export function readDataFile(file) {
   const {records} = readRecords(file, (place) => {
     throw new UserError("errors.invalidRecord", place);
   });
-  const photos = Object.entries(file.photos ?? {}).filter(([, data]) => typeof data === "string");
+  const hasPhotos = typeof file.photos === "object" && !Array.isArray(file.photos);
+  const photos = Object.entries((hasPhotos && file.photos) || {}).filter(
+    ([, data]) => typeof data === "string",
+  );
   return {records: migrateRecords(records), photos: Object.fromEntries(photos)};
 }

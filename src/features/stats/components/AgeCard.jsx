@@ -1,68 +1,72 @@
+import {useState} from "react";
 import {useTranslation} from "react-i18next";
-import {View} from "react-native";
-import Field from "../../../shared/components/Field";
-import Row from "../../../shared/components/Row";
+import {useWindowDimensions} from "react-native";
+import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
-import {useOpenEvent} from "../../../shared/hooks/useOpenEvent";
 import {formatNumber} from "../../../shared/i18n/format";
 import {nameOf} from "../../../shared/i18n/phrases";
-import {completedMonths} from "../lib/ages";
+import {textBasis} from "../../../shared/styles/textBasis";
 import {decadeRange, LISTS} from "../lib/listsBehind";
+import {joinNames} from "../lib/wording";
+import AgeDetails from "./AgeDetails";
 import Bars from "./Bars";
-import BigFigure from "./BigFigure";
+import DetailsToggle from "./DetailsToggle";
+import Figure from "./Figure";
 import Section from "./Section";
 
 const ONE_DECIMAL = {minimumFractionDigits: 1, maximumFractionDigits: 1};
+// The room that "20–29" needs on one line, and what the screen has beside the bars.
+const RANGE_WIDTH = 37;
+const MARGINS = 58;
 
 export default function AgeCard({ages, people, today, openList}) {
   const {t} = useTranslation();
-  const openEvent = useOpenEvent();
-  const {average, covered, median, byDecade, withoutYear} = ages;
-
-  const extreme = (label, {age, events}) => (
-    <Row
-      label={label}
-      detail={events.map((event) => nameOf(event, people)).join(", ")}
-      value={
-        age > 0
-          ? t("years.count", {count: age})
-          : t("stats.months", {count: completedMonths(events[0], today)})
-      }
-      onPress={() => openEvent(events[0])}
-    />
-  );
-  const bars = byDecade.map((count, decade) => ({
+  const [open, setOpen] = useState(false);
+  const {average, covered, byDecade, leftOut} = ages;
+  const title = t("stats.averageAge");
+  const known = average !== null;
+  const crowded = byDecade.length * RANGE_WIDTH > useWindowDimensions().width - MARGINS;
+  const bars = byDecade.map(({decade, count}) => ({
     count,
-    label: byDecade.length > 6 ? `${decade * 10}` : decadeRange(decade),
+    label: decadeRange(decade).replace("–", crowded ? "–\n" : "–"),
     spoken: `${LISTS.decade.title(decade)}: ${t("stats.people", {count})}`,
   }));
+  const leftOutNames = leftOut.map(({event, person}) => person?.name ?? nameOf(event, people));
 
   return (
-    <Section title={t("stats.averageAge")}>
-      {average === null ? (
-        <Typography tone="secondary">{t("stats.noAges")}</Typography>
-      ) : (
+    <Section
+      title={title}
+      action={known && <DetailsToggle title={title} open={open} onChange={setOpen} />}
+    >
+      {known ? (
         <>
-          <BigFigure
+          <Figure
             value={formatNumber(average, ONE_DECIMAL)}
             label={t("stats.covers", {count: covered})}
           />
-          <View>
-            <Row label={t("stats.median")} value={formatNumber(median)} />
-            {extreme(t("stats.oldest"), ages.oldest)}
-            {extreme(t("stats.youngest"), ages.youngest)}
-          </View>
-          <Field label={t("stats.byAge")}>
-            <Bars bars={bars} onPress={(decade) => openList("decade", decade)} />
-          </Field>
+          <Bars bars={bars} height={48} onPress={(at) => openList("decade", byDecade[at].decade)} />
+          {open && <AgeDetails ages={ages} people={people} today={today} />}
         </>
+      ) : (
+        <Typography tone="secondary">{t("stats.noAges")}</Typography>
       )}
-      {withoutYear > 0 && (
-        <Row
-          label={t("stats.noYear")}
-          value={t("stats.people", {count: withoutYear})}
-          onPress={() => openList("noYear")}
-        />
+      {leftOut.length > 0 && (
+        <Touchable
+          onPress={() => openList("leftOut")}
+          className="-mb-2 flex-row flex-wrap content-center items-center gap-x-3 border-t border-line py-1"
+        >
+          <Typography
+            variant="detail"
+            tone="secondary"
+            style={textBasis(10)}
+            className="shrink grow"
+          >
+            {t("stats.leftOut", {names: joinNames(leftOutNames, 1)})}
+          </Typography>
+          <Typography variant="label" tone="accent">
+            {t("stats.fillIn")}
+          </Typography>
+        </Touchable>
       )}
     </Section>
   );

@@ -1,83 +1,57 @@
-import {View} from "react-native";
-import Svg, {Line} from "react-native-svg";
+import {Text, View} from "react-native";
+import Svg, {Path} from "react-native-svg";
 import Touchable from "../../../shared/components/Touchable";
-import Typography from "../../../shared/components/Typography";
 import {useTheme} from "../../../shared/styles/theme";
 
-const HEIGHT = 120;
-const BAR = 16;
-// Twelve labels share one line, so they keep their size. A screen reader gets each bar in words.
-const LABEL = {fontSize: 11, lineHeight: 18};
-const GRID = [0, 1, 2, 3].map((step) => LABEL.lineHeight + (step * HEIGHT) / 4);
-const FLOOR = LABEL.lineHeight + HEIGHT;
+const LINE = 14;
+const WIDER_THAN_ANY_CARD = 2000;
+// Up to twelve labels share one line, so they keep their size. A screen reader gets each bar in words.
+const LABEL = {fontFamily: "PretendardMedium", fontSize: 11, lineHeight: LINE, textAlign: "center"};
+const BAR = {width: 16, marginBottom: 4, borderTopLeftRadius: 8, borderTopRightRadius: 8};
 
-/** Round-topped grey bars, the tallest in orange with a bold count. A bar is `{label, spoken, count}`. */
-export default function Bars({bars, onPress}) {
+/**
+ * Round-topped grey bars on a dashed grid. The tallest is orange, unless nothing repeats. A bar is
+ * `{label, spoken, count}`.
+ */
+export default function Bars({bars, height, onPress}) {
   const {colors} = useTheme();
   const most = Math.max(1, ...bars.map(({count}) => count));
-  const heightOf = (count) => (count === 0 ? 0 : Math.max(BAR / 2, (count / most) * HEIGHT));
+  const standsOut = most > 1;
+  const grid = [0, 0.5, 1].map((part) => `M0 ${LINE + part * height}h${WIDER_THAN_ANY_CARD}`);
+
   return (
-    <View className="-mx-2">
-      <View aria-hidden className="absolute inset-x-0 top-0 overflow-hidden">
-        <Svg width="100%" height={FLOOR}>
-          {GRID.map((y) => (
-            <Line
-              key={y}
-              x1="0"
-              x2="100%"
-              y1={y}
-              y2={y}
-              stroke={colors.line}
-              strokeDasharray="4 4"
-            />
-          ))}
-          {bars.map(({count}, index) => {
-            const x = `${((index + 0.5) * 100) / bars.length}%`;
-            const top = FLOOR - heightOf(count) + BAR / 2;
-            const stroke = count === most ? colors.accent : colors.bar;
-            return (
-              count > 0 && (
-                <Line
-                  key={index}
-                  x1={x}
-                  x2={x}
-                  y1={top}
-                  y2={FLOOR + 1}
-                  stroke={stroke}
-                  strokeWidth={BAR}
-                  strokeLinecap="round"
-                />
-              )
-            );
-          })}
-          <Line x1="0" x2="100%" y1={FLOOR} y2={FLOOR} stroke={colors.bar} strokeWidth={2} />
+    <View className="-mx-2 flex-row">
+      <View aria-hidden className="absolute inset-x-2 top-0 overflow-hidden">
+        <Svg width="100%" height={LINE + height + 1}>
+          <Path d={grid.join("")} stroke={colors.bar} strokeDasharray="3 4" />
         </Svg>
       </View>
-      <View className="flex-row">
-        {bars.map(({label, spoken, count}, index) => (
+      {bars.map(({label, spoken, count}, index) => {
+        const tallest = standsOut && count === most;
+        const size = count === 0 ? 0 : Math.max(4, (count / most) * height);
+        const countColor = tallest ? colors["accent-ink"] : colors.secondary;
+        return (
           <Touchable
             key={index}
             aria-label={spoken}
             onPress={() => onPress(index)}
             className="flex-1 items-center"
           >
-            <Typography
-              variant={count === most ? "heading" : "caption"}
-              tone={count === most ? "accent" : "secondary"}
+            <Text
               allowFontScaling={false}
-              style={[
-                LABEL,
-                {marginTop: HEIGHT - heightOf(count), marginBottom: heightOf(count) + 4},
-              ]}
+              style={[LABEL, {color: countColor, height: LINE, marginTop: height - size}]}
             >
-              {count > 0 ? count : " "}
-            </Typography>
-            <Typography variant="caption" tone="caption" allowFontScaling={false} style={LABEL}>
+              {count > 0 ? count : ""}
+            </Text>
+            <View
+              style={[BAR, {height: size, backgroundColor: tallest ? colors.accent : colors.bar}]}
+            />
+            <Text allowFontScaling={false} style={[LABEL, {color: colors.caption}]}>
               {label}
-            </Typography>
+            </Text>
           </Touchable>
-        ))}
-      </View>
+        );
+      })}
     </View>
   );
 }

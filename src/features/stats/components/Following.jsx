@@ -7,7 +7,7 @@ import Section from "./Section";
 const MOST_ROWS = 7;
 const ROWS_WHEN_CROWDED = 5;
 
-/** The events after the headline. The rest of a crowded last day is one tap away. */
+/** The events after the nearest day. The rest of a crowded last day is one tap away. */
 export default function Following({occurrences, openList}) {
   const {t} = useTranslation();
   const shown =

@@ -3,33 +3,55 @@ import {View} from "react-native";
 import Mascot from "../../../shared/components/Mascot";
 import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
+import {TRAITS} from "../../../shared/domain/eventTypes";
 import {useOpenEvent} from "../../../shared/hooks/useOpenEvent";
-import {formatDay} from "../../../shared/i18n/format";
-import {captionOf, celebrantOf, statusPhrase} from "../../../shared/i18n/phrases";
+import {formatDayUnbroken} from "../../../shared/i18n/format";
+import {captionOf, celebrantOf, countdownPhrase, statusPhrase} from "../../../shared/i18n/phrases";
 import {textBasis} from "../../../shared/styles/textBasis";
+import {joinNames} from "../lib/wording";
 
-export default function Headline({occurrence, people, today}) {
+const MOST_NAMES = 8;
+// Longer than this, the names get smaller type and the cake's room, so the figures stay in view.
+const SHORT_NAMES = 32;
+
+/** Names everyone whose day is nearest. A memorial gets neither the orange nor the cake. */
+export default function Headline({occurrences, people, today, openList}) {
   const {t} = useTranslation();
   const openEvent = useOpenEvent();
-  const {event, day} = occurrence;
-  const isMemorial = event.type === "memorial";
+  const [{event, day}] = occurrences;
+  const single = occurrences.length === 1;
+  const quiet = occurrences.filter((next) => TRAITS[next.event.type].quiet).length;
+  // Someone with two events on the day is named once, and two namesakes are both named.
+  const everyone = new Map(
+    occurrences.map((next) => {
+      const name = celebrantOf(next.event, people);
+      return [`${next.event.personId} ${name}`, name];
+    }),
+  );
+  const names = joinNames([...everyone.values()], MOST_NAMES);
+  const short = names.length <= SHORT_NAMES;
+  const variant = short ? "title" : "heading";
+  const date = formatDayUnbroken(day);
+
   return (
     <Touchable
-      onPress={() => openEvent(event)}
-      className="flex-row flex-wrap items-center justify-end gap-2"
+      onPress={() => (single ? openEvent(event) : openList("day", day))}
+      className="flex-row flex-wrap items-center justify-end gap-x-2"
     >
-      <View style={textBasis(11)} className="shrink grow gap-0.5">
-        <Typography variant="strong" tone="secondary">
-          {t("stats.nextUp", {name: celebrantOf(event, people)})}
+      <View style={textBasis(11)} className="shrink grow">
+        <Typography variant={variant} tone="secondary">
+          {t("stats.nextUp")}{" "}
+          <Typography variant={variant} tone={quiet === occurrences.length ? "ink" : "accent"}>
+            {names}
+          </Typography>
         </Typography>
-        <Typography variant="title" tone={isMemorial ? "ink" : "accent"}>
-          {statusPhrase(occurrence, today)}
-        </Typography>
-        <Typography variant="detail" tone="caption">
-          {captionOf(event, formatDay(day))}
+        <Typography variant="detail" tone="secondary">
+          {single
+            ? `${statusPhrase(occurrences[0], today)} · ${captionOf(event, date)}`
+            : `${countdownPhrase(day - today)} · ${date}`}
         </Typography>
       </View>
-      {!isMemorial && <Mascot size={92} />}
+      {short && quiet === 0 && <Mascot size={56} />}
     </Touchable>
   );
 }

@@ -1,9 +1,8 @@
 import {useTranslation} from "react-i18next";
-import {View} from "react-native";
 import Row from "../../../shared/components/Row";
 import Typography from "../../../shared/components/Typography";
 import {formatMonth, formatWeekday} from "../../../shared/i18n/format";
-import {STAR_SIGNS} from "../lib/ages";
+import {STAR_SIGNS} from "../lib/commonest";
 import Bars from "./Bars";
 import Section from "./Section";
 
@@ -22,21 +21,24 @@ export default function MonthCard({byMonth, commonest, openList}) {
     sign: (sign) => t(`stats.signs.${STAR_SIGNS[sign]}`),
   };
 
+  function commonestRow([name, {values, count}]) {
+    const text = values.map(labels[name]).join(", ");
+    const winners = values.length > 1 ? t("stats.tie", {values: text}) : text;
+    const detail = `${winners} · ${t("stats.people", {count})}`;
+    return <Row key={name} label={t(`stats.commonest.${name}`)} detail={detail} />;
+  }
+
   return (
     <Section title={t("stats.byMonth")}>
-      <Typography variant="label" tone="secondary">
-        {t("stats.busiest", {months: busiest.join(", ")})}
-      </Typography>
-      <Bars bars={bars} onPress={(index) => openList("month", index + 1)} />
-      <View>
-        {Object.entries(commonest).map(([name, {values, count}]) => {
-          const text = values.map(labels[name]).join(", ");
-          const detail = `${values.length > 1 ? t("stats.tie", {values: text}) : text} · ${t("stats.people", {count})}`;
-          return (
-            count > 0 && <Row key={name} label={t(`stats.commonest.${name}`)} detail={detail} />
-          );
-        })}
-      </View>
+      {most > 1 && (
+        <Typography variant="detail" tone="secondary">
+          {t("stats.busiest", {months: busiest.join(", ")})}
+        </Typography>
+      )}
+      <Bars bars={bars} height={96} onPress={(index) => openList("month", index + 1)} />
+      {Object.entries(commonest)
+        .filter(([, winners]) => winners)
+        .map(commonestRow)}
     </Section>
   );
 }

@@ -1,16 +1,24 @@
 import {View} from "react-native";
 import Typography from "../../../shared/components/Typography";
 
-/** A heading over a hairline card. `bare` leaves the card out. */
-export default function Section({title, bare, children}) {
+/** A hairline card under its name. `bare` leaves the card out, and `action` sits beside the name. */
+export default function Section({title, bare, action, children}) {
+  const heading = (
+    <Typography variant="heading" role="heading" className={action ? "shrink grow" : ""}>
+      {title}
+    </Typography>
+  );
   return (
-    <View className="gap-2 pt-1">
-      <Typography variant="heading" role="heading">
-        {title}
-      </Typography>
-      <View className={bare ? "" : "gap-3 rounded-card border border-line bg-card p-4"}>
-        {children}
-      </View>
+    <View className={bare ? "gap-2" : "gap-2 rounded-card border border-line bg-card px-4 py-3"}>
+      {action ? (
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          {heading}
+          {action}
+        </View>
+      ) : (
+        heading
+      )}
+      {children}
     </View>
   );
 }

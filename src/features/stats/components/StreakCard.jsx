@@ -1,69 +1,52 @@
-import Check from "lucide-react-native/icons/check";
-import X from "lucide-react-native/icons/x";
 import {useTranslation} from "react-i18next";
-import {View} from "react-native";
-import Field from "../../../shared/components/Field";
-import Icon from "../../../shared/components/Icon";
 import Pill from "../../../shared/components/Pill";
 import Row from "../../../shared/components/Row";
 import Typography from "../../../shared/components/Typography";
-import {formatDay, formatNumber} from "../../../shared/i18n/format";
+import {formatNumber} from "../../../shared/i18n/format";
 import {celebrantOf} from "../../../shared/i18n/phrases";
-import {byId} from "../../../shared/domain/lookups";
-import {useRecords} from "../../../shared/stores/recordStore";
-import BigFigure from "./BigFigure";
+import {joinNames} from "../lib/wording";
+import Figure from "./Figure";
+import RecentMarks from "./RecentMarks";
 import Section from "./Section";
 
-const OPEN_NAMED = 3;
+const MOST_NAMES = 3;
 
-export default function StreakCard({streak: {current, best, today, ...streak}, people, openList}) {
+export default function StreakCard({streak, records, inGroup, onOpenToday}) {
   const {t} = useTranslation();
-  const events = byId(useRecords((records) => records.events));
-  const recent = streak.recent
-    .map((mark) => ({...mark, event: events.get(mark.eventId)}))
-    .filter(({event}) => event);
-  const open = today.due.map((event) => ({event}));
-  const dueToday = {length: today.wished + open.length};
-  const openNames = open.slice(0, OPEN_NAMED).map(({event}) => celebrantOf(event, people));
+  const {current, best, recent} = streak;
+  const {wished, due, optional} = streak.today;
+  const total = wished + due.length;
+  const namesOf = (events) => ({
+    names: joinNames(
+      events.map((event) => celebrantOf(event, records.people)),
+      MOST_NAMES,
+    ),
+  });
+  const open = [
+    due.length > 0 && t("stats.streak.due", namesOf(due)),
+    optional.length > 0 && t("stats.streak.optional", namesOf(optional)),
+  ].filter(Boolean);
+  const hasToday = total + optional.length > 0;
+
   return (
-    <Section title={t("stats.streak.title")}>
-      <BigFigure value={formatNumber(current)} label={t("stats.streak.current")}>
-        <Pill label={t("stats.streak.best", {number: formatNumber(best)})} />
-      </BigFigure>
-      {recent.length > 0 && (
-        <Field label={t("stats.streak.recent")}>
-          <View className="flex-row flex-wrap gap-0.5">
-            {recent.map(({event, day, wished}) => (
-              <View
-                key={`${event.id} ${day}`}
-                accessible
-                role="img"
-                aria-label={t(wished ? "stats.streak.hit" : "stats.streak.miss", {
-                  name: celebrantOf(event, people),
-                  date: formatDay(day),
-                })}
-                className={`aspect-square w-[9%] max-w-8 items-center justify-center rounded-full ${wished ? "bg-accent" : "bg-fill"}`}
-              >
-                <Icon as={wished ? Check : X} tone={wished ? "on-solid" : "secondary"} size={16} />
-              </View>
-            ))}
-          </View>
-        </Field>
-      )}
-      {dueToday.length > 0 && (
+    <Section
+      title={t(inGroup ? "stats.streak.ofEveryone" : "stats.streak.title")}
+      action={<Pill small label={t("stats.streak.best", {number: formatNumber(best)})} />}
+    >
+      <Figure value={formatNumber(current)} label={t("stats.streak.current")} />
+      {hasToday && (
         <Row
-          label={t("stats.streak.today", {
-            done: dueToday.length - open.length,
-            total: dueToday.length,
-          })}
-          detail={openNames.join(", ") + (open.length > OPEN_NAMED ? "…" : "")}
-          onPress={() => openList("within", 0)}
+          label={
+            total > 0 ? t("stats.streak.today", {done: wished, total}) : t("stats.streak.safeToday")
+          }
+          detail={open.join("\n")}
+          onPress={onOpenToday}
         />
       )}
+      {recent.length > 0 && <RecentMarks marks={recent} records={records} />}
       <Typography variant="detail" tone="caption">
-        {[dueToday.length === 0 && t("stats.streak.nothingToday"), t("stats.streak.help")]
-          .filter(Boolean)
-          .join(" ")}
+        {hasToday ? "" : `${t("stats.streak.nothingToday")} `}
+        {t("stats.streak.help")}
       </Typography>
     </Section>
   );

@@ -1,52 +1,55 @@
-import {dayOf, partsOf, weekdayOf} from "../../../shared/domain/days";
-import {isRound} from "../../../shared/domain/occurrences";
+import {dayOf, partsOf} from "../../../shared/domain/days";
+import {TRAITS} from "../../../shared/domain/eventTypes";
+import {byPerson} from "../../../shared/domain/lookups";
+import {completedYears, isRound} from "../../../shared/domain/occurrences";
 
 export const OLDEST_DECADE = 10;
-export const STAR_SIGNS = [
-  "capricorn",
-  "aquarius",
-  "pisces",
-  "aries",
-  "taurus",
-  "gemini",
-  "cancer",
-  "leo",
-  "virgo",
-  "libra",
-  "scorpio",
-  "sagittarius",
-];
-// The day of each month on which the next sign begins.
-const SIGN_STARTS = [20, 19, 21, 20, 21, 21, 23, 23, 23, 23, 22, 22];
-const ROUND_TYPES = new Set(["birthday", "anniversary", "work"]);
-
-/** The age today, from a birthday's next occurrence. Null without a year, or before the birth. */
-export function ageOf({day, years}, today) {
-  if (years === null) return null;
-  const age = day === today ? years : years - 1;
-  return age < 0 ? null : age;
-}
 
 export const decadeOf = (age) => Math.min(Math.floor(age / 10), OLDEST_DECADE);
 
+const isBirthday = ({type}) => TRAITS[type].personal && TRAITS[type].counts === "age";
+
+export const birthDayOf = ({year, month, day}) => dayOf(year, month, day);
+
 /** One birthday for each person. Namesakes are different people. */
 export function birthdaysOf(occurrences) {
-  const byPerson = new Map();
+  const byOwner = new Map();
   for (const occurrence of occurrences) {
-    const {type, personId, id, year} = occurrence.event;
-    if (type !== "birthday") continue;
-    const other = byPerson.get(personId ?? id);
-    if (other === undefined || (year && !other.event.year))
-      byPerson.set(personId ?? id, occurrence);
+    if (!isBirthday(occurrence.event)) continue;
+    const {personId, id, year} = occurrence.event;
+    const other = byOwner.get(personId ?? id);
+    if (!other || (year && !other.event.year)) byOwner.set(personId ?? id, occurrence);
   }
-  return [...byPerson.values()];
+  return [...byOwner.values()];
 }
 
+/** `{event, age}` for each birthday whose age today is known. */
+export const agesOf = (birthdays, today) =>
+  birthdays
+    .map(({event}) => ({event, age: completedYears(event, today)}))
+    .filter(({age}) => age !== null);
+
+/**
+ * Whom the average leaves out for want of a date: `{event}` for a birthday with no year, and then
+ * `{person}` for someone living with no birthday. Whoever has only memorials is not asked for one.
+ */
+export function leftOutOf({people, events}, birthdays) {
+  const hasBirthday = new Set(birthdays.map(({event}) => event.personId));
+  const isRemembered = ({id}) =>
+    byPerson(events)
+      .get(id)
+      ?.every(({type}) => TRAITS[type].quiet);
+  return [
+    ...birthdays.filter(({event}) => !event.year).map(({event}) => ({event})),
+    ...people
+      .filter((person) => !hasBirthday.has(person.id) && !person.deceased && !isRemembered(person))
+      .map((person) => ({person})),
+  ];
+}
+
+/** People's round birthdays and anniversaries; a pet's is left out. */
 export const roundOnes = (occurrences) =>
-  occurrences.filter(
-    (occurrence) =>
-      occurrence.years % 5 === 0 && ROUND_TYPES.has(occurrence.event.type) && isRound(occurrence),
-  );
+  occurrences.filter((next) => isRound(next) && !TRAITS[next.event.type].titleCelebrates);
 
 export function completedMonths({year, month, day}, today) {
   const now = partsOf(today);
@@ -54,68 +57,37 @@ export function completedMonths({year, month, day}, today) {
   return (now.year - year) * 12 + now.month - month - (reached ? 0 : 1);
 }
 
-/** `{values, count}`: every key of a tally that shares its highest count, in rising order. */
-function commonest(tally) {
-  const count = Math.max(0, ...Object.values(tally));
-  return {
-    count,
-    values: Object.keys(tally)
-      .filter((key) => count > 0 && tally[key] === count)
-      .map(Number),
-  };
+/** `{decade, count}` from the youngest person's decade to the oldest's. `ages` is in rising order. */
+function countByDecade(ages) {
+  const [first, last] = [decadeOf(ages[0]), decadeOf(ages.at(-1))];
+  const decades = Array.from({length: last - first + 1}, (_, at) => ({
+    decade: first + at,
+    count: 0,
+  }));
+  for (const age of ages) decades[decadeOf(age) - first].count++;
+  return decades;
 }
 
-function medianOf(countByAge, total) {
-  const ageAt = (position) => {
-    let passed = 0;
-    return countByAge.findIndex((count = 0) => (passed += count) > position);
-  };
-  return (ageAt((total - 1) >> 1) + ageAt(total >> 1)) / 2;
-}
-
-/** The figures on ages and births. Those that need a year are null when no birthday has one. */
-export function ageFigures(occurrences, today) {
-  const countByAge = [];
-  const decades = [];
-  const [weekdays, birthDecades, signs] = [new Array(7).fill(0), [], new Array(12).fill(0)];
-  const [oldest, youngest] = [{born: Infinity}, {born: -Infinity}];
-  let [covered, sum, withoutYear] = [0, 0, 0];
-
-  for (const occurrence of birthdaysOf(occurrences)) {
-    const {year, month, day} = occurrence.event;
-    signs[(day < SIGN_STARTS[month - 1] ? month - 1 : month) % 12]++;
-    const age = ageOf(occurrence, today);
-    if (!year) withoutYear++;
-    if (age === null) continue;
-
-    const born = dayOf(year, month, day);
-    const [decade, birthDecade] = [decadeOf(age), Math.floor(year / 10)];
-    covered++;
-    sum += age;
-    countByAge[age] = (countByAge[age] ?? 0) + 1;
-    decades[decade] = (decades[decade] ?? 0) + 1;
-    birthDecades[birthDecade] = (birthDecades[birthDecade] ?? 0) + 1;
-    weekdays[weekdayOf(born)]++;
-    if (born < oldest.born) Object.assign(oldest, {born, age, events: []});
-    if (born > youngest.born) Object.assign(youngest, {born, age, events: []});
-    if (born === oldest.born) oldest.events.push(occurrence.event);
-    if (born === youngest.born) youngest.events.push(occurrence.event);
+/** The figures on ages. They are null when no birthday has a year. */
+export function ageFigures(birthdays, today) {
+  const known = agesOf(birthdays, today)
+    .map((entry) => ({...entry, born: birthDayOf(entry.event)}))
+    .sort((a, b) => b.born - a.born);
+  const covered = known.length;
+  if (covered === 0) {
+    return {covered, average: null, median: null, oldest: null, youngest: null, byDecade: []};
   }
-
-  const known = covered > 0;
+  const ages = known.map(({age}) => age);
+  const withTwins = ({age, born}) => ({
+    age,
+    events: known.filter((other) => other.born === born).map(({event}) => event),
+  });
   return {
     covered,
-    withoutYear,
-    average: known ? Math.round((sum * 10) / covered) / 10 : null,
-    median: known ? medianOf(countByAge, covered) : null,
-    oldest: known ? oldest : null,
-    youngest: known ? youngest : null,
-    byDecade: Array.from(decades, (count = 0) => count),
-    round: roundOnes(occurrences),
-    commonest: {
-      weekday: commonest(weekdays),
-      decade: commonest(birthDecades),
-      sign: commonest(signs),
-    },
+    average: Math.round((ages.reduce((sum, age) => sum + age) * 10) / covered) / 10,
+    median: (ages[Math.floor((covered - 1) / 2)] + ages[Math.floor(covered / 2)]) / 2,
+    oldest: withTwins(known.at(-1)),
+    youngest: withTwins(known[0]),
+    byDecade: countByDecade(ages),
   };
 }

@@ -1,18 +1,29 @@
 // Everything the Stats tab shows. docs/stats.md defines each figure.
 import {recordsOfGroup} from "../../../shared/domain/lookups";
 import {upcomingOccurrences} from "../../../shared/domain/occurrences";
-import {ageFigures} from "./ages";
+import {ageFigures, birthdaysOf, leftOutOf, roundOnes} from "./ages";
+import {commonestOf} from "./commonest";
 import {nearestEvents} from "./nearest";
 import {splitEvents} from "./split";
 import {streakOf} from "./streak";
 
-/** Without `full`, only the free figures: `nearest` and `streak`. */
+function proFigures(records, occurrences, today) {
+  const birthdays = birthdaysOf(occurrences);
+  return {
+    ...splitEvents(occurrences),
+    ages: {...ageFigures(birthdays, today), leftOut: leftOutOf(records, birthdays)},
+    round: roundOnes(occurrences),
+    commonest: commonestOf(birthdays, today),
+  };
+}
+
+/** Without `full`, only the free figures: `nearest` and `streak`. No group narrows the streak. */
 export function figuresOf(allRecords, {today, tier, groupId, full = true}) {
   const records = recordsOfGroup(allRecords, groupId);
   const occurrences = upcomingOccurrences(records, today);
   return {
     nearest: nearestEvents(occurrences, today),
     streak: streakOf(allRecords, {today, tier}),
-    ...(full && {...splitEvents(occurrences), ages: ageFigures(occurrences, today)}),
+    ...(full && proFigures(records, occurrences, today)),
   };
 }

@@ -1,9 +1,9 @@
 // The people behind a figure: for each kind of list, its title and its occurrences.
 import {partsOf} from "../../../shared/domain/days";
-import {isOwnEvent} from "../../../shared/domain/occurrences";
+import {completedYears, isOwnEvent} from "../../../shared/domain/occurrences";
 import {formatDay, formatMonth} from "../../../shared/i18n/format";
 import {t} from "../../../shared/i18n/i18n";
-import {ageOf, birthdaysOf, decadeOf, OLDEST_DECADE, roundOnes} from "./ages";
+import {birthdaysOf, decadeOf, OLDEST_DECADE, roundOnes} from "./ages";
 
 export const decadeRange = (decade) =>
   decade < OLDEST_DECADE ? `${decade * 10}–${decade * 10 + 9}` : `${decade * 10}+`;
@@ -32,14 +32,10 @@ export const LISTS = {
   decade: {
     title: (decade) => t("stats.aged", {range: decadeRange(decade)}),
     pick: (all, decade, today) =>
-      birthdaysOf(all).filter((birthday) => {
-        const age = ageOf(birthday, today);
+      birthdaysOf(all).filter(({event}) => {
+        const age = completedYears(event, today);
         return age !== null && decadeOf(age) === decade;
       }),
-  },
-  noYear: {
-    title: () => t("stats.noYear"),
-    pick: (all) => birthdaysOf(all).filter(({event}) => !event.year),
   },
   round: {title: () => t("stats.round"), pick: roundOnes},
 };

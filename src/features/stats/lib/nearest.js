@@ -1,20 +1,24 @@
 export const STRIP_DAYS = 30;
 const FOLLOWING = 5;
 
-/** `{next, following, counts, strip}` from occurrences in date order. */
+/**
+ * `{first, following, counts, strip}` from occurrences in date order. `first` holds all of the
+ * nearest day, and `following` the next few after it, up to the end of a day.
+ */
 export function nearestEvents(occurrences, today) {
   const strip = Array.from({length: STRIP_DAYS + 1}, () => []);
   for (const {event, day} of occurrences) {
     if (day > today + STRIP_DAYS) break;
     strip[day - today].push(event.type);
   }
-  const within = (days) => strip.slice(0, days + 1).reduce((sum, types) => sum + types.length, 0);
+  const within = (days) => strip.slice(0, days + 1).flat().length;
 
-  let end = FOLLOWING + 1;
-  while (end < occurrences.length && occurrences[end].day === occurrences[end - 1].day) end++;
+  const first = occurrences.filter(({day}) => day === occurrences[0].day);
+  const later = occurrences.slice(first.length);
+  const lastDay = later[FOLLOWING - 1]?.day ?? Infinity;
   return {
-    next: occurrences[0] ?? null,
-    following: occurrences.slice(1, end),
+    first,
+    following: later.filter(({day}) => day <= lastDay),
     counts: {today: within(0), week: within(7), month: within(STRIP_DAYS)},
     strip,
   };

@@ -2,8 +2,6 @@ import {useMemo, useState} from "react";
 import {useTranslation} from "react-i18next";
 import BlankSlate from "../../../shared/components/BlankSlate";
 import Button from "../../../shared/components/Button";
-import GroupChips from "../../../shared/components/GroupChips";
-import ScrollArea from "../../../shared/components/ScrollArea";
 import TabPage from "../../../shared/components/TabPage";
 import {byId} from "../../../shared/domain/lookups";
 import {allows} from "../../../shared/domain/tiers";
@@ -14,13 +12,19 @@ import AgeCard from "../components/AgeCard";
 import CountStrip from "../components/CountStrip";
 import DayStrip from "../components/DayStrip";
 import Following from "../components/Following";
+import GroupFilter from "../components/GroupFilter";
 import Headline from "../components/Headline";
 import LockedFigures from "../components/LockedFigures";
 import MonthCard from "../components/MonthCard";
 import RoundOnes from "../components/RoundOnes";
+import Section from "../components/Section";
+import SectionScroll from "../components/SectionScroll";
 import StreakCard from "../components/StreakCard";
-import TypeSplit from "../components/TypeSplit";
+import TypeCard from "../components/TypeCard";
 import {figuresOf} from "../lib/figures";
+
+// Pro: the three core figures and the streak. Free: nearest events, the streak and the offer.
+const FIRST_SECTIONS = {full: 4, basic: 3};
 
 export default function StatsScreen({navigation}) {
   const {t} = useTranslation();
@@ -31,42 +35,53 @@ export default function StatsScreen({navigation}) {
   const full = allows(tier, "fullStats");
   const hasGroups = allows(tier, "groups") && records.groups.length > 0;
   const groupId = hasGroups && byId(records.groups).has(chosenGroup) ? chosenGroup : null;
-  const {nearest, streak, byType, byMonth, ages} = useMemo(
+  const {nearest, streak, byType, byMonth, ages, round, commonest} = useMemo(
     () => figuresOf(records, {today, tier, groupId, full}),
     [records, today, tier, groupId, full],
   );
   const openList = (kind, value) => navigation.navigate("FigureList", {kind, value, groupId});
+  const openToday = () => navigation.navigate("FigureList", {kind: "within", value: 0});
   const shared = {people: records.people, today, openList};
+  const hasEvents = nearest.first.length > 0;
+  const hasOwnEvents = byType?.length > 0;
 
   return (
-    <TabPage caption={t("stats.caption")} title={t("tabs.Stats")}>
-      <ScrollArea>
-        {hasGroups && <GroupChips value={groupId} onChange={setChosenGroup} />}
-        {nearest.next ? (
-          <>
-            <Headline occurrence={nearest.next} {...shared} />
+    <TabPage
+      caption={t("stats.caption")}
+      title={t("tabs.Stats")}
+      actions={
+        hasGroups && (
+          <GroupFilter groups={records.groups} value={groupId} onChange={setChosenGroup} />
+        )
+      }
+    >
+      <SectionScroll key={tier} first={FIRST_SECTIONS[full ? "full" : "basic"]}>
+        {hasEvents ? (
+          <Section bare title={t("stats.nearest")}>
+            <Headline occurrences={nearest.first} {...shared} />
             <CountStrip counts={nearest.counts} {...shared} />
-            <DayStrip strip={nearest.strip} {...shared} />
-            {nearest.following.length > 0 && (
-              <Following occurrences={nearest.following} {...shared} />
-            )}
-            <StreakCard streak={streak} {...shared} />
-          </>
+          </Section>
         ) : (
           <BlankSlate title={t("stats.empty")} message={t("stats.emptyHelp")}>
             <Button label={t("upcoming.addFirst")} onPress={() => addPerson()} />
           </BlankSlate>
         )}
-        {!full && <LockedFigures onUnlock={openPaywall} />}
-        {byType?.length > 0 && (
-          <>
-            <TypeSplit byType={byType} {...shared} />
-            <AgeCard ages={ages} {...shared} />
-            <RoundOnes occurrences={ages.round} {...shared} />
-            <MonthCard byMonth={byMonth} commonest={ages.commonest} {...shared} />
-          </>
+        {hasOwnEvents && <TypeCard byType={byType} {...shared} />}
+        {hasOwnEvents && <AgeCard ages={ages} {...shared} />}
+        {(hasEvents || streak.best > 0) && (
+          <StreakCard
+            streak={streak}
+            records={records}
+            inGroup={Boolean(groupId)}
+            onOpenToday={openToday}
+          />
         )}
-      </ScrollArea>
+        {!full && <LockedFigures onUnlock={openPaywall} />}
+        {hasOwnEvents && <MonthCard byMonth={byMonth} commonest={commonest} {...shared} />}
+        {hasEvents && <DayStrip strip={nearest.strip} {...shared} />}
+        {nearest.following.length > 0 && <Following occurrences={nearest.following} {...shared} />}
+        {hasOwnEvents && <RoundOnes occurrences={round} {...shared} />}
+      </SectionScroll>
     </TabPage>
   );
 }

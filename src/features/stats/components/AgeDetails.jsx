@@ -1,0 +1,39 @@
+import {useTranslation} from "react-i18next";
+import {View} from "react-native";
+import Row from "../../../shared/components/Row";
+import {useOpenEvent} from "../../../shared/hooks/useOpenEvent";
+import {formatNumber} from "../../../shared/i18n/format";
+import {nameOf} from "../../../shared/i18n/phrases";
+import {completedMonths} from "../lib/ages";
+import {joinNames} from "../lib/wording";
+
+const MOST_TWINS = 4;
+
+export default function AgeDetails({ages, people, today}) {
+  const {t} = useTranslation();
+  const openEvent = useOpenEvent();
+
+  const extremeRow = (label, {age, events}) => (
+    <Row
+      label={label}
+      detail={joinNames(
+        events.map((event) => nameOf(event, people)),
+        MOST_TWINS,
+      )}
+      value={
+        age > 0
+          ? t("years.count", {count: age})
+          : t("stats.months", {count: completedMonths(events[0], today)})
+      }
+      onPress={() => openEvent(events[0])}
+    />
+  );
+
+  return (
+    <View>
+      <Row label={t("stats.median")} value={formatNumber(ages.median)} />
+      {extremeRow(t("stats.oldest"), ages.oldest)}
+      {extremeRow(t("stats.youngest"), ages.youngest)}
+    </View>
+  );
+}

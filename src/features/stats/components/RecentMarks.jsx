@@ -1,0 +1,54 @@
+import Check from "lucide-react-native/icons/check";
+import X from "lucide-react-native/icons/x";
+import {useTranslation} from "react-i18next";
+import {View} from "react-native";
+import Icon from "../../../shared/components/Icon";
+import ShowMore from "../../../shared/components/ShowMore";
+import Typography from "../../../shared/components/Typography";
+import {byId} from "../../../shared/domain/lookups";
+import {formatDay, formatDayUnbroken} from "../../../shared/i18n/format";
+import {celebrantOf} from "../../../shared/i18n/phrases";
+import {textBasis} from "../../../shared/styles/textBasis";
+
+const SHOWN_FIRST = 4;
+
+/** The streak's latest ticks and crosses, newest first. A deletion leaves no name behind. */
+export default function RecentMarks({marks, records}) {
+  const {t} = useTranslation();
+
+  function markRow({eventId, day, wished}) {
+    const event = byId(records.events).get(eventId);
+    const name = event ? celebrantOf(event, records.people) : t("stats.streak.deleted");
+    const words = {name, date: formatDay(day)};
+    return (
+      <View
+        key={`${eventId} ${day}`}
+        accessible
+        role="group"
+        aria-label={t(wished ? "stats.streak.hit" : "stats.streak.miss", words)}
+        className="flex-row flex-wrap items-center gap-x-2"
+      >
+        <View className={`rounded-full p-1 ${wished ? "bg-accent" : "bg-fill"}`}>
+          <Icon as={wished ? Check : X} tone={wished ? "on-solid" : "secondary"} size={14} />
+        </View>
+        <Typography variant="detail" style={textBasis(6)} className="shrink grow">
+          {name}
+        </Typography>
+        <Typography variant="detail" tone="caption">
+          {formatDayUnbroken(day, "short")}
+        </Typography>
+      </View>
+    );
+  }
+
+  return (
+    <View className="gap-1.5">
+      <Typography variant="label" tone="secondary">
+        {t("stats.streak.recent")}
+      </Typography>
+      <ShowMore items={[...marks].reverse()} first={SHOWN_FIRST}>
+        {(shown) => shown.map(markRow)}
+      </ShowMore>
+    </View>
+  );
+}
