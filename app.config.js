@@ -70,7 +70,8 @@ module.exports = {
           extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"],
           manifestQueries: {intent: [{action: "VIEW", data: {scheme: "whatsapp"}}]},
         },
-        ...(firebaseFiles && {ios: {useFrameworks: "dynamic"}}),
+        // Built with Xcode 27, an app without the scene life cycle stops at launch.
+        ios: {enableSceneSupport: true, ...(firebaseFiles && {useFrameworks: "dynamic"})},
       },
     ],
     [
@@ -85,6 +86,20 @@ module.exports = {
     // Its own backup rules would leave the records and photos out of Android's device backup.
     ["expo-secure-store", {configureAndroidBackup: false, faceIDPermission: false}],
     ["expo-image-picker", {cameraPermission: false, microphonePermission: false}],
+    [
+      "@react-native-community/datetimepicker",
+      {
+        android: {
+          timePicker: {
+            background: {light: light.card, dark: dark.card},
+            // Its text is white in both themes.
+            headerBackground: {light: light["accent-ink"], dark: dark.fill},
+            numbersBackgroundColor: {light: light.fill, dark: dark.fill},
+            numbersSelectorColor: {light: light["accent-ink"], dark: dark["accent-ink"]},
+          },
+        },
+      },
+    ],
     "expo-contacts",
     "expo-background-task",
     "expo-localization",

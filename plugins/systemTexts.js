@@ -5,6 +5,8 @@ const FOLDER = `${__dirname}/../src/shared/i18n/locales`;
 const KEYS = {
   NSContactsUsageDescription: "systemPrompts.contacts",
   NSPhotoLibraryUsageDescription: "systemPrompts.photos",
+  // "Save Image" in the share sheet needs it.
+  NSPhotoLibraryAddUsageDescription: "systemPrompts.saveImage",
 };
 
 function textsOf(strings) {

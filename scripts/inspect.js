@@ -8,8 +8,10 @@ import {COUNTRIES} from "../src/shared/domain/constants";
 import {isoOf} from "../src/shared/domain/days";
 import {upcomingOccurrences} from "../src/shared/domain/occurrences";
 import {dayAt} from "../src/shared/domain/zones";
+import {errorText} from "../src/shared/i18n/errorText";
 import {setLocale} from "../src/shared/i18n/i18n";
 import {nameOf} from "../src/shared/i18n/phrases";
+import {UserError} from "../src/shared/lib/userError";
 import {calendarSection} from "./inspect/calendarSection";
 import {loadFile} from "./inspect/loadFile";
 
@@ -67,7 +69,7 @@ async function inspect() {
       years,
     })),
     notifications: plan.notifications.map((notification) => {
-      const {id, fireAt, asksToOpen, items} = notification;
+      const {id, fireAt, asksToOpen, overview, items} = notification;
       const {title, body} = describe(notification, records.people, dayAt(fireAt, zone));
       return {
         id,
@@ -75,10 +77,12 @@ async function inspect() {
         title,
         body,
         asksToOpen,
-        items: items.map(({event, day, leadDays}) => ({
+        overview: overview || undefined,
+        items: items.map(({event, day, leadDays, followUp}) => ({
           eventId: event.id,
           date: isoOf(day),
           leadDays,
+          followUp: followUp || undefined,
         })),
       };
     }),
@@ -100,7 +104,7 @@ async function inspect() {
 inspect().then(
   (result) => console.log(JSON.stringify(result, null, 2)),
   (error) => {
-    console.error(error.message);
+    console.error(error instanceof UserError ? errorText(error) : error.message);
     process.exitCode = 1;
   },
 );

@@ -1,6 +1,7 @@
 // The manifest and Info.plist that a native build would get.
 import {execFileSync} from "node:child_process";
 import {join} from "node:path";
+import palette from "../src/shared/styles/palette.json";
 
 const output = execFileSync(
   process.execPath,
@@ -59,14 +60,31 @@ test("notifee can be built, and the refill task can run on iOS", () => {
   expect(ios.infoPlist.BGTaskSchedulerPermittedIdentifiers).toHaveLength(1);
 });
 
+test("iOS starts through a scene", () => {
+  const {UISceneConfigurations} = ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    {UISceneDelegateClassName: "EXExpoAppSceneDelegate"},
+  ]);
+});
+
+test("Android's time picker has the app's colours in both themes", () => {
+  expect(JSON.stringify(android.styles)).toContain("android:timePickerStyle");
+  expect(JSON.stringify(android.colors)).toContain(palette.light["accent-ink"]);
+  expect(JSON.stringify(android.colorsNight)).toContain(palette.dark["accent-ink"]);
+});
+
 test("both systems may look for WhatsApp", () => {
   expect(ios.infoPlist.LSApplicationQueriesSchemes).toEqual(["whatsapp"]);
   expect(JSON.stringify(manifest.queries)).toContain('"android:scheme":"whatsapp"');
 });
 
-test("iOS explains its two permissions in every language", () => {
+test("iOS explains its three permissions in every language", () => {
   const prompts = Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
-  expect(prompts.sort()).toEqual(["NSContactsUsageDescription", "NSPhotoLibraryUsageDescription"]);
+  expect(prompts.sort()).toEqual([
+    "NSContactsUsageDescription",
+    "NSPhotoLibraryAddUsageDescription",
+    "NSPhotoLibraryUsageDescription",
+  ]);
   expect(Object.keys(config.locales).sort()).toEqual([
     "cs",
     "de",

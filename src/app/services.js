@@ -3,8 +3,9 @@ import {startBackup} from "../features/backup/lib/startBackup";
 import {startBilling} from "../features/pro/lib/startBilling";
 import {startReminders} from "../notifications/lib/startReminders";
 import {watchClock} from "../shared/lib/clock";
+import {flushSpareCopy} from "../shared/lib/storage/spareCopy";
 import {useDevice} from "../shared/stores/deviceStore";
-import {flushSpareCopy, loadRecords} from "../shared/stores/recordStore";
+import {loadRecords} from "../shared/stores/recordStore";
 
 function flushOnLeaving() {
   const subscription = AppState.addEventListener("change", (state) => {

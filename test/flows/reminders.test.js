@@ -1,6 +1,15 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import {act, fireEvent, screen} from "@testing-library/react-native";
 import {openURL} from "expo-linking";
-import {changeSettings, putRecord, useRecords} from "../../src/shared/stores/recordStore";
+import {startNotificationHandlers} from "../../src/notifications/background/startNotificationHandlers";
+import {refill} from "../../src/notifications/lib/handleEvent";
+import {useDevice} from "../../src/shared/stores/deviceStore";
+import {
+  changeSettings,
+  putRecord,
+  useRecords,
+  useStorageStatus,
+} from "../../src/shared/stores/recordStore";
 import {
   addPerson,
   fillDate,
@@ -21,6 +30,8 @@ jest.mock("expo-linking", () => ({openURL: jest.fn(async () => {})}));
 const times = () => notifier.pending().map(({fireAt}) => new Date(fireAt).toISOString());
 const titles = () => notifier.pending().map(({title}) => title);
 const EVA = family({Eva: {birthday: "1990-03-10", phone: "+420 601 000 111"}});
+
+beforeAll(startNotificationHandlers);
 
 async function press(notification, action) {
   await act(() => notifier.press(notification, action));
@@ -49,7 +60,10 @@ test("acceptance check 3: lead days 0 and 7 give two notifications", async () =>
   await openTab("Upcoming");
   await addPerson("Eva", {day: 13, month: "March", year: 1990});
   expect(times()).toEqual(["2027-03-06T08:00:00.000Z", "2027-03-13T08:00:00.000Z"]);
-  expect(titles()).toEqual(["Eva turns 37 in 7 days, 13 March", "Eva turns 37 today, 13 March"]);
+  expect(titles()).toEqual([
+    "Eva turns 37 in 7 days, Saturday 13 March",
+    "Eva turns 37 today, 13 March",
+  ]);
 });
 
 test("each type has its own time, and an event can override its type", async () => {
@@ -88,7 +102,7 @@ test("renaming rewrites the text, and deleting leaves nothing behind", async () 
   await type("Name", "<b>Tom & Co</b>");
   await tap("Save");
   expect(titles()).toEqual([
-    "<b>Tom & Co</b> turns 37 in 2 days, 10 March",
+    "<b>Tom & Co</b> turns 37 in 2 days, Wednesday 10 March",
     "<b>Tom & Co</b> turns 37 today, 10 March",
   ]);
   await tap("Delete person");
@@ -161,6 +175,22 @@ test("a tap opens the person, also from a cold start, and Call dials", async () 
   expect(openURL.mock.calls).toEqual([["tel:+420601000111"]]);
 });
 
+test("a press that arrives before the data has loaded is kept, and handled once", async () => {
+  await launch({data: family({Ida: "1990-03-11"})});
+  const shown = notifier.fireNext();
+  screen.unmount();
+  useStorageStatus.setState({phase: "loading"});
+  await notifier.press(shown, "open");
+  await relaunch();
+  expect(screen.getByRole("button", {name: "Edit person"})).toBeOnTheScreen();
+
+  // Android creates the Activity again, and gives the same press as the initial notification.
+  jest.setSystemTime(Date.now() + 3600000);
+  notifier.startedBy = {...shown, action: "open"};
+  await relaunch();
+  expect(screen.queryByRole("button", {name: "Edit person"})).toBeNull();
+});
+
 test("a tap on a shared notification opens that day's list", async () => {
   await launch({data: family({Eva: "03-11", Jan: "03-11", Olga: "03-12"})});
   await press(notifier.fireNext(), "open");
@@ -221,4 +251,38 @@ test("a celebration of the last three days stays until it is wished", async () =
   await tap("Wished: Eva");
   expect(screen.queryByText("Not wished yet")).toBeNull();
   expect(useRecords.getState().wishLogs).toMatchObject([{onTime: false}]);
+});
+
+test("a launch names the reminders that the phone held back, and offers the setting", async () => {
+  notifier.canHoldBack = true;
+  await launch({data: family({Eva: "03-10", Jan: "03-20"})});
+  jest.setSystemTime(new Date("2027-03-16T12:00:00+01:00"));
+  await relaunch();
+  expect(screen.getByText(/^Eva · 10 March\nBattery saving/)).toBeOnTheScreen();
+  await tap("Open system settings");
+  expect(notifier.openedSettings).toEqual(["background"]);
+  await relaunch();
+  expect(screen.queryByText("The phone held reminders back")).toBeNull();
+});
+
+test("Upcoming asks once for exact alarms", async () => {
+  notifier.status.exact = false;
+  await launch({data: EVA});
+  await tap("Open system settings");
+  expect(notifier.openedSettings).toEqual(["exact"]);
+  await relaunch();
+  expect(screen.queryByText("Reminders can be an hour late")).toBeNull();
+});
+
+test("on Pro, a background pass after a storage reset keeps the Pro reminders", async () => {
+  await launch({tier: "pro", data: family({Eva: {anniversary: "2015-03-20"}})});
+  await returnAt();
+  await settle(6000);
+  screen.unmount();
+  AsyncStorage.values.clear();
+  useStorageStatus.setState({phase: "loading"});
+  await refill();
+  expect(times()).toEqual(["2027-03-20T08:00:00.000Z"]);
+  await relaunch();
+  expect(useDevice.getState().recoveryToShow).toBe(true);
 });

@@ -2,6 +2,7 @@
 // native side: the cap, exact alarms that are never set, writes that land late, and HTML on Android.
 const EXACT_TYPES = [2, 3, 4];
 const EVENT = {PRESS: 1, ACTION_PRESS: 2, DELIVERED: 3};
+const DEFAULTS = {ALL: -1, SOUND: 1};
 const ENTITIES = {"&amp;": "&", "&lt;": "<", "&gt;": ">"};
 
 const renderHtml = (html) =>
@@ -17,6 +18,7 @@ function createPhone(os, settings) {
     exactAllowed: true,
     // For how many reads of the list a database write stays unfinished.
     lag: 0,
+    apiLevel: 35,
     ...settings,
     capacity: isAndroid ? 50 : 64,
     triggers: new Map(),
@@ -34,8 +36,14 @@ function createPhone(os, settings) {
     else write();
   }
 
+  // Android 7 has no channels, and plays the default sound unless `defaults` leaves it out.
+  const channelOf = ({android: {channelId, sound, defaults}}) =>
+    phone.apiLevel < 26
+      ? {sound: sound || defaults.some((flag) => [DEFAULTS.ALL, DEFAULTS.SOUND].includes(flag))}
+      : phone.channels.get(channelId);
+
   function display(notification) {
-    const channel = phone.channels.get(notification.android?.channelId);
+    const channel = isAndroid && channelOf(notification);
     if (!phone.granted || (isAndroid && (!channel || phone.blocked.has(channel.id)))) return;
     const show = isAndroid ? renderHtml : (text) => text;
     const {id, title, body, data} = notification;
@@ -64,7 +72,7 @@ function createPhone(os, settings) {
   });
 
   phone.native = {
-    ANDROID_API_LEVEL: isAndroid ? 35 : undefined,
+    ANDROID_API_LEVEL: isAndroid ? phone.apiLevel : undefined,
     getNotificationSettings: authorization,
     requestPermission: authorization,
     createChannels: async (channels) =>
@@ -78,9 +86,11 @@ function createPhone(os, settings) {
     isBatteryOptimizationEnabled: async () => true,
     setNotificationCategories: async (categories) => (phone.categories = categories),
     getInitialNotification: async () => phone.initial ?? null,
+    getDisplayedNotifications: async () => phone.displayed,
     displayNotification: async (notification) => display(notification),
     async createTriggerNotification(notification, trigger) {
       const {id} = notification;
+      if (!isAndroid && !phone.granted) throw new Error("Notifications are not allowed");
       if (!phone.alarms.has(id) && phone.alarms.size >= phone.capacity)
         return phone.dropped.push(id);
       const needsPermission = isAndroid && EXACT_TYPES.includes(trigger.alarmManager?.type);
@@ -123,8 +133,11 @@ function createPhone(os, settings) {
   });
 }
 
-/** Gives `{phone, notifier}`, with the app's real adapter loaded for "android" or "ios". */
-export function loadNotifee(os, settings) {
+/**
+ * Gives `{phone, notifier}`, with the app's real adapter loaded for "android" or "ios". `wrap` gets the
+ * native module, and gives what the adapter calls.
+ */
+export function loadNotifee(os, settings, wrap = (native) => native) {
   const phone = createPhone(os, settings);
   const headless = {};
   // The adapter shares the test's language.
@@ -133,7 +146,7 @@ export function loadNotifee(os, settings) {
   jest.doMock("../../src/shared/i18n/i18n", () => i18n);
   jest.doMock("react-native", () => ({
     Platform: {OS: os},
-    NativeModules: {NotifeeApiModule: phone.native},
+    NativeModules: {NotifeeApiModule: wrap(phone.native)},
     NativeEventEmitter: class {
       addListener(name, listener) {
         headless[name] ??= () => listener;

@@ -19,6 +19,7 @@ export function createNotifier() {
     cancel: async (id) => waiting.delete(id),
     cancelAll: async () => waiting.clear(),
     pendingIds: async () => [...waiting.keys()],
+    shownIds: async () => notifier.shown.map(({id}) => id),
     dismiss: async () => {},
     show: async (id, title, body) => notifier.shown.push({id, title, body}),
     initialTap: async () => notifier.startedBy,
@@ -48,6 +49,7 @@ export function createNotifier() {
       waiting.clear();
       Object.assign(notifier, {
         status: {...DEFAULTS},
+        canHoldBack: false,
         shown: [],
         openedSettings: [],
         startedBy: null,

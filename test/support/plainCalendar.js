@@ -27,7 +27,7 @@ export function fallsOn({month, day, year, repeat, type}, date) {
 const instants = new Map();
 
 /** The first instant that shows the time, or an hour later when the clocks skip it. */
-function firstInstant(date, time, zone) {
+export function firstInstant(date, time, zone) {
   const key = `${date} ${time} ${zone}`;
   if (!instants.has(key)) {
     const asUtc = Date.parse(`${date}T${time}Z`);
@@ -41,28 +41,65 @@ function firstInstant(date, time, zone) {
   return instants.get(key);
 }
 
-/** Every `{key, fireAt, fireDate}` whose firing date lies from `first` to `last`, on Pro. */
-export function remindersBetween({events, reminderRules}, first, last, zone) {
+const CELEBRATIONS = ["birthday", "nameday", "anniversary", "work", "pet"];
+const isPaused = ({type}, tier) => tier === "free" && !["birthday", "nameday"].includes(type);
+
+export function plainRuleOf(event, {reminderRules, people, groups}) {
+  if (event.reminderOverride) return event.reminderOverride;
+  const rule = reminderRules.find(({eventType}) => eventType === event.type) ?? {
+    enabled: true,
+    timeOfDay: "09:00",
+    leadDays: [0],
+  };
+  if (!rule.enabled || rule.leadDays.length === 0 || !CELEBRATIONS.includes(event.type))
+    return rule;
+  const groupId = people.find(({id}) => id === event.personId)?.groupId;
+  return {...rule, ...groups.find(({id}) => id === groupId)?.reminder};
+}
+
+export const isWished = ({wishLogs}, event, date) =>
+  wishLogs.some((log) => log.eventId === event.id && date.startsWith(log.occurrenceYear));
+
+/** Every `{key, event, date, fireAt}` whose firing date lies from `first` to `last`. */
+export function remindersBetween(records, first, last, zone, tier = "pro") {
   const found = [];
   for (let date = first; date <= addDays(last, 14); date = addDays(date, 1)) {
-    for (const event of events.filter((candidate) => fallsOn(candidate, date))) {
-      const rule =
-        event.reminderOverride ?? reminderRules.find(({eventType}) => eventType === event.type);
-      const {enabled, timeOfDay, leadDays} = rule ?? {
-        enabled: true,
-        timeOfDay: "09:00",
-        leadDays: [0],
-      };
-      for (const lead of enabled ? leadDays : []) {
+    for (const event of records.events.filter((candidate) => fallsOn(candidate, date))) {
+      const {enabled, timeOfDay, advanceTime, followUpTime, leadDays} = plainRuleOf(event, records);
+      if (!enabled || isPaused(event, tier) || isWished(records, event, date)) continue;
+      const times = leadDays.map((lead) => [
+        lead,
+        lead,
+        lead ? (advanceTime ?? timeOfDay) : timeOfDay,
+      ]);
+      if (followUpTime > timeOfDay && leadDays.includes(0) && CELEBRATIONS.includes(event.type)) {
+        times.push(["again", 0, followUpTime]);
+      }
+      for (const [label, lead, time] of times) {
         const fireDate = addDays(date, -lead);
         if (fireDate < first || fireDate > last) continue;
-        found.push({
-          key: `${event.id} ${date} ${lead}`,
-          fireDate,
-          fireAt: firstInstant(fireDate, timeOfDay, zone),
-        });
+        const fireAt = firstInstant(fireDate, time, zone);
+        found.push({key: `${event.id} ${date} ${label}`, event, date, fireAt});
       }
     }
+  }
+  return found;
+}
+
+/** Every weekly overview from `first` to `last`, as `{key, date, fireAt, listed: [{event, date}]}`. */
+export function overviewsBetween({events, settings}, first, last, zone, tier = "pro") {
+  const {weekday, timeOfDay} = settings.weeklyOverview ?? {};
+  const shown = events.filter((event) => event.type !== "memorial" && !isPaused(event, tier));
+  const found = [];
+  for (let date = first; date <= last; date = addDays(date, 1)) {
+    if ((new Date(date).getUTCDay() || 7) !== weekday) continue;
+    const listed = [0, 1, 2, 3, 4, 5, 6]
+      .map((offset) => addDays(date, offset))
+      .flatMap((day) =>
+        shown.filter((event) => fallsOn(event, day)).map((event) => ({event, date: day})),
+      );
+    const fireAt = firstInstant(date, timeOfDay, zone);
+    if (listed.length > 0) found.push({key: `overview ${date}`, date, fireAt, listed});
   }
   return found;
 }

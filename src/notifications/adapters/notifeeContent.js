@@ -4,17 +4,22 @@ import palette from "../../shared/styles/palette.json";
 
 const IMPORTANCE = {default: 3, high: 4};
 const BIG_TEXT = 1;
+const LIGHTS_ONLY = [4];
 
 // Android freezes a channel's sound and importance when it is created. To change them, raise the id.
 export const CHANNELS = {
   today: {id: "today-1", importance: IMPORTANCE.high, sound: "default", vibration: true},
   ahead: {id: "ahead-1", importance: IMPORTANCE.default, sound: "default", vibration: true},
   memorials: {id: "memorials-1", importance: IMPORTANCE.default, vibration: false},
+  overview: {id: "overview-1", importance: IMPORTANCE.default, sound: "default", vibration: true},
+  request: {id: "request-1", importance: IMPORTANCE.high, sound: "default", vibration: true},
 };
 
 const ACTION_SETS = [
   ["later"],
   ["call", "later"],
+  ["tomorrow"],
+  ["call", "tomorrow"],
   ["wished", "later"],
   ["call", "wished", "later"],
 ];
@@ -27,10 +32,11 @@ export const androidChannels = () =>
     name: t(`notification.channels.${name}`),
   }));
 
+// With the scene life cycle, a launch in the background runs no JavaScript and would drop the press.
 export const iosCategories = () =>
   ACTION_SETS.map((actions) => ({
     id: actions.join("+"),
-    actions: actions.map((id) => ({id, title: actionTitle(id), foreground: id === "call"})),
+    actions: actions.map((id) => ({id, title: actionTitle(id), foreground: true})),
   }));
 
 // Android reads every text of a notification as HTML.
@@ -52,8 +58,8 @@ export function androidNotification({id, title, body, channel, actions, data}) {
       showTimestamp: true,
       style: {type: BIG_TEXT, text: expanded},
       pressAction: {id: "default"},
-      // Android 7 has no channels, and takes the sound from the notification.
-      ...(CHANNELS[channel].sound && {sound: "default"}),
+      // Android 7 has no channels, and takes the sound from the notification or its defaults.
+      ...(CHANNELS[channel].sound ? {sound: "default"} : {defaults: LIGHTS_ONLY}),
       actions: actions.map((action) => ({
         title: escapeHtml(actionTitle(action)),
         pressAction: action === "call" ? {id: action, launchActivity: "default"} : {id: action},

@@ -8,6 +8,7 @@ import notifee, {
 } from "@notifee/react-native";
 import {Linking, Platform} from "react-native";
 import {DAY_MS} from "../../shared/domain/days";
+import i18n from "../../shared/i18n/i18n";
 import {
   androidChannels,
   androidNotification,
@@ -20,11 +21,22 @@ const isAndroid = Platform.OS === "android";
 const notificationOf = isAndroid ? androidNotification : iosNotification;
 const SETTLE = {tries: 40, everyMs: 50};
 
-let exact = false;
+let namedIn = null;
 // Android's calls resolve before its database has the change. True means that the id should be there.
 const unsettled = new Map();
 
 const isGranted = ({authorizationStatus}) => authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+const allowsExact = ({android}) =>
+  !isAndroid || android.alarm === AndroidNotificationSetting.ENABLED;
+
+/** Sets up Android's channels or iOS's actions, whose names are in the app's language. */
+async function setUp() {
+  const {language} = i18n;
+  if (namedIn === language) return;
+  if (isAndroid) await notifee.createChannels(androidChannels());
+  else await notifee.setNotificationCategories(iosCategories());
+  namedIn = language;
+}
 
 /** The pending ids, once they show every change made so far or the wait has run out. */
 async function pendingIds() {
@@ -39,7 +51,6 @@ async function pendingIds() {
 }
 
 async function androidStatus() {
-  await notifee.createChannels(androidChannels());
   const blockedChannels = [];
   for (const [name, {id}] of Object.entries(CHANNELS)) {
     if (await notifee.isChannelBlocked(id)) blockedChannels.push(name);
@@ -65,11 +76,20 @@ const translated =
     if (event) await handle(event);
   };
 
+/** The likeliest cause of withheld alarms that the user can change. */
+async function openBackgroundSettings() {
+  if (await notifee.isBatteryOptimizationEnabled())
+    return notifee.openBatteryOptimizationSettings();
+  const {activity} = await notifee.getPowerManagerInfo();
+  return activity ? notifee.openPowerManagerSettings() : Linking.openSettings();
+}
+
 const ANDROID_SETTINGS = {
   permission: () => notifee.openNotificationSettings(),
   channel: (name) => notifee.openNotificationSettings(CHANNELS[name].id),
   exact: () => notifee.openAlarmPermissionSettings(),
   battery: () => notifee.openBatteryOptimizationSettings(),
+  background: openBackgroundSettings,
 };
 
 export const notifier = {
@@ -77,24 +97,34 @@ export const notifier = {
   // Android puts an app to sleep, and clears its alarms, after about three months without use.
   idleLimitMs: isAndroid ? 85 * DAY_MS : Infinity,
   worksWhenClosed: true,
+  hasChannels: isAndroid,
+  // Android's alarms need no permission to notify. iOS may refuse a request without it.
+  schedulesWhenDenied: isAndroid,
+  // A forced stop or a maker's battery saver leaves a notification listed but never fires it.
+  canHoldBack: isAndroid,
 
-  /** Sets up channels or categories in the app's language, and gives what the system allows. */
+  /** What the system allows. */
   async prepare() {
+    await setUp();
     const settings = await notifee.getNotificationSettings();
-    exact = settings.android.alarm === AndroidNotificationSetting.ENABLED;
-    const status = {granted: isGranted(settings), exact, blockedChannels: [], batterySaving: false};
-    if (isAndroid) return {...status, ...(await androidStatus())};
-    await notifee.setNotificationCategories(iosCategories());
-    return status;
+    const status = {granted: isGranted(settings), exact: allowsExact(settings)};
+    return {
+      ...status,
+      blockedChannels: [],
+      batterySaving: false,
+      ...(isAndroid && (await androidStatus())),
+    };
   },
 
   requestPermission: async () =>
     isGranted(await notifee.requestPermission()) ? "granted" : "denied",
 
   async schedule(id, fireAt, title, body, details) {
+    await setUp();
     // A delete that lands late would erase the new trigger.
     if (unsettled.get(id) === false) await pendingIds();
     // Without the permission, an exact alarm is accepted and then never set.
+    const exact = !isAndroid || allowsExact(await notifee.getNotificationSettings());
     const type = exact
       ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
       : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
@@ -113,22 +143,24 @@ export const notifier = {
   },
 
   pendingIds,
+  shownIds: async () => (await notifee.getDisplayedNotifications()).map(({id}) => id),
   dismiss: (id) => notifee.cancelDisplayedNotification(id),
   onForegroundEvent: (handle) => notifee.onForegroundEvent(translated(handle)),
   onBackgroundEvent: (handle) => notifee.onBackgroundEvent(translated(handle)),
 
   async show(id, title, body, details) {
+    await setUp();
     await notifee.displayNotification(notificationOf({id, title, body, ...details}));
   },
 
-  /** The tap that started the app. Wished and Remind me later have been dealt with in the background. */
+  /** The tap that started the app. Wished and a snooze always arrive as events. */
   async initialTap() {
     const initial = await notifee.getInitialNotification();
     const type = {default: EventType.PRESS, call: EventType.ACTION_PRESS}[initial?.pressAction?.id];
     return type === undefined ? null : eventOf(type, initial);
   },
 
-  /** `topic` is "permission", "channel" (with the channel's name), "exact" or "battery". */
+  /** `topic` is "permission", "channel" (with the channel's name), "exact", "battery" or "background". */
   openSettings: (topic, name) =>
     isAndroid ? ANDROID_SETTINGS[topic](name) : Linking.openSettings(),
 };

@@ -54,6 +54,7 @@ export const notifier = {
   cancel: async (id) => waiting.delete(id),
   cancelAll: async () => waiting.clear(),
   pendingIds: async () => [...waiting.keys()],
+  shownIds: async () => [],
   dismiss: async () => {},
   onBackgroundEvent: () => {},
   initialTap: async () => null,

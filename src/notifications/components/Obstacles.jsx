@@ -7,22 +7,30 @@ import {useDevice} from "../../shared/stores/deviceStore";
 import {notifier} from "../adapters/notifier";
 import {askForPermission} from "../lib/permission";
 import {replan, useReminders} from "../stores/reminderStore";
+import HeldBackNotice from "./HeldBackNotice";
 
 /**
  * What stands in the way of reminders, each with the button that fixes it. Without `all`, only what
- * stops them; with it, also what can delay them.
+ * stops them, and once the request for exact alarms; with it, also what can delay them.
  */
 export default function Obstacles({all}) {
   const {t} = useTranslation();
   const status = useReminders((reminders) => reminders.status);
   const failed = useReminders((reminders) => reminders.failed);
   const asked = useDevice((device) => device.permissionAsked);
+  const exactAsked = useDevice((device) => device.exactAlarmAsked);
+  const heldBack = useReminders((reminders) => reminders.heldBack);
 
   const settings = (topic, name) => ({
     actionLabel: t("obstacles.openSettings"),
     onAction: () => notifier.openSettings(topic, name).catch(showError),
   });
   const ask = {actionLabel: t("onboarding.allow"), onAction: askForPermission};
+  const stopAsking = () => useDevice.update({exactAlarmAsked: true}).catch(showError);
+  const askOnce = {
+    onAction: () => settings("exact").onAction().then(stopAsking),
+    onDismiss: stopAsking,
+  };
   const granted = status?.granted;
   const found = [
     granted === false && {kind: "permission", ...(asked ? settings("permission") : ask)},
@@ -36,13 +44,15 @@ export default function Obstacles({all}) {
       name,
       ...settings("channel", name),
     })),
-    all && granted && !status.exact && {kind: "exact", quiet: true, ...settings("exact")},
+    (all || !exactAsked) &&
+      granted &&
+      !status.exact && {kind: "exact", quiet: true, ...settings("exact"), ...(!all && askOnce)},
     all &&
       granted &&
       status.batterySaving && {kind: "battery", quiet: true, ...settings("battery")},
   ];
 
-  return found.filter(Boolean).map(({kind, name, ...notice}) => (
+  const notices = found.filter(Boolean).map(({kind, name, ...notice}) => (
     <Notice
       key={name ?? kind}
       icon={notice.quiet ? Clock : BellOff}
@@ -53,4 +63,10 @@ export default function Obstacles({all}) {
       {...notice}
     />
   ));
+  return (
+    <>
+      {heldBack.length > 0 && <HeldBackNotice heldBack={heldBack} />}
+      {notices}
+    </>
+  );
 }

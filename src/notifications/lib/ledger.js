@@ -1,70 +1,114 @@
-// The ledger remembers which reminders were handed to the phone, so that after travel, a change of
-// the clock or an edit none comes twice and none is dropped. A row is
-// `{id, fireAt, eventId, day, leadDays, snoozed, delivered}`, where `id` is its notification's.
+// The ledger remembers which reminders the phone was given, so that after travel, an edit or a kill
+// none is dropped and none comes twice. Where it cannot tell, the reminder comes again.
 import {LATE_DAYS} from "../../shared/domain/constants";
-import {byId} from "../../shared/domain/lookups";
-import {activeEvents, nextDayOf} from "../../shared/domain/occurrences";
-import {activeRuleOf} from "../../shared/domain/reminderRules";
-import {wishLogOf} from "../../shared/domain/wishLogs";
-import {dayAt, instantAt, minutesOf} from "../../shared/domain/zones";
-import {reminderKey} from "./moments";
-import {notificationId} from "./plan";
-
-const HOUR_MS = 3600000;
-const SNOOZE_MS = HOUR_MS;
-// Zones lie up to 26 hours apart. A reminder "delivered" further ahead than that came while the
-// clock was wrong, and must come again on its real day.
-const TRUSTED_AHEAD_MS = 26 * HOUR_MS;
-
-export const rowsOf = ({id, fireAt, snoozed, items}) =>
-  items.map(({event, day, leadDays}) => ({id, fireAt, eventId: event.id, day, leadDays, snoozed}));
-
-/** The rows that bring a shown notification's reminders back later. */
-export function snoozeRows(rows, id, now) {
-  const fireAt = now + SNOOZE_MS;
-  const later = notificationId({fireAt, snoozed: true, quiet: id.includes("quiet")});
-  return rows
-    .filter((row) => row.id === id)
-    .map((row) => ({...row, id: later, fireAt, snoozed: true, delivered: false, unsent: true}));
-}
-
-/** The instant at which a waiting row must still fire, or null when the plan covers it or it is void. */
-function carriedInstant(row, event, {records, tier, now, zone}) {
-  const {day, leadDays, fireAt} = row;
-  if (!event || nextDayOf(event, day) !== day) return null;
-  if (row.snoozed) return wishLogOf(records.wishLogs, {event, day}) ? null : fireAt;
-  const rule = activeRuleOf(event, records, tier);
-  if (!rule?.leadDays.includes(leadDays)) return null;
-  if (instantAt(day - leadDays, minutesOf(rule.timeOfDay), zone) > now) return null;
-  return fireAt <= now || dayAt(fireAt, zone) === day - leadDays ? fireAt : now;
-}
+import {groupBy} from "../../shared/domain/lookups";
+import {dayAt} from "../../shared/domain/zones";
+import {parseNotificationId} from "./candidates";
 
 /**
- * Holds the ledger against the ids that the phone still has pending. Gives `deliveredRows` to keep,
- * and `delivered` and `carried` for `planReminders`.
+ * @typedef {object} Row One reminder in one notification. With none of the last three flags, the
+ *   phone has confirmed that it holds it.
+ * @property {string} id The notification's.
+ * @property {number} fireAt
+ * @property {string} eventId
+ * @property {number} day
+ * @property {number} leadDays
+ * @property {boolean} [followUp]
+ * @property {boolean} [snoozed]
+ * @property {boolean} [unsent] About to be written to the phone.
+ * @property {boolean} [cancelling] About to be taken off it.
+ * @property {boolean} [delivered]
  */
-export function reconcile(rows, pending, state) {
-  const {now, zone} = state;
-  const today = dayAt(now, zone);
-  const current = rows.filter((row) => row.day >= today - LATE_DAYS);
-  // With all of them gone, the list was wiped (a restored phone); with some, the clock was set back.
-  const someRemain = current.some((row) => pending.has(row.id));
-  const hasFired = (row) =>
-    row.delivered || (!pending.has(row.id) && !row.unsent && (row.fireAt <= now || someRemain));
 
-  const deliveredRows = current
-    .filter((row) => hasFired(row) && row.fireAt <= now + TRUSTED_AHEAD_MS)
-    .map((row) => (row.delivered ? row : {...row, delivered: true}));
-  const carried = [];
-  for (const row of current) {
-    // Tomorrow's and later reminders are still ahead at any time of day, so the plan has them.
-    if (hasFired(row) || (!row.snoozed && row.day - row.leadDays > today)) continue;
-    const event = byId(activeEvents(state.records)).get(row.eventId);
-    const fireAt = carriedInstant(row, event, state);
-    if (fireAt !== null) carried.push({...row, event, fireAt});
-  }
-  const delivered = new Set(
-    deliveredRows.map((row) => reminderKey(row.eventId, row.day, row.leadDays)),
+// iOS drops the milliseconds of a time.
+const EARLY_MS = 1000;
+// An inexact alarm can be an hour late.
+const HELD_BACK_MS = 2 * 3600000;
+
+/** The same for one reminder of one occurrence, whichever notification holds it. */
+export const reminderKey = ({eventId, day, leadDays, followUp, snoozed}) =>
+  `${eventId} ${day} ${leadDays}${followUp ? " follow-up" : ""}${snoozed ? " snoozed" : ""}`;
+
+const placeKey = (row) => `${row.id} ${reminderKey(row)}`;
+const isConfirmed = (row) => !row.unsent && !row.cancelling;
+const withoutFlags = ({unsent, cancelling, delivered, ...row}) => row;
+
+export const rowOf = ({event, day, leadDays, followUp, snoozed, fireAt}, id) => ({
+  id,
+  fireAt,
+  eventId: event.id,
+  day,
+  leadDays,
+  followUp: followUp || undefined,
+  snoozed,
+});
+
+/**
+ * Holds the rows against the ids that the phone has `pending`, and those it is known to have `shown`.
+ * Gives the rows that are `delivered` and those still `waiting`.
+ */
+export function sortRows(rows, {pending, shown, now, zone}) {
+  const rowsById = groupBy(rows, (row) => row.id);
+  // When the last pass could not be recorded, an id that is gone may just as well have been cancelled.
+  const isOutdated = [...pending].some(
+    (id) => !rowsById.has(id) && parseNotificationId(id).kind !== "request",
   );
-  return {deliveredRows, delivered, carried};
+  // A notification that was being rewritten may have been shown with its old text or its new.
+  const hadOneText = ({id, unsent, cancelling}) =>
+    rowsById.get(id).every((row) => row.unsent === unsent && row.cancelling === cancelling);
+
+  function hasFired(row) {
+    // What fired while the clock was set ahead must come again at its real time.
+    if (row.fireAt > now + EARLY_MS) return false;
+    if (row.delivered) return true;
+    if (shown.has(row.id)) return isConfirmed(row) || hadOneText(row);
+    return isConfirmed(row) && !pending.has(row.id) && !isOutdated;
+  }
+
+  const oldest = dayAt(now, zone) - LATE_DAYS;
+  const [delivered, waiting] = [[], []];
+  for (const row of rows) {
+    if (row.day < oldest && !(row.snoozed && dayAt(row.fireAt, zone) >= oldest)) continue;
+    if (hasFired(row))
+      delivered.push(row.delivered ? row : {...withoutFlags(row), delivered: true});
+    else if (!isOutdated || row.unsent || pending.has(row.id)) waiting.push(row);
+  }
+  return {delivered, waiting};
+}
+
+/** Whether a pass was cut off or failed, so that only what the phone shows can tell what fired. */
+export const hasDoubts = (rows, now) => rows.some((row) => !isConfirmed(row) && row.fireAt <= now);
+
+/** The `{eventId, day}` whose alarms the system has withheld, those known already included. */
+export function findHeldBack({rows, heldBack}, {pending, shown, now}) {
+  const overdue = rows
+    .filter(({id, fireAt}) => fireAt < now - HELD_BACK_MS && pending.has(id) && !shown.has(id))
+    .filter(({delivered}) => !delivered)
+    .map(({eventId, day}) => ({eventId, day}));
+  const keyed = [...heldBack, ...overdue].map((entry) => [`${entry.eventId} ${entry.day}`, entry]);
+  return [...new Map(keyed).values()];
+}
+
+/** What to record before the phone is changed: the `wanted` rows, and those that are to go. */
+export function rowsBeforeChanges(rows, wanted, pending) {
+  const onPhone = new Map(
+    rows.filter((row) => !row.delivered && pending.has(row.id)).map((row) => [placeKey(row), row]),
+  );
+  const staying = wanted.map((row) => {
+    const key = placeKey(row);
+    const old = onPhone.get(key);
+    onPhone.delete(key);
+    return old && isConfirmed(old) ? old : {...row, unsent: true};
+  });
+  const going = [...onPhone.values()].map((row) => ({...withoutFlags(row), cancelling: true}));
+  return [...staying, ...going];
+}
+
+/** What to record afterwards. `isWritten(id)` says that the phone holds the wanted text. */
+export function rowsAfterChanges(rows, {pending, isWritten, now}) {
+  return rows.flatMap((row) => {
+    if (row.cancelling) return pending.has(row.id) && !isWritten(row.id) ? row : [];
+    if (row.unsent) return isWritten(row.id) ? withoutFlags(row) : row;
+    return row.delivered || pending.has(row.id) || row.fireAt <= now ? row : {...row, unsent: true};
+  });
 }

@@ -12,7 +12,10 @@ import {describe as wordingOf} from "./wording";
 const zone = "Europe/Prague";
 const everyType = (time, leadDays) => EVENT_TYPES.map((type) => ruleOf(type, time, leadDays));
 const keysOf = ({items}) =>
-  items.map(({event, day, leadDays}) => `${event.id} ${isoOf(day)} ${leadDays}`);
+  items.map(
+    ({event, day, leadDays, followUp}) =>
+      `${event.id} ${isoOf(day)} ${followUp ? "again" : leadDays}`,
+  );
 
 function plan(
   data,
@@ -71,7 +74,7 @@ test("a lead across New Year gives the age reached in January", () => {
   const {times, texts} = plan(family({Eva: "1990-01-03"}), {leads: [7]});
   expect([times, texts[0].title]).toEqual([
     ["2027-12-27T08:00"],
-    "Eva turns 38 in 7 days, 3 January",
+    "Eva turns 38 in 7 days, Monday 3 January",
   ]);
 });
 
@@ -103,13 +106,13 @@ test("one notification names today's first, and memorials stay apart", () => {
 });
 
 test.each([
-  ["birthday", "1987", "🎉 Eva turns 40 tomorrow, 10 March"],
-  ["nameday", "1987", "Eva has a name day tomorrow, 10 March"],
-  ["anniversary", "2002", "🎉 Eva: 25 years together tomorrow, 10 March"],
-  ["work", "2026", "Eva: 1 year at work tomorrow, 10 March"],
-  ["memorial", "2017", "Remembering Eva: 10 years tomorrow, 10 March"],
-  ["pet", "2020", "🐾 Eva turns 7 tomorrow, 10 March"],
-  ["other", "2020", "Eva: tomorrow, 10 March"],
+  ["birthday", "1987", "🎉 Eva turns 40 tomorrow, Wednesday 10 March"],
+  ["nameday", "1987", "Eva has a name day tomorrow, Wednesday 10 March"],
+  ["anniversary", "2002", "🎉 Eva: 25 years together tomorrow, Wednesday 10 March"],
+  ["work", "2026", "Eva: 1 year at work tomorrow, Wednesday 10 March"],
+  ["memorial", "2017", "Remembering Eva: 10 years tomorrow, Wednesday 10 March"],
+  ["pet", "2020", "🐾 Eva turns 7 tomorrow, Wednesday 10 March"],
+  ["other", "2020", "Eva: tomorrow, Wednesday 10 March"],
 ])("a %s has its own words", (type, year, title) => {
   expect(plan(family({Eva: {[type]: `${year}-03-10`}}), {leads: [1]}).texts[0].title).toBe(title);
 });
@@ -173,4 +176,31 @@ test.each(["{{when}}", "$t(app.name)", "$& {{count}}"])("the name %s stays text"
   expect(plan(family({[name]: "1990-03-10"})).texts[0].title).toBe(
     `${name} turns 37 today, 10 March`,
   );
+});
+
+test("the window is 60 days: an advance reminder on its last day comes before a later last one", () => {
+  const datesFor = (birthday) =>
+    plan(family({A: "03-20", B: birthday, C: "04-01"}), {leads: [0, 7], capacity: 5}).times.at(-1);
+  expect(datesFor("05-11")).toBe("2027-05-04T07:00");
+  expect(datesFor("05-12")).toBe("2027-05-12T07:00");
+});
+
+test("a snoozed or late reminder gets a slot before all but the very next", () => {
+  const data = family({A: "03-06", B: "03-07", C: "03-20"});
+  const [{event}] = plan(family({C: "03-20"})).notifications[0].items;
+  const carried = [
+    {event, day: 20897, leadDays: 7, fireAt: Date.parse("2027-03-13T12:00Z"), carried: true},
+  ];
+  expect(plan(data, {capacity: 2, carried}).times).toEqual([
+    "2027-03-06T08:00",
+    "2027-03-13T12:00",
+  ]);
+});
+
+test("only a reminder on the day offers Wished, and one ahead is snoozed until tomorrow", () => {
+  const {texts} = plan(family({Eva: {birthday: "03-20", phone: "1"}}), {leads: [0, 7]});
+  expect(texts.map(({actions}) => actions)).toEqual([
+    ["call", "tomorrow"],
+    ["call", "wished", "later"],
+  ]);
 });

@@ -1,11 +1,11 @@
-// Three years in the life of a phone, held against an independent day-by-day count.
+// Three years in the life of a phone, judged by what it shows against an independent count.
 import {createWorld} from "../../../test/support/engine";
-import {addDays, remindersBetween, wallTime} from "../../../test/support/plainCalendar";
+import {addDays, firstInstant, plainRuleOf, wallTime} from "../../../test/support/plainCalendar";
+import {createPromiseKeeper} from "../../../test/support/promiseKeeper";
+import {namedData, randomEdit} from "../../../test/support/randomEdits";
 import {recordsOf} from "../../../test/support/records";
-import {sampleData, seededRandom} from "../../../test/support/sampleData";
-import {LEAD_DAYS} from "../../shared/domain/constants";
-import {EVENT_TYPES} from "../../shared/domain/eventTypes";
-import {isoOf} from "../../shared/domain/days";
+import {seededRandom} from "../../../test/support/sampleData";
+import {setLocale} from "../../shared/i18n/i18n";
 
 const HOUR = 3600000;
 const DAY = 24 * HOUR;
@@ -18,158 +18,157 @@ const ZONES = [
   "Australia/Sydney",
   "Asia/Kolkata",
 ];
-const TIMES = ["00:00", "02:30", "03:30", "09:00", "18:30", "23:30"];
 
 async function simulate(os, peopleCount, seed) {
   const random = seededRandom(seed);
   const pick = (list) => list[random(list.length)];
   let now = START;
   jest.spyOn(Date, "now").mockImplementation(() => now);
-  const world = createWorld(os, {records: recordsOf(sampleData(peopleCount, seed))});
+  let data = namedData(peopleCount, seed);
+  const world = createWorld(os, {records: recordsOf(data)});
   const {phone, state} = world;
-  const dateNow = () => wallTime(now, state.zone).slice(0, 10);
+  const keeper = createPromiseKeeper(state);
+  const today = () => wallTime(now, state.zone).slice(0, 10);
+  const sleepsAt = () => (os === "android" ? state.lastOpenedAt + 90 * DAY : Infinity);
+  let asked = false;
+  // Asking to open the app excuses only what the phone had no room for, or could not keep.
+  let mustCoverUntil;
 
-  const planned = new Map();
-  const deliveries = new Map();
-  const expected = new Map();
-  const faults = [];
-  let askedAt = Infinity;
-  // Right after a launch, a reboot or a jump of the clock, what is overdue arrives late.
-  let catchUpUntil = 0;
-  world.afterPass = ({notifications}) =>
-    notifications.forEach((entry) => planned.set(entry.id, entry));
+  /** Runs a pass, which is killed now and then. With `again`, the app is then started at once. */
+  async function runPass(pass, again) {
+    const killed = await world.withFault("kill", random(5) === 0 ? random(24) : -1, pass);
+    if (killed && !again) return;
+    if (killed) await again();
+    if (!phone.granted) return;
+    mustCoverUntil = now + (phone.armed().length >= phone.capacity - 1 ? DAY : 330 * DAY);
+  }
+
+  async function open(reason = "refill") {
+    const launches = now > sleepsAt() || phone.alarms.size === 0 || random(2) === 0;
+    asked = false;
+    state.lastOpenedAt = now;
+    await runPass(launches ? world.launch : () => world.replan(reason), world.launch);
+  }
+
+  function inBackground(details) {
+    world.restart();
+    return runPass(() => world.replan("refill", details));
+  }
+
+  function setData(next) {
+    data = next;
+    keeper.change(now, () => (state.records = recordsOf(data)));
+  }
+
+  async function press(shown, {event, date}) {
+    const snooze = random(2) === 0;
+    if (snooze) {
+      if (keeper.snoozes.some(({fireAt}) => fireAt > now - DAY)) return;
+      const {advanceTime, timeOfDay} = plainRuleOf(event, state.records);
+      const tomorrow = addDays(today(), 1);
+      const time = (date > tomorrow && advanceTime) || timeOfDay;
+      const fireAt = date > today() ? firstInstant(tomorrow, time, state.zone) : now + HOUR;
+      keeper.snoozes.push({key: `snooze ${now}`, event, date, fireAt});
+    } else if (date === today() && event.type === "birthday") {
+      const log = {
+        id: `${now}`,
+        eventId: event.id,
+        wishedAt: new Date(now).toISOString(),
+        onTime: true,
+      };
+      setData({...data, wishLogs: [...data.wishLogs, {...log, occurrenceYear: +date.slice(0, 4)}]});
+    }
+    world.restart();
+    await world.replan("refill", {shown, snooze});
+  }
 
   async function deliver(armed) {
     phone.fire(armed);
-    const {id, body} = armed.notification;
-    if (body.includes("Please open the app")) askedAt = Math.min(askedAt, now);
-    for (const {event, day, leadDays} of planned.get(id).items) {
-      const key = `${event.id} ${isoOf(day)} ${leadDays}`;
-      if (deliveries.has(key)) faults.push(`twice: ${key}`);
-      const fireDate = isoOf(day - leadDays);
-      if (dateNow() < fireDate || (dateNow() > fireDate && now > catchUpUntil))
-        faults.push(`wrong day: ${key}`);
-      deliveries.set(key, now);
-    }
+    asked ||= armed.notification.body.includes("Please open the app");
+    if (!phone.granted) return;
+    const shown = phone.displayed.at(-1);
+    const [debt, ...others] = keeper.see(shown);
+    const isOnTime = debt && !debt.late && !debt.excused;
+    if (isOnTime && others.length === 0 && random(6) === 0) await press(shown, debt);
     // Android may start the app for a delivery, but is not bound to.
-    if (os === "android" && random(4) === 0) {
-      world.restart();
-      await world.replan("refill", {deliveredId: id});
-    }
+    else if (os === "android" && random(4) === 0) await inBackground({shown});
   }
 
-  const around = (from, to) =>
-    remindersBetween(
-      state.records,
-      addDays(wallTime(from, state.zone).slice(0, 10), -1),
-      addDays(wallTime(to, state.zone).slice(0, 10), 1),
-      state.zone,
-    );
-  const expectAll = (reminders) =>
-    reminders.forEach(
-      ({key, fireAt}) =>
-        expected.has(key) || expected.set(key, {excused: askedAt <= Math.max(fireAt, now)}),
-    );
-
-  async function wait(span, {jump = false} = {}) {
-    const [from, until] = [now, now + span];
-    const sleepsAt = state.lastOpenedAt + 90 * DAY;
-    if (jump) catchUpUntil = (now = until) + 60000;
-    for (let next = phone.armed()[0]; next?.trigger.timestamp <= until; next = phone.armed()[0]) {
-      if (os === "android" && next.trigger.timestamp > sleepsAt) break;
-      now = Math.max(now, next.trigger.timestamp);
-      await deliver(next);
-    }
-    if (until > sleepsAt) phone.clearAlarms();
-    now = from;
-    expectAll(around(from, until).filter(({fireAt}) => fireAt > from && fireAt <= until));
+  function moveClock(until, late) {
+    keeper.passTime(now, until, ({fireAt}) => ({
+      late,
+      excused: !phone.granted || (asked && fireAt > Math.min(mustCoverUntil, sleepsAt() - 5 * DAY)),
+    }));
     now = until;
   }
 
-  async function open() {
-    askedAt = Infinity;
-    catchUpUntil = now + 60000;
-    const asleep = now > state.lastOpenedAt + 90 * DAY;
-    state.lastOpenedAt = now;
-    await (asleep || random(2) ? world.launch() : world.replan("refill"));
+  async function wait(span) {
+    const until = now + span;
+    for (let [next] = phone.armed(); next?.trigger.timestamp <= until; [next] = phone.armed()) {
+      if (next.trigger.timestamp > sleepsAt()) break;
+      moveClock(Math.max(now, next.trigger.timestamp));
+      await deliver(next);
+    }
+    moveClock(until);
+    if (now > sleepsAt()) phone.clearAlarms();
   }
 
-  async function edit() {
-    const {people, events, reminderRules} = state.records;
-    const leadDays = LEAD_DAYS.filter((lead) => random(lead ? 4 : 1.2) === 0);
-    const rule = {
-      eventType: pick(EVENT_TYPES),
-      enabled: random(8) > 0,
-      timeOfDay: pick(TIMES),
-      leadDays,
-    };
-    const [year, month, day] = addDays(dateNow(), random(20)).split("-").map(Number);
-    const target = pick(events);
-    const replaced = (changes) =>
-      events.map((event) => (event === target ? {...event, ...changes} : event));
-    const changes = pick([
-      {
-        reminderRules: [
-          ...reminderRules.filter(({eventType}) => eventType !== rule.eventType),
-          rule,
-        ],
-      },
-      {
-        events: [
-          ...events,
-          {id: `new ${now}`, type: "other", title: "Dentist", repeat: "once", year, month, day},
-        ],
-      },
-      {events: [...events, {id: `new ${now}`, type: "birthday", title: "Ida", month: 2, day: 29}]},
-      {events: replaced({month, day, year: target.repeat === "once" ? year : null})},
-      {events: replaced({reminderOverride: rule})},
-      {events: events.length > 2 ? events.filter((event) => event !== target) : events},
-      {
-        people: people.map((person) => ({
-          ...person,
-          name: `${person.name.slice(0, 8)} ${random(99)}`,
-        })),
-      },
-    ]);
-    state.records = recordsOf({...state.records, ...changes});
-    await world.replan("change");
-  }
-
-  async function travel() {
-    const ahead = new Set(
-      around(now, now + DAY)
-        .filter(({fireAt}) => fireAt > now)
-        .map(({key}) => key),
-    );
-    state.zone = pick(ZONES);
+  async function inApp(change) {
     await open();
-    expectAll(around(now - DAY, now).filter(({key, fireAt}) => ahead.has(key) && fireAt <= now));
-    await wait(30 * HOUR);
+    await wait(60000);
+    change();
+    await open("change");
   }
 
-  const STEPS = [
+  const edit = () => inApp(() => setData(randomEdit(data, today(), random)));
+  const STEPS = {
     open,
-    ...Array(3).fill(() => open().then(edit)),
-    () => open().then(travel),
-    () => wait((1 + random(5)) * HOUR, {jump: true}),
-    () => ((now -= (1 + random(5)) * HOUR), open()),
-    () => (now < state.lastOpenedAt + 90 * DAY ? phone.reboot() : null),
-    () => (phone.clearAlarms(), (state.lastOpenedAt = -Infinity), open()),
-  ];
+    edit,
+    editMore: () => edit().then(edit),
+    changeTier: () =>
+      inApp(() => keeper.change(now, () => (state.tier = pick(["free", "pro", "pro"])))),
+    async travel() {
+      await inApp(() => keeper.change(now, () => (state.zone = pick(ZONES))));
+      await wait(30 * HOUR);
+    },
+    async setClockAhead() {
+      await open();
+      moveClock(now + (1 + random(5)) * HOUR, true);
+    },
+    async setClockBack() {
+      await open();
+      await wait(7 * HOUR);
+      keeper.setClockBack((now -= (1 + random(5)) * HOUR));
+      await open();
+    },
+    reboot: () => now < sleepsAt() && phone.reboot(),
+    async forceStop() {
+      await open();
+      phone.clearAlarms();
+      moveClock(now + random(30) * HOUR, true);
+      await open();
+    },
+    async switchOffAndOn() {
+      await wait(60000);
+      phone.granted = false;
+      if (now < sleepsAt()) await inBackground();
+      await wait(random(72) * HOUR);
+      phone.granted = true;
+    },
+  };
 
-  await world.launch();
+  await open();
   while (now < START + 3 * 365 * DAY) {
     const hours =
       random(60) === 0 ? 24 * (60 + random(340)) : random(3) === 0 ? random(24 * 12) : random(20);
     await wait(hours * HOUR + (1 + random(59)) * 60000);
-    await pick(STEPS)();
+    await pick(Object.values(STEPS))();
   }
   await wait(30 * HOUR);
-
-  for (const [key, {excused}] of expected)
-    if (!deliveries.has(key) && !excused) faults.push(`lost: ${key}`);
-  return {faults, delivered: deliveries.size, dropped: phone.dropped, errors: world.errors};
+  return {...keeper.verdict(), dropped: phone.dropped, errors: world.errors};
 }
+
+beforeAll(() => setLocale("en-GB"));
 
 test.each([
   ["ios", 2, 1],
@@ -179,14 +178,10 @@ test.each([
   ["android", 25, 5],
   ["android", 120, 6],
 ])(
-  "%s, %i people: none twice, none on the wrong day, none lost unannounced",
+  "%s, %i people: none twice, none at the wrong time, none lost unannounced",
   async (os, people, seed) => {
-    const {delivered, ...problems} = await simulate(
-      os,
-      people,
-      seed + Number(process.env.SEED ?? 0),
-    );
+    const {paid, ...problems} = await simulate(os, people, seed + Number(process.env.SEED ?? 0));
     expect(problems).toEqual({faults: [], dropped: [], errors: []});
-    expect(delivered).toBeGreaterThan(people);
+    expect(paid).toBeGreaterThan(people);
   },
 );

@@ -7,16 +7,20 @@ import {notifier} from "../adapters/notifier";
 import {schedulePeriodicRefill} from "../background/periodicRefill";
 import {replan} from "../stores/reminderStore";
 import {receiveTap} from "../stores/tapStore";
-import {handleEvent} from "./handleEvent";
 
 const PLAN_INPUTS = [
   "people",
   "events",
   "reminderRules",
+  "groups",
   "notableDays",
   "christmasSettings",
   "wishLogs",
 ];
+
+const affectsPlan = (records, old) =>
+  PLAN_INPUTS.some((name) => records[name] !== old[name]) ||
+  records.settings.weeklyOverview !== old.settings.weeklyOverview;
 
 /** Keeps the reminders planned while the app is open. Returns the function that stops it. */
 export function startReminders() {
@@ -33,7 +37,7 @@ export function startReminders() {
       .then(() => replan(reason));
 
   onOpen("launch");
-  notifier.initialTap().then((tap) => tap && receiveTap(tap), reportError);
+  notifier.initialTap().then((tap) => tap && receiveTap(tap, "initial"), reportError);
   schedulePeriodicRefill().catch(reportError);
 
   const appState = AppState.addEventListener(
@@ -43,13 +47,12 @@ export function startReminders() {
   const stops = [
     () => appState.remove(),
     () => clearTimeout(timer),
-    notifier.onForegroundEvent((event) => handleEvent(event).catch(reportError)),
     useClock.subscribe(() => replan("refill")),
     useDevice.subscribe((device, old) => device.entitlement !== old.entitlement && replanSoon()),
     useRecords.subscribe((records, old) => {
       // The channels' and actions' names are in the app's language too.
       if (records.settings.locale !== old.settings.locale) replan("refill");
-      else if (PLAN_INPUTS.some((name) => records[name] !== old[name])) replanSoon();
+      else if (affectsPlan(records, old)) replanSoon();
     }),
   ];
   return () => stops.forEach((stop) => stop());

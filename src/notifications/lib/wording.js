@@ -1,74 +1,124 @@
 // A notification's text, channel and actions. The text carries the date, since it can arrive late.
-import {CELEBRATION_TYPES} from "../../shared/domain/eventTypes";
+import {TRAITS} from "../../shared/domain/eventTypes";
+import {groupBy} from "../../shared/domain/lookups";
 import {isRound, occurrenceOn} from "../../shared/domain/occurrences";
 import {formatDay} from "../../shared/i18n/format";
 import {t} from "../../shared/i18n/i18n";
 import {celebrantOf, countdownPhrase, personOf} from "../../shared/i18n/phrases";
+import {WEEK_DAYS} from "./overviews";
 
 const NAMED = 3;
-const COUNTED_TYPES = new Set(["birthday", "anniversary", "work", "memorial", "pet"]);
+const NAMED_A_DAY_IN_OVERVIEW = 10;
+
+/** The first `limit` items, and words for how many more. One more than `limit` is just shown. */
+function shorten(items, limit) {
+  if (items.length <= limit + 1) return {shown: items, more: null};
+  return {
+    shown: items.slice(0, limit),
+    more: t("notification.more", {number: items.length - limit}),
+  };
+}
 
 function subjectOf(event, people) {
+  const {titled, titleCelebrates} = TRAITS[event.type];
   const name = celebrantOf(event, people);
-  if (!event.title || event.title === name || event.type === "pet") return name;
-  return event.type === "other" ? `${event.title} (${name})` : `${name} (${event.title})`;
+  if (!event.title || event.title === name || titleCelebrates) return name;
+  return titled ? `${event.title} (${name})` : `${name} (${event.title})`;
 }
 
 function sentenceOf({event, day}, people, fireDay) {
   const occurrence = occurrenceOn(event, day);
   const {type} = event;
   const countdown = countdownPhrase(day - fireDay);
-  const when = `${countdown[0].toLowerCase()}${countdown.slice(1)}, ${formatDay(day)}`;
+  const date = formatDay(day, day > fireDay ? "weekdayDate" : "dayMonth");
+  const when = `${countdown[0].toLowerCase()}${countdown.slice(1)}, ${date}`;
   const values = {name: subjectOf(event, people), when};
   // The sentences below speak of what is to come.
   if (day < fireDay) return t("notification.late", {...values, kind: t(`types.${type}`)});
-  if (!occurrence.years || !COUNTED_TYPES.has(type)) return t(`notification.plain.${type}`, values);
+  if (!occurrence.years || !TRAITS[type].counts) return t(`notification.plain.${type}`, values);
   const sentence = t(`notification.counted.${type}`, {...values, count: occurrence.years});
   return isRound(occurrence) ? `🎉 ${sentence}` : sentence;
 }
 
 function adviceOf({event, day}, fireDay) {
-  if (event.type === "memorial") return t("notification.advice.memorial");
-  if (!CELEBRATION_TYPES.has(event.type)) return null;
+  const {quiet, celebration} = TRAITS[event.type];
+  if (quiet) return t("notification.advice.memorial");
+  if (!celebration) return null;
   const advice = t(day > fireDay ? "notification.advice.ahead" : "notification.advice.today");
   return isRound(occurrenceOn(event, day)) ? `${t("notification.advice.round")} ${advice}` : advice;
 }
 
-function textOf(items, people, fireDay) {
+function remindersText(items, people, fireDay) {
   if (items.length === 0) return {title: t("app.name"), lines: []};
-  const shown = items.slice(0, items.length > NAMED + 1 ? NAMED : NAMED + 1);
-  const lines = shown.map((item) => sentenceOf(item, people, fireDay));
-  if (items.length === 1) return {title: lines[0], lines: [adviceOf(items[0], fireDay)]};
+  const {shown, more} = shorten(items, NAMED);
+  const sentences = shown.map((item) => sentenceOf(item, people, fireDay));
+  const again = items.every(({followUp}) => followUp) && t("notification.followUp");
+  if (items.length === 1)
+    return {title: sentences[0], lines: [again || adviceOf(items[0], fireDay)]};
   const names = [...new Set(shown.map(({event}) => celebrantOf(event, people)))].join(", ");
-  const rest = items.length - shown.length;
-  const more = rest > 0 ? t("notification.more", {number: rest}) : null;
-  return {title: more ? `${names} ${more}` : names, lines: [...lines, more]};
+  return {title: more ? `${names} ${more}` : names, lines: [again, ...sentences, more]};
 }
 
-/** Gives `{title, body, channel, actions, data}` for a planned notification that fires on `fireDay`. */
-export function describe({items, quiet, asksToOpen}, people, fireDay) {
-  const {title, lines} = textOf(items, people, fireDay);
-  // The request comes first, as a collapsed notification shows only the start.
-  const body = [asksToOpen && t("notification.pleaseOpen"), ...lines].filter(Boolean).join("\n");
+function overviewText(items, people, firstDay) {
+  function entryOf({event, day}) {
+    const {own, titled, titleCelebrates, counts} = TRAITS[event.type];
+    const name = subjectOf(event, people);
+    if (!own || (titled && !titleCelebrates)) return name;
+    const years = counts && occurrenceOn(event, day).years;
+    return `${name} · ${t(`types.${event.type}`)}${years ? ` (${years})` : ""}`;
+  }
+  const lines = [...groupBy(items, ({day}) => day)].map(([day, ofDay]) => {
+    const {shown, more} = shorten(ofDay, NAMED_A_DAY_IN_OVERVIEW);
+    const names = shown.map(entryOf).join(", ");
+    return `${formatDay(day, "weekdayDate")}: ${more ? `${names} ${more}` : names}`;
+  });
+  const [first, last] = [firstDay, firstDay + WEEK_DAYS - 1].map((day) => formatDay(day));
+  return {title: t("notification.overview", {first, last}), lines};
+}
 
+/** The Android channel of a notification about `items`, which also decides its sound on iOS. */
+export function channelOf({kind, quiet}, items, fireDay) {
+  if (kind === "overview" || kind === "request") return kind;
+  if (quiet) return "memorials";
+  return items.some(({day}) => day <= fireDay) ? "today" : "ahead";
+}
+
+function remindersContent({items, quiet}, people, fireDay) {
   const [first] = items;
   const person = first && personOf(first.event, people);
   const single =
     items.length === 1 || (person && items.every(({event}) => event.personId === person.id));
-  const isDue = !first || first.day <= fireDay;
-  const actions = [
-    single && !quiet && person?.phone && !person.deceased && "call",
-    items.length === 1 && isDue && CELEBRATION_TYPES.has(first.event.type) && "wished",
-    first && "later",
-  ].filter(Boolean);
+  const isDue = first?.day <= fireDay;
   return {
-    title,
-    body,
-    channel: quiet ? "memorials" : isDue ? "today" : "ahead",
-    actions,
+    ...remindersText(items, people, fireDay),
+    actions: [
+      single && !quiet && person?.phone && !person.deceased && "call",
+      items.length === 1 && isDue && TRAITS[first.event.type].celebration && "wished",
+      first && (isDue ? "later" : "tomorrow"),
+    ].filter(Boolean),
     data: {
       eventId: single ? first.event.id : "",
       days: [...new Set(items.map(({day}) => day))].join(),
     },
   };
+}
+
+function overviewContent({items}, people) {
+  const firstDay = items[0].day - items[0].leadDays;
+  const days = Array.from({length: WEEK_DAYS}, (_, offset) => firstDay + offset);
+  return {
+    ...overviewText(items, people, firstDay),
+    actions: [],
+    data: {eventId: "", days: days.join()},
+  };
+}
+
+/** Gives `{title, body, channel, actions, data}` for a planned Notification that fires on `fireDay`. */
+export function describe(notification, people, fireDay) {
+  const {items, overview, asksToOpen} = notification;
+  const contentOf = overview ? overviewContent : remindersContent;
+  const {lines, ...content} = contentOf(notification, people, fireDay);
+  // The request comes first, as a collapsed notification shows only the start.
+  const body = [asksToOpen && t("notification.pleaseOpen"), ...lines].filter(Boolean).join("\n");
+  return {...content, body, channel: channelOf(notification, items, fireDay)};
 }

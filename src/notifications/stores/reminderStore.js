@@ -13,9 +13,10 @@ export const useReminders = create(() => ({
   notifications: [],
   coverEndsAt: null,
   failed: 0,
+  heldBack: [],
 }));
 
-export const {replan} = createReminderEngine({
+export const {replan, forgetHeldBack} = createReminderEngine({
   notifier,
   storage: AsyncStorage,
   readState: () => ({

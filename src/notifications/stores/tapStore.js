@@ -1,14 +1,17 @@
 import {create} from "zustand";
 
-// A cold start can report one tap twice: as an event and as the initial notification.
-const SAME_TAP_MS = 10000;
-
 /** `tap` is `{action, data}`, and waits here until there is a screen to open it on. */
-export const useTap = create(() => ({tap: null, lastKey: null, lastAt: 0}));
+export const useTap = create(() => ({tap: null}));
 
-export function receiveTap({id, action, data}) {
-  const {lastKey, lastAt} = useTap.getState();
+// One press can be reported as an event and as the initial notification, in either order. Android
+// also gives it as the initial one to an Activity that is created again, hours later.
+const sources = new Map();
+
+/** `source` is "event" or "initial". */
+export function receiveTap({id, action, data}, source = "event") {
   const key = `${id} ${action}`;
-  if (key === lastKey && Math.abs(Date.now() - lastAt) < SAME_TAP_MS) return;
-  useTap.setState({tap: {action, data}, lastKey: key, lastAt: Date.now()});
+  const earlier = sources.get(key);
+  if (source === "initial" && earlier) return;
+  sources.set(key, source);
+  if (earlier !== "initial") useTap.setState({tap: {action, data}});
 }

@@ -12,6 +12,9 @@ import {dayAt, instantAt, minutesOf} from "./zones";
  * @property {number} leadDays How many days before it the reminder fires.
  * @property {boolean} followUp The second reminder on the day.
  * @property {number} fireAt
+ * @property {boolean} [last] The occurrence's last reminder, a follow-up aside.
+ * @property {boolean} [snoozed]
+ * @property {boolean} [carried] Snoozed or late, so that `fireAt` is not the rule's.
  */
 
 /** A follow-up counts only for a celebration, and after a reminder on the day. */
@@ -25,11 +28,12 @@ export function stepsOf(rule, type) {
   return steps;
 }
 
+export const timeOfDayOfStep = ({leadDays, followUp}, rule) =>
+  followUp ? rule.followUpTime : (leadDays > 0 && rule.advanceTime) || rule.timeOfDay;
+
 /** The instant at which a reminder fires under a rule. */
-export function fireAtOf({day, leadDays, followUp}, rule, zone) {
-  const time = followUp ? rule.followUpTime : (leadDays > 0 && rule.advanceTime) || rule.timeOfDay;
-  return instantAt(day - leadDays, minutesOf(time), zone);
-}
+export const fireAtOf = (reminder, rule, zone) =>
+  instantAt(reminder.day - reminder.leadDays, minutesOf(timeOfDayOfStep(reminder, rule)), zone);
 
 /**
  * The next Reminder of each step of the event's rule, in no order. It passes over occurrences that
@@ -42,8 +46,10 @@ export function nextRemindersOf(event, {records, tier, now, zone, isDone}) {
   const nearest = nextDayOf(event, dayAt(now, zone) - 1);
   const reminders = [];
   for (const {leadDays, followUp} of stepsOf(rule, event.type)) {
+    // Lead days are stored smallest first.
+    const last = !followUp && leadDays === rule.leadDays[0];
     for (let day = nearest; day !== null; day = nextDayOf(event, day + 1)) {
-      const reminder = {event, day, leadDays, followUp, fireAt: 0};
+      const reminder = {event, day, leadDays, followUp, last, fireAt: 0};
       reminder.fireAt = fireAtOf(reminder, rule, zone);
       if (reminder.fireAt <= now || wishLogOf(records.wishLogs, reminder) || isDone?.(reminder)) {
         continue;

@@ -5,10 +5,15 @@ import {DAY_MS} from "./days";
 const MINUTE_MS = 60000;
 // No zone changes its offset twice within this span.
 const SPAN_MS = 21 * DAY_MS;
+// Android can name its zone like "GMT+02:00", which Hermes's Intl refuses.
+const FIXED_OFFSET = /^(?:GMT|UTC)([+-])(\d\d?):?(\d\d)?$/;
 
 const zones = new Map();
 
 function createOffsetReader(timeZone) {
+  const [, sign, hours, minutes = 0] = FIXED_OFFSET.exec(timeZone) ?? [];
+  if (sign) return () => (sign === "-" ? -1 : 1) * (hours * 60 + Number(minutes)) * MINUTE_MS;
+
   const formatter = new Intl.DateTimeFormat("en-US", {
     timeZone,
     hour12: false,

@@ -49,8 +49,12 @@ function connect() {
   }
 }
 
-// On import, so that a crash during start-up is already covered.
-const send = connect();
+let send = null;
+
+/** For the entry file, so that a crash during start-up is already covered. */
+export function startCrashReports() {
+  send = connect();
+}
 
 /** Never throws. */
 export function reportError(error) {

@@ -26,7 +26,9 @@ function load({linked = true, ...overrides} = {}) {
   jest.doMock("react-native", () => ({TurboModuleRegistry: {get: () => (linked ? {} : null)}}));
   globalThis.__DEV__ = false;
   globalThis.HermesInternal = {enablePromiseRejectionTracker: jest.fn()};
-  return {...require("./crashReports"), sent, library};
+  const crashReports = require("./crashReports");
+  crashReports.startCrashReports();
+  return {...crashReports, sent, library};
 }
 
 afterEach(() => {

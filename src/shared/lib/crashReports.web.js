@@ -1,2 +1,3 @@
 // Crashlytics has no web version.
 export function reportError() {}
+export const startCrashReports = () => {};

@@ -4,6 +4,7 @@ import {defineTask} from "expo-task-manager";
 import {notifier} from "../../../test/support/notifier";
 import {family, recordsOf} from "../../../test/support/records";
 import {createRecordArchive} from "../../shared/lib/storage/recordArchive";
+import {startNotificationHandlers} from "./startNotificationHandlers";
 
 const stored = () => createRecordArchive(AsyncStorage, async () => null);
 
@@ -14,7 +15,7 @@ test("Wished, a delivery and the periodic task work before any screen has loaded
   await archive.save(recordsOf(family({Eva: "1990-03-10", Jan: "03-12"})));
   const onBackgroundEvent = jest.spyOn(notifier, "onBackgroundEvent");
   const dismiss = jest.spyOn(notifier, "dismiss");
-  require("./register");
+  startNotificationHandlers();
   const [[handle]] = onBackgroundEvent.mock.calls;
   const [[, periodicTask]] = defineTask.mock.calls;
   const years = () => notifier.pending().map(({fireAt}) => new Date(fireAt).getUTCFullYear());

@@ -1,0 +1,42 @@
+import BellOff from "lucide-react-native/icons/bell-off";
+import {useTranslation} from "react-i18next";
+import Notice from "../../shared/components/Notice";
+import {byId} from "../../shared/domain/lookups";
+import {activeEvents} from "../../shared/domain/occurrences";
+import {formatDay} from "../../shared/i18n/format";
+import {celebrantOf} from "../../shared/i18n/phrases";
+import {showError} from "../../shared/lib/showError";
+import {useRecords} from "../../shared/stores/recordStore";
+import {notifier} from "../adapters/notifier";
+import {OVERVIEW} from "../lib/overviews";
+import {forgetHeldBack} from "../stores/reminderStore";
+
+const NAMED = 5;
+
+/** Names the reminders that the system withheld, the latest first, and leads to its setting. */
+export default function HeldBackNotice({heldBack}) {
+  const {t} = useTranslation();
+  const records = useRecords();
+  const lines = heldBack
+    .flatMap(({eventId, day}) => {
+      if (eventId === OVERVIEW.id) return {name: t("notification.channels.overview"), day};
+      const event = byId(activeEvents(records)).get(eventId);
+      return event ? {name: celebrantOf(event, records.people), day} : [];
+    })
+    .sort((a, b) => b.day - a.day)
+    .map(({name, day}) => `${name} · ${formatDay(day)}`);
+  if (lines.length === 0) return null;
+  const more = lines.length > NAMED && t("notification.more", {number: lines.length - NAMED});
+  return (
+    <Notice
+      icon={BellOff}
+      title={t("obstacles.heldBack.title")}
+      message={[...lines.slice(0, NAMED), more, t("obstacles.heldBack.message")]
+        .filter(Boolean)
+        .join("\n")}
+      actionLabel={t("obstacles.openSettings")}
+      onAction={() => notifier.openSettings("background").then(forgetHeldBack, showError)}
+      onDismiss={forgetHeldBack}
+    />
+  );
+}
