@@ -34,12 +34,12 @@ async function switchReminders(typeName) {
 
 async function editPerson(name) {
   await tap(new RegExp(`^${name}`));
-  await tap("Edit");
+  await tap("Edit person");
 }
 
 async function deletePerson(name) {
   await tap(new RegExp(`^${name}`));
-  await tap(/^Delete/);
+  await tap("Delete person");
   await tap("Delete");
 }
 
@@ -50,7 +50,7 @@ test("switching birthday reminders off, a death and a deletion on the day all le
   await expectStreak(2, 2);
 
   await editPerson("Eva");
-  await tap(/has died/i, "switch");
+  await tap("Has died", "switch");
   await tap("Save");
   await tap("Back");
   await deletePerson("Jan");

@@ -30,9 +30,11 @@ const leadFields = {
     z.transform((chosen) => LEAD_DAYS.filter((lead) => chosen.includes(lead))),
   ),
 };
+// A phone's stored sync fingerprint depends on the order of every schema's fields.
 const ruleFields = {
-  ...leadFields,
+  enabled: leadFields.enabled,
   timeOfDay,
+  leadDays: leadFields.leadDays,
   advanceTime: optional(timeOfDay),
   followUpTime: optional(timeOfDay),
 };

@@ -62,7 +62,6 @@ function settleOnTierChange(device, old) {
 export const loadRecords = () =>
   enqueue(async () => {
     try {
-      followLanguageSetting();
       const {records, isNew, recovered, ...findings} = await archive.load();
       if (isNew) records.settings = settingsSchema.parse(suggestRegion(getLocales()));
       saved = recovered ? null : records;

@@ -13,21 +13,17 @@ export default function AgeDetails({ages, people, today}) {
   const {t} = useTranslation();
   const openEvent = useOpenEvent();
 
-  const extremeRow = (label, {age, events}) => (
-    <Row
-      label={label}
-      detail={joinNames(
-        events.map((event) => nameOf(event, people)),
-        MOST_TWINS,
-      )}
-      value={
-        age > 0
-          ? t("years.count", {count: age})
-          : t("stats.months", {count: completedMonths(events[0], today)})
-      }
-      onPress={() => openEvent(events[0])}
-    />
-  );
+  function extremeRow(label, {age, events}) {
+    const names = joinNames(
+      events.map((event) => nameOf(event, people)),
+      MOST_TWINS,
+    );
+    const span =
+      age > 0
+        ? t("years.count", {count: age})
+        : t("stats.months", {count: completedMonths(events[0], today)});
+    return <Row label={label} detail={`${names} · ${span}`} onPress={() => openEvent(events[0])} />;
+  }
 
   return (
     <View>

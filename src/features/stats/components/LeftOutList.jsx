@@ -21,14 +21,13 @@ export default function LeftOutList({entries, people}) {
     event ? (
       <Row
         label={nameOf(event, people)}
-        detail={formatDate(event)}
-        value={t("stats.addYear")}
+        detail={`${formatDate(event)} · ${t("stats.addYear")}`}
         onPress={() => setEdited(event)}
       />
     ) : (
       <Row
         label={person.name}
-        value={t("stats.addBirthday")}
+        detail={t("stats.addBirthday")}
         onPress={() => navigation.navigate("PersonEdit", {personId: person.id})}
       />
     );

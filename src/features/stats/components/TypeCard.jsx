@@ -5,7 +5,6 @@ import Icon from "../../../shared/components/Icon";
 import Row from "../../../shared/components/Row";
 import TypeBadge from "../../../shared/components/TypeBadge";
 import Typography from "../../../shared/components/Typography";
-import {formatNumber} from "../../../shared/i18n/format";
 import {EVENT_STYLES} from "../../../shared/styles/eventStyles";
 import {textBasis} from "../../../shared/styles/textBasis";
 import {useTheme} from "../../../shared/styles/theme";
@@ -35,9 +34,14 @@ export default function TypeCard({byType, openList}) {
         {!open && (
           <View style={textBasis(10)} className="shrink grow">
             {byType.map(({type, share}) => (
-              <View key={type} className="flex-row items-center gap-1.5">
+              <View key={type} className="flex-row flex-wrap items-center justify-end gap-x-1.5">
                 <Icon as={EVENT_STYLES[type].icon} color={hues[EVENT_STYLES[type].hue]} size={16} />
-                <Typography variant="detail" tone="secondary" className="flex-1">
+                <Typography
+                  variant="detail"
+                  tone="secondary"
+                  style={textBasis(5.5)}
+                  className="shrink grow"
+                >
                   {t(`types.${type}`)}
                 </Typography>
                 <Typography variant="label">{sharePhrase(share)}</Typography>
@@ -53,7 +57,7 @@ export default function TypeCard({byType, openList}) {
               key={type}
               leading={<TypeBadge type={type} size={32} />}
               label={t(`types.${type}`)}
-              value={`${formatNumber(count)} · ${sharePhrase(share)}`}
+              detail={`${t("stats.events", {count})} · ${sharePhrase(share)}`}
               onPress={() => openList("type", type)}
             />
           ))}
