@@ -18,7 +18,7 @@ export async function loadFile(file, {country, encoding, now, today}) {
       reason: faultText(fault),
     }));
   const columns = sheets.flatMap((sheet) =>
-    sheet.columns.map(({header, role, order, guessed}) => ({header, role, order, guessed})),
+    sheet.columns.map(({header, role, orders}) => ({header, role, orders})),
   );
   return {records: {...empty, ...changes}, report: {...counts, failures, columns}};
 }

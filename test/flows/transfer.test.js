@@ -1,13 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import {act, screen, within} from "@testing-library/react-native";
-import {getDocumentAsync} from "expo-document-picker";
 import {Platform} from "react-native";
 import Share from "react-native-share";
 import {readPhoto, writePhoto} from "../../src/shared/lib/photos/photoFiles";
+import {pickFile} from "../../src/shared/lib/pickFile";
 import {putRecord, useRecords} from "../../src/shared/stores/recordStore";
 import {launch, openTab, relaunch, settle, tap} from "../support/app";
 import {addressBook} from "../support/fakeContacts";
-import {files} from "../support/fakeFileSystem";
+import {chooseFile, pickerCopies} from "../support/fakeDocumentPicker";
+import {disk, files} from "../support/fakeFileSystem";
 import {fileOf, fixture} from "../support/importing";
 import {family, ruleOf} from "../support/records";
 
@@ -31,12 +32,11 @@ async function openTransfer(data) {
   await tap("Import and export");
 }
 
-async function pick({name, bytes}) {
-  const uri = `file:///cache/DocumentPicker/${name}`;
-  files.set(uri, bytes);
-  getDocumentAsync.mockResolvedValueOnce({canceled: false, assets: [{name, uri}]});
+async function pick(file) {
+  chooseFile(file);
   await tap(/^From a file/);
   await settle();
+  expect(pickerCopies()).toEqual([]);
 }
 
 async function exportAs(format) {
@@ -92,15 +92,67 @@ test("the preview can flip the date order and change a column, and Cancel saves 
   expect(names()).toEqual([]);
 });
 
-test("a column that is not understood can be chosen by hand", async () => {
+test("a column of dates whose meaning is open is asked about before Import", async () => {
   await openTransfer();
   await pick(fileOf("Nom;Naissance\nEva;24/12/1990"));
-  expectText(/which columns hold the name and the date/);
+  expectText(/what column 2, “Naissance”, holds/);
   expect(screen.getByRole("button", {name: "Import"})).toBeDisabled();
   await tap(/^Naissance/);
   await tap("Birthday", "radio");
   await tap("Import");
   expect(useRecords.getState().events).toMatchObject([{year: 1990, month: 12, day: 24}]);
+});
+
+test("a spouse's birthday goes to the spouse, once the preview is told whose it is", async () => {
+  await openTransfer();
+  await pick(fileOf("Name,Birthday,Other half,Birthday\nJohn,25/3/1960,Mary,22/7/1962"));
+  await tap(/such as “22\/7\/1962”/);
+  await tap("Birthday", "radio");
+  expectText(/gives one person two birthdays/);
+  await tap(/^Other half/);
+  await tap("Another person’s name", "radio");
+  await tap("Import");
+  expectSummary("Added: 1", "Failed: 0");
+  const {people, events} = useRecords.getState();
+  expect(names()).toEqual(["John", "Mary"]);
+  expect(events.map(({personId}) => personId)).toEqual(people.map(({id}) => id));
+});
+
+test("a column that is asked about can be left out", async () => {
+  await openTransfer();
+  await pick(fileOf("Name,Birthday,Last seen\nEva,1990-03-10,2020-01-01"));
+  await tap(/^Last seen/);
+  await tap("Not imported", "radio");
+  await tap("Import");
+  expect(useRecords.getState().events).toMatchObject([{type: "birthday", year: 1990}]);
+});
+
+describe("the file picker", () => {
+  test("can be cancelled, and clears a copy that an earlier run left", async () => {
+    await openTransfer();
+    files.set("file:///cache/DocumentPicker/old.json", Buffer.from("{}"));
+    await pick(null);
+    expectText("From contacts");
+    expect(screen.queryByText("That didn’t work")).toBeNull();
+  });
+
+  test.each([
+    [/has room for a copy/, {...fixture("plain.csv"), diskFull: true}],
+    [/files of up to 20 MB/, fileOf(Buffer.alloc(20 * 1024 * 1024 + 1))],
+  ])("says %s, and works afterwards", async (message, file) => {
+    await openTransfer();
+    await pick(file);
+    expectText(message);
+    await tap("OK");
+    await pick(fixture("plain.csv"));
+    expectSummary("To add: 3");
+  });
+
+  test("opens once for a double tap", async () => {
+    chooseFile(fixture("plain.csv"));
+    const picked = await Promise.all([pickFile({maxBytes: 1000}), pickFile({maxBytes: 1000})]);
+    expect(picked).toMatchObject([{name: "plain.csv"}, null]);
+  });
 });
 
 test("a file that is not UTF-8 asks for its encoding", async () => {
@@ -156,6 +208,29 @@ describe("the app's own JSON", () => {
     expect(names()).toEqual([]);
   });
 
+  test("says when the disk has no room for its photos", async () => {
+    await pick(await exported());
+    const {free} = disk;
+    disk.free = 0;
+    await tap("Import");
+    disk.free = free;
+    expectText("There was no room to save this, so nothing was changed.");
+    expect(names()).toEqual([]);
+  });
+
+  test("brings its photos to people who came from the CSV", async () => {
+    await openTransfer(data);
+    const csv = await exportAs("CSV");
+    const json = await exported();
+    for (const file of [csv, json]) {
+      await pick(file);
+      await tap("Import");
+      await tap("OK");
+    }
+    expect(useRecords.getState().people).toMatchObject([{photoUri: "eva.jpg"}]);
+    expect(await readPhoto("eva.jpg")).toBe("AAAA");
+  });
+
   test("gets a clear error when it is cut off", async () => {
     const {name, bytes} = await exported();
     const before = useRecords.getState();
@@ -199,6 +274,28 @@ describe("contacts", () => {
       ["birthday", null, 2, 29],
       ["anniversary", null, 6, 20],
     ]);
+  });
+
+  test("cancelling the choice of more contacts keeps the preview", async () => {
+    Object.assign(addressBook, {access: "limited", contacts: [{fullName: "Eva", birthday: born}]});
+    await openTransfer();
+    await tap("From contacts");
+    await tap("Choose more contacts");
+    expectSummary("To add: 1");
+  });
+
+  test("with storage full, nobody is added, and the import can be tried again", async () => {
+    addressBook.contacts = [{fullName: "Eva", birthday: born}];
+    await openTransfer();
+    await tap("From contacts");
+    AsyncStorage.cutAfter(0);
+    await tap("Import");
+    expectText("There was no room to save this, so nothing was changed.");
+    expect(names()).toEqual([]);
+    AsyncStorage.cutAfter(Infinity);
+    await tap("OK");
+    await tap("Import");
+    expect(names()).toEqual(["Eva"]);
   });
 
   test("on Android, one odd contact does not stop the others", async () => {

@@ -1,6 +1,10 @@
 // Runs the importer without its screen.
 import {readFileSync} from "node:fs";
-import {createPlanner, guessSheets} from "../../src/features/transfer/lib/importer";
+import {
+  createPlanner,
+  guessSheets,
+  withColumnChange,
+} from "../../src/features/transfer/lib/importer";
 import {openFile} from "../../src/features/transfer/lib/openFile";
 import {isoTextOf} from "../../src/features/transfer/lib/dateText";
 import {dayOfIso} from "../../src/shared/domain/days";
@@ -16,10 +20,27 @@ export const fixture = (name) => ({
 
 export const fileOf = (content, name = "list.csv") => ({name, bytes: Buffer.from(content)});
 
-/** `dates` has a line such as "Eva birthday 1990-03-10" for each event in the resulting `records`. */
-export async function runImport(file, {into = recordsOf(), country = "GB", encoding} = {}) {
+/** A workbook from `{sheetName: rows}`. A sheet called "Hidden" is hidden. */
+export function workbook(sheets, date1904 = false) {
+  const {utils, write} = require("xlsx/dist/xlsx.mini.min");
+  const Sheets = Object.keys(sheets).map((name) => ({Hidden: Number(name === "Hidden")}));
+  const book = {...utils.book_new(), Workbook: {WBProps: {date1904}, Sheets}};
+  for (const [name, rows] of Object.entries(sheets)) {
+    utils.book_append_sheet(book, utils.aoa_to_sheet(rows), name);
+  }
+  return fileOf(write(book, {type: "array", bookType: "xlsx"}), "list.xlsx");
+}
+
+/**
+ * `dates` has a line such as "Eva birthday 1990-03-10" for each event in the resulting `records`.
+ * `answer` is the role that the user gives each column that is asked about.
+ */
+export async function runImport(file, {into = recordsOf(), country = "GB", encoding, answer} = {}) {
   const source = openFile(typeof file === "string" ? fileOf(file) : file, encoding);
-  const sheets = guessSheets(source, country);
+  let sheets = guessSheets(source, country);
+  for (const column of sheets.flatMap(({columns}) => columns)) {
+    if (answer && column.isOpen) sheets = withColumnChange(sheets, column, {role: answer}, country);
+  }
   const planFor = await createPlanner(source, sheets, {today: TODAY, now: TODAY * 86400000});
   const {changes, counts, outcomes} = planFor(into);
   const records = {...into, ...changes};

@@ -1,8 +1,9 @@
 import {getDocumentAsync} from "expo-document-picker";
+import {MEGABYTE} from "./fileSize";
 import {clearPickerCache, openPickedFile} from "./pickedFiles";
 import {UserError} from "./userError";
 
-export const MEGABYTE = 1024 * 1024;
+export {MEGABYTE};
 
 let isOpen = false;
 

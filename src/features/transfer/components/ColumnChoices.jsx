@@ -1,83 +1,45 @@
 import {useState} from "react";
 import {useTranslation} from "react-i18next";
 import Button from "../../../shared/components/Button";
-import ChipGroup from "../../../shared/components/ChipGroup";
-import ChoiceRow from "../../../shared/components/ChoiceRow";
-import Field from "../../../shared/components/Field";
 import RowGroup from "../../../shared/components/RowGroup";
-import {EVENT_TYPES} from "../../../shared/domain/eventTypes";
+import {ROLE_LABELS} from "../lib/columnLabels";
 import {DATE_ROLES} from "../lib/columns";
-import {ORDERS} from "../lib/dateText";
+import ColumnRow from "./ColumnRow";
+import DateOrderField from "./DateOrderField";
 
 const SHOWN_AT_FIRST = 6;
-// Columns with any other role, such as the keys in this app's own export, offer no choice.
-const ROLE_LABELS = new Map([
-  [null, "transfer.roles.ignored"],
-  ["name", "person.name"],
-  ["firstName", "transfer.roles.firstName"],
-  ["middleName", "transfer.roles.middleName"],
-  ["lastName", "transfer.roles.lastName"],
-  ...EVENT_TYPES.map((type) => [type, `types.${type}`]),
-  ["death", "transfer.roles.death"],
-  ["date", "event.date"],
-  ["type", "filter.type"],
-  ["title", "event.title"],
-  ["repeat", "event.repeat"],
-  ["day", "dateField.parts.day"],
-  ["month", "dateField.parts.month"],
-  ["year", "dateField.parts.year"],
-  ["nickname", "person.nickname"],
-  ["phone", "person.phone"],
-  ["group", "filter.group"],
-  ["labels", "person.labels"],
-  ["note", "person.note"],
-  ["deceased", "person.deceased"],
-  ["reminder", "event.ownRule"],
-]);
 
-export default function ColumnChoices({sheet: {table, columns}, onChange}) {
+/** A table's date orders and columns. `place` tells the table from the file's others. */
+export default function ColumnChoices({columns, place, onChange}) {
   const {t} = useTranslation();
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
-  const roles = [...ROLE_LABELS].map(([value, key]) => ({value, label: t(key)}));
-  const orders = ORDERS.map((value) => ({value, label: t(`transfer.orders.${value}`)}));
-  const nameOf = ({header, index}) => header || t("transfer.column", {number: index + 1});
-  const open = columns.filter(({role}) => ROLE_LABELS.has(role));
-  const ordered = columns.filter(({role, order}) => order && DATE_ROLES.has(role));
+  const settled = columns.filter(({role, isOpen}) => ROLE_LABELS.has(role) && !isOpen);
+  const dated = columns.filter(({role, orders}) => orders && DATE_ROLES.has(role));
+  if (settled.length === 0) return null;
 
   return (
     <>
-      {ordered.map((column) => {
-        const label = t("transfer.order", {column: nameOf(column)});
-        return (
-          <Field
-            key={column.index}
-            label={label}
-            hint={column.guessed && t("transfer.orderGuessed")}
-          >
-            <ChipGroup
-              label={label}
-              options={orders}
-              value={column.order}
-              onChange={(order) => onChange(column, {order})}
+      {dated
+        .slice(0, limit)
+        .flatMap((column) =>
+          Object.keys(column.orders).map((spelling) => (
+            <DateOrderField
+              key={`${column.index} ${spelling}`}
+              column={column}
+              spelling={spelling}
+              onChange={onChange}
             />
-          </Field>
-        );
-      })}
-      <RowGroup title={[t("transfer.columns"), table.name].filter(Boolean).join(" · ")}>
-        {open.slice(0, limit).map((column) => (
-          <ChoiceRow
-            key={column.index}
-            label={nameOf(column)}
-            options={roles}
-            value={column.role}
-            onChange={(role) => onChange(column, {role})}
-          />
+          )),
+        )}
+      <RowGroup title={[t("transfer.columns"), place].filter(Boolean).join(" · ")}>
+        {settled.slice(0, limit).map((column) => (
+          <ColumnRow key={column.index} column={column} onChange={onChange} />
         ))}
-        {open.length > limit && (
+        {settled.length > limit && (
           <Button
             compact
             kind="quiet"
-            label={t("common.showMore", {number: open.length - limit})}
+            label={t("common.showMore", {number: settled.length - limit})}
             onPress={() => setLimit(Infinity)}
           />
         )}

@@ -1,13 +1,17 @@
 import {useTranslation} from "react-i18next";
 import Notice from "../../../shared/components/Notice";
+import RowGroup from "../../../shared/components/RowGroup";
 import Typography from "../../../shared/components/Typography";
+import {placeText} from "../lib/importer";
 import ColumnChoices from "./ColumnChoices";
+import ColumnRow from "./ColumnRow";
 import EncodingRow from "./EncodingRow";
 
 /** What the preview took the source to be, open to change. */
 export default function ImportChoices({importing}) {
   const {t} = useTranslation();
-  const {source, sheets, file, encoding, access, refusal} = importing;
+  const {source, sheets, file, encoding, access, refusal, changeColumn} = importing;
+  const asked = sheets.flatMap(({columns}) => columns).find(({isOpen}) => isOpen);
   return (
     <>
       {refusal ? (
@@ -16,6 +20,11 @@ export default function ImportChoices({importing}) {
         <Typography variant="detail" tone="secondary">
           {t("transfer.previewHint")}
         </Typography>
+      )}
+      {asked && (
+        <RowGroup>
+          <ColumnRow column={asked} onChange={changeColumn} />
+        </RowGroup>
       )}
       {access === "limited" && (
         <Notice
@@ -30,11 +39,12 @@ export default function ImportChoices({importing}) {
       )}
       {encoding && <EncodingRow value={encoding} onChange={importing.chooseEncoding} />}
       {file &&
-        sheets.map((sheet, index) => (
+        sheets.map(({table, columns}, index) => (
           <ColumnChoices
             key={index}
-            sheet={sheet}
-            onChange={(column, changes) => importing.changeColumn(sheet, column, changes)}
+            columns={columns}
+            place={sheets.length > 1 && placeText({sheet: table.name, row: table.rows[0].number})}
+            onChange={changeColumn}
           />
         ))}
     </>

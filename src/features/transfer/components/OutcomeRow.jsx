@@ -6,7 +6,7 @@ import Icon from "../../../shared/components/Icon";
 import Row from "../../../shared/components/Row";
 import TypeBadge from "../../../shared/components/TypeBadge";
 import {formatDate} from "../../../shared/i18n/format";
-import {faultText} from "../lib/importer";
+import {faultText, placeText} from "../lib/importer";
 
 /** A row as it was understood. Its months are spelled out, so a wrong date order shows. */
 export default function OutcomeRow({entry: {place, person, events, fault}}) {
@@ -18,8 +18,7 @@ export default function OutcomeRow({entry: {place, person, events, fault}}) {
     </View>
   );
   if (fault) {
-    const parts = [place.sheet, t("transfer.row", {number: place.row}), name];
-    const label = parts.filter(Boolean).join(" · ");
+    const label = [placeText(place), name].filter(Boolean).join(" · ");
     return <Row leading={badge(CircleAlert, "danger")} label={label} detail={faultText(fault)} />;
   }
   const first = events[0]?.fields;

@@ -1,13 +1,13 @@
 import {useState} from "react";
+import {errorText} from "../../../shared/i18n/errorText";
 import {currentDay} from "../../../shared/lib/clock";
 import {pickFile} from "../../../shared/lib/pickFile";
 import {showError} from "../../../shared/lib/showError";
 import {UserError} from "../../../shared/lib/userError";
 import {useRecords} from "../../../shared/stores/recordStore";
-import {withOrders} from "../lib/columns";
 import {contactsSource} from "../lib/contactsSource";
 import {readContacts, shareMoreContacts} from "../lib/device/contacts";
-import {createPlanner, guessSheets} from "../lib/importer";
+import {createPlanner, guessSheets, withColumnChange} from "../lib/importer";
 import {MAX_BYTES} from "../lib/limits";
 import {NOT_UTF8, openFile} from "../lib/openFile";
 import {saveImport} from "../stores/transferActions";
@@ -31,7 +31,7 @@ export function useImport(run) {
       setState({...next, planFor, plan: planFor(useRecords.getState())});
     } catch (error) {
       if (!(error instanceof UserError)) throw error;
-      setState({...next, refusal: error.message});
+      setState({...next, refusal: errorText(error)});
     }
   }
 
@@ -42,7 +42,7 @@ export function useImport(run) {
         await preview({source, file, encoding}, onProgress);
       } catch (error) {
         if (error.key !== NOT_UTF8) throw error;
-        setState({...START, undecoded: error.message, file});
+        setState({...START, undecoded: errorText(error), file});
       }
     });
 
@@ -53,10 +53,8 @@ export function useImport(run) {
       else await preview({source: contactsSource(contacts), access}, onProgress);
     });
 
-  function changeColumn(sheet, column, changes) {
-    const columns = sheet.columns.map((one) => (one === column ? {...one, ...changes} : one));
-    const changed = {...sheet, columns: withOrders(sheet.table, columns, currentCountry())};
-    const sheets = state.sheets.map((one) => (one === sheet ? changed : one));
+  function changeColumn(column, changes) {
+    const sheets = withColumnChange(state.sheets, column, changes, currentCountry());
     return run((onProgress) => preview({...state, sheets}, onProgress));
   }
 

@@ -1,11 +1,12 @@
 // The phone's contacts as a table, so that they go the way of a file's rows.
 import {isoTextOf} from "./dateText";
+import {createLineReader} from "./lines";
 import {sourceOf} from "./openFile";
-import {lineOf} from "./table";
+import {tableOf} from "./tables";
 import {typeOfWord} from "./words/typeWords";
 
 // iOS can give a huge number for a missing year.
-const textOf = (date) =>
+const dateCell = (date) =>
   date ? isoTextOf({...date, year: date.year < 3000 ? date.year : null}) : "";
 
 function cellsOf({fullName, nickname, phones, birthday, dates}) {
@@ -17,23 +18,27 @@ function cellsOf({fullName, nickname, phones, birthday, dates}) {
     fullName,
     nickname,
     phone?.number,
-    textOf(birthday ?? born?.date),
-    ...dated.filter((one) => one !== born).flatMap(({label, date}) => [label, textOf(date)]),
+    dateCell(birthday ?? born?.date),
+    ...dated.filter((one) => one !== born).flatMap(({label, date}) => [label, dateCell(date)]),
   ];
 }
 
-const FIXED_HEADER = ["Name", "Nickname", "Phone", "Birthday"];
+const FIXED_ROLES = ["name", "nickname", "phone", "birthday"];
 
 /** Gives the source, with `undated`: how many contacts were left out for having no date. */
 export function contactsSource(contacts) {
+  const readLine = createLineReader();
   const rows = [];
   contacts.forEach((contact, index) => {
-    const line = lineOf(index + 1, cellsOf(contact)) ?? {number: index + 1, cells: []};
-    if (contact.unreadable) rows.push({...line, fault: "unreadableContact"});
-    else if (line.cells.length >= FIXED_HEADER.length) rows.push(line);
+    const cells = cellsOf(contact);
+    const isDated = cells.slice(FIXED_ROLES.indexOf("birthday")).some(Boolean);
+    if (!isDated && !contact.unreadable) return;
+    const line = readLine(index + 1, cells) ?? {number: index + 1, cells: []};
+    rows.push(contact.unreadable ? {...line, fault: "unreadableContact"} : line);
   });
-  const header = [...FIXED_HEADER];
-  for (const {cells} of rows) while (header.length < cells.length) header.push("Event", "Date");
-  const tables = rows.length > 0 ? sourceOf([{header, rows}]).tables : [];
+  const roles = [...FIXED_ROLES];
+  for (const {cells} of rows) while (roles.length < cells.length) roles.push("type", "date");
+  const header = roles.map((role) => role[0].toUpperCase() + role.slice(1));
+  const tables = rows.length > 0 ? sourceOf([tableOf({header, rows, roles})]).tables : [];
   return {tables, undated: contacts.length - rows.length};
 }

@@ -1,21 +1,21 @@
 // Dates as people write them. `scanDate` finds the numbers, and `dateFrom` gives them their meaning.
 import {dayOf, isRealDate, partsOf, yearOf} from "../../../shared/domain/days";
+import {TRAITS} from "../../../shared/domain/eventTypes";
 import {fold} from "../../../shared/domain/text";
 import {FILLER_WORDS, monthOfWord} from "./words/dateWords";
 
 export const ORDERS = ["dmy", "mdy", "ymd"];
 
 const LONGEST = 80;
+// A number beside something that is no digit, or a date packed into one number.
+const TWO_PARTS = /\d\D|\D\d|\d{8}/;
 const ISO = /^(?:(\d{4})|-)-(\d\d)-(\d\d)$/;
 // Outlook writes 0/0/00 or 1/1/4501 for "none".
-const NONE = /^(?:[\s0./?–—-]*|n\/?a|null|none|unknown|0?1[./]0?1[./]4501)$/i;
+const NONE = /^(?:[\s0./?–—-]*|n\/?a|null|none|unknown|tb[acd]|0?1[./]0?1[./]4501)$/i;
 const TIME = /(?:t|,? (?:at )?)\d{1,2}:\d\d.*$/;
 // Programs write midnight in Europe as the evening before in UTC.
 const EUROPEAN_MIDNIGHT = /^(\d{4})-(\d\d)-(\d\d)t2[0-3]:00:00(?:\.0+)?z$/;
-const BORN = new Set(["birthday", "pet"]);
-const ALWAYS_PAST = new Set([...BORN, "memorial"]);
 const PLACEHOLDER_YEARS = new Set([1604, 1900]);
-const YEARS_AHEAD = {anniversary: 2, work: 2, other: 40};
 
 export const meansNoDate = (text) => NONE.test(text);
 
@@ -47,9 +47,9 @@ function scanNumbers(numbers, text) {
  * is no date. `mark` is the sign between the numbers.
  */
 export function scanDate(written) {
+  if (!written || written.length > LONGEST || !TWO_PARTS.test(written)) return null;
   const iso = ISO.exec(written);
   if (iso) return {year: iso[1], month: iso[2], day: iso[3], mark: iso[1] && "-"};
-  if (written.length > LONGEST) return null;
 
   const folded = fold(written).replace(/'/g, "");
   const evening = EUROPEAN_MIDNIGHT.exec(folded)?.slice(1).map(Number);
@@ -89,15 +89,15 @@ export function fitsOrder(scan, order) {
 }
 
 function fullYear(digits, {month, day}, type, today) {
+  const {yearsAhead, counts} = TRAITS[type];
   if (digits.length === 2) {
     const year = 2000 + Number(digits);
-    const tooLate = ALWAYS_PAST.has(type)
-      ? dayOf(year, month, day) > today
-      : year > yearOf(today) + YEARS_AHEAD[type];
+    const tooLate =
+      yearsAhead === 0 ? dayOf(year, month, day) > today : year > yearOf(today) + yearsAhead;
     return tooLate ? year - 100 : year;
   }
   const year = Number(digits);
-  return year <= (BORN.has(type) ? 1900 : 999) || PLACEHOLDER_YEARS.has(year) ? null : year;
+  return year <= (counts === "age" ? 1900 : 999) || PLACEHOLDER_YEARS.has(year) ? null : year;
 }
 
 /** The date with its year as written, for a row that this app exported. */
@@ -114,10 +114,10 @@ export function dateFrom(scan, {order, type, today, spareYear, yearless}) {
     return {error: ORDERS.some((other) => fitsOrder(scan, other)) ? "otherOrder" : "noSuchDate"};
   }
   const digits = parts.year ?? spareYear;
-  if (!digits || yearless || type === "nameday") return {date};
+  if (!digits || yearless || TRAITS[type].fromCalendar) return {date};
   if (!/^(\d\d|[0-2]\d{3})$/.test(digits)) return {error: "noSuchDate"};
   date.year = fullYear(digits, date, type, today);
   if (!isRealDate(date)) return {error: "noSuchDate"};
   const isAhead = date.year !== null && dayOf(date.year, date.month, date.day) > today;
-  return isAhead && ALWAYS_PAST.has(type) ? {error: "future"} : {date};
+  return isAhead && TRAITS[type].yearsAhead === 0 ? {error: "future"} : {date};
 }

@@ -2,23 +2,37 @@
 import {rememberLast} from "../../../shared/domain/remember";
 import {t} from "../../../shared/i18n/i18n";
 import {guessColumns} from "./columns";
+import {withOrders} from "./dateOrder";
 import {planImport} from "./planImport";
 import {planMerge} from "./planMerge";
 import {readEntries} from "./readEntries";
 
 /** Each table of the source with the columns that it seems to have. */
 export const guessSheets = ({tables = []}, country) =>
-  tables.map((table) => ({table, columns: guessColumns(table, country)}));
+  withOrders(
+    tables.map((table) => ({table, columns: guessColumns(table)})),
+    country,
+  );
+
+/** The sheets with the user's `changes` to one column, which is then no longer open. */
+export function withColumnChange(sheets, column, changes, country) {
+  const change = (one) => (one === column ? {...one, ...changes, isOpen: false} : one);
+  const changed = sheets.map(({table, columns}) => ({table, columns: columns.map(change)}));
+  return withOrders(changed, country);
+}
 
 /**
  * Resolves to a function from the app's records to the plan. The preview and the save both call it,
- * so a change made between the two is not lost.
+ * so a change made between the two is not lost. A save after midnight also gives it the new day.
  */
 export async function createPlanner({dataFile}, sheets, {today, now, onProgress}) {
-  if (dataFile)
-    return rememberLast((records) => planMerge(records, dataFile.records, {today, now}));
-  const entries = await readEntries(sheets, {today, onProgress});
-  return rememberLast((records) => planImport(records, entries, {today, now}));
+  const content = dataFile?.records ?? (await readEntries(sheets, {today, onProgress}));
+  const plan = dataFile ? planMerge : planImport;
+  const planOn = rememberLast((records, day) => plan(records, content, {today: day, now}));
+  return (records, day = today) => planOn(records, day);
 }
 
 export const faultText = ({reason, values}) => t(`transfer.failures.${reason}`, values);
+
+export const placeText = ({sheet, row}) =>
+  [sheet, t("transfer.row", {number: row})].filter(Boolean).join(" · ");

@@ -1,20 +1,12 @@
-import {fileOf, fixture, runImport} from "../../../../test/support/importing";
+import {fileOf, fixture, runImport, TODAY, workbook} from "../../../../test/support/importing";
 import {family, recordsOf} from "../../../../test/support/records";
 import {MAX_PEOPLE} from "../../../shared/domain/constants";
-
-const XLSX = require("xlsx/dist/xlsx.mini.min");
+import {upcomingOccurrences} from "../../../shared/domain/occurrences";
+import {nameOf} from "../../../shared/i18n/phrases";
 
 const EVA = ["Eva Malá birthday 1990-03-10"];
 const datesOf = async (...given) => (await runImport(...given)).dates;
 const refusalOf = (...given) => runImport(...given).catch((error) => error.key);
-
-function workbook(sheets, date1904 = false) {
-  const book = {...XLSX.utils.book_new(), Workbook: {WBProps: {date1904}}};
-  for (const [name, rows] of Object.entries(sheets)) {
-    XLSX.utils.book_append_sheet(book, XLSX.utils.aoa_to_sheet(rows), name);
-  }
-  return fileOf(XLSX.write(book, {type: "array", bookType: "xlsx"}), "list.xlsx");
-}
 
 describe("files that other apps get wrong", () => {
   test("Czech Excel", async () => {
@@ -56,6 +48,81 @@ describe("files that other apps get wrong", () => {
         "Kim Park birthday 1979-11-23",
       ],
       failures: ["4 noDate"],
+    });
+  });
+
+  test("a plain list", async () => {
+    expect(await runImport(fixture("plain.csv"))).toMatchObject({
+      counts: {added: 3, skipped: 1, failed: 1},
+      failures: ["5 noDate"],
+    });
+  });
+
+  const ROES = ["Anna Roe birthday 1990-03-10", "Bob Roe birthday 1985-12-24"];
+  const WITH_PARENTS = [...ROES, "Mum and Dad anniversary 1980-06-20"];
+  const WITH_WEDDING = [ROES[0], "Anna Roe anniversary 2015-06-20", ROES[1]];
+
+  test.each([
+    ["two-tables.csv", "US", 3, WITH_PARENTS],
+    ["titled-blocks.csv", "US", 3, WITH_PARENTS],
+    ["spouse.csv", "US", 1, ["John Hale birthday 1960-03-10", "Mary Hale birthday 1962-07-22"]],
+    ["birthdate.csv", "US", 2, WITH_WEDDING],
+    ["office.csv", "GB", 1, ["Ava Hughes birthday 1984-04-19", "Ava Hughes work 2017-09-21"]],
+    [
+      "dots-and-slashes.csv",
+      "US",
+      2,
+      ["Anna Roe birthday 1985-03-25", "Helga Lenz birthday 1940-03-10"],
+    ],
+    ["death-rows.csv", "US", 2, ["Joe Hale birthday 1930-03-10", "Joe Hale memorial 2010-11-22"]],
+    ["type-is-a-relation.csv", "US", 2, ROES],
+    ["name-to-date.json", "GB", 2, ["Tamsin birthday 1971-04-23", "Owain birthday 1969-03-17"]],
+  ])("%s", async (name, country, added, dates) => {
+    expect(await runImport(fixture(name), {country})).toMatchObject({
+      counts: {added, skipped: 0, failed: 0},
+      dates,
+    });
+  });
+
+  test("a second sheet headed Birthdate", async () => {
+    const rows = `${fixture("birthdate.csv").bytes}`
+      .trim()
+      .split(/\r?\n/)
+      .map((row) => row.split(","));
+    const file = workbook({
+      A: [
+        ["Name", "Birthday"],
+        ["Eva Malá", "1990-03-10"],
+      ],
+      B: rows,
+    });
+    expect(await datesOf(file, {country: "US"})).toEqual([...EVA, ...WITH_WEDDING]);
+  });
+
+  test("a department is a group, and a relation is a label", async () => {
+    const {people, groups} = (await runImport(fixture("office.csv"))).records;
+    expect(groups).toMatchObject([{id: people[0].groupId, name: "Finance"}]);
+    const {records} = await runImport(fixture("type-is-a-relation.csv"));
+    expect(records.people.map(({labels}) => labels)).toEqual([["Family"], ["Friend"]]);
+  });
+
+  test.each([
+    ["death-rows.csv", [true], ["Joe Hale memorial"]],
+    ["born-died.csv", [true, true, true, false], ["Anna Roe birthday", "Joe Hale memorial"]],
+  ])("in %s, those who died get no countdown", async (name, deceased, upcoming) => {
+    const {records, failures} = await runImport(fixture(name), {country: "US"});
+    expect(failures).toEqual([]);
+    expect(records.people.map((person) => person.deceased)).toEqual(deceased);
+    const shown = upcomingOccurrences(records, TODAY);
+    expect(shown.map(({event}) => `${nameOf(event, records.people)} ${event.type}`)).toEqual(
+      upcoming,
+    );
+  });
+
+  test.each(["?", "", "unknown", "1990"])("a headerless first row dated %j fails", async (date) => {
+    expect(await runImport(`Bob Roe,${date}\nEva Malá,1990-03-10`)).toMatchObject({
+      counts: {added: 1, skipped: 0, failed: 1},
+      dates: EVA,
     });
   });
 
@@ -114,6 +181,14 @@ test.each([
 
 test.each([
   [[{name: "Eva Malá", birthday: {year: 1990, month: 3, day: 10}}]],
+  [{birthdays: {"Eva Malá": "10.3.1990"}}],
+  [{"Eva Malá": {birthday: "1990-03-10", createdAt: "2020-01-01T10:00:00Z"}}],
+  [
+    [
+      ["Name", "Born"],
+      ["Eva Malá", "1990-03-10"],
+    ],
+  ],
   [{contacts: [{name: "Eva Malá", events: [{type: "birthday", date: "1990-03-10"}]}]}],
 ])("reads the JSON %j", async (value) => {
   expect(await datesOf(fileOf(JSON.stringify(value), "list.json"))).toEqual(EVA);
@@ -199,6 +274,29 @@ test("a date of death stops that person's celebrations, and not a namesake's", a
   expect(records.people.map(({deceased}) => deceased)).toEqual([true, false]);
 });
 
+test.each([
+  ["the death first", "Joe,Death,2010-11-22\nJoe,Birthday,1930-03-10", [true]],
+  ["only its year", "Joe,Birthday,1930-03-10\nJoe,Death,2010", [true]],
+  ["a namesake born later", "Joe,Birthday,2015-03-10\nJoe,Death,2010-11-22", [null, true]],
+  [
+    "two namesakes",
+    "Joe,Birthday,1930-03-10\nJoe,Birthday,1990-04-01\nJoe,Death,2010-11-22",
+    [null, null, true],
+  ],
+])("a death in a row of its own, with %s", async (_, rows, deceased) => {
+  const {records} = await runImport(`Name,Event,Date\n${rows}`);
+  expect(records.people.map((person) => person.deceased)).toEqual(deceased);
+});
+
+test("a saved person is marked as having died only by a file that has their birthday", async () => {
+  const hasDied = async (file) => {
+    const into = recordsOf(family({"Joe Hale": "1930-03-10"}));
+    return Boolean((await runImport(file, {into, country: "US"})).records.people[0].deceased);
+  };
+  expect(await hasDied(fixture("death-rows.csv"))).toBe(true);
+  expect(await hasDied("Name,Died\nJoe Hale,11/22/2010")).toBe(false);
+});
+
 const listOf = (count) =>
   `Name,Date\n${Array.from({length: count}, (_, n) => `P${n},1990-03-10`).join("\n")}`;
 
@@ -208,7 +306,8 @@ test.each([
   ["errors.tooManyPeople", () => listOf(MAX_PEOPLE + 1)],
   ["transfer.refusals.openQuote", () => 'Name,Date\n"Eva,1990-03-10\nJan,1985-11-30'],
   ["transfer.refusals.empty", () => "Name,Date\n"],
-  ["transfer.refusals.noColumns", () => "Name,Last seen\nEva,2020-01-01"],
+  ["transfer.refusals.noColumns", () => "Name,Town\nEva,Brno"],
+  ["transfer.refusals.tooManyColumns", () => `Name,Date\nEva${",".repeat(500)}x`],
   ["transfer.refusals.unsupported", () => fileOf("Name,Date", "list.xls")],
   ["errors.damagedFile", () => fileOf(workbook({A: [["Name"]]}).bytes.subarray(0, 900), "a.xlsx")],
 ])("refuses with %s", async (key, file) => expect(await refusalOf(file())).toBe(key));

@@ -1,22 +1,30 @@
+import {MEGABYTE} from "../../../shared/lib/fileSize";
 import {UserError} from "../../../shared/lib/userError";
 
-const MEGABYTE = 1024 * 1024;
 export const MAX_BYTES = 20 * MEGABYTE;
+export const MAX_UNPACKED_BYTES = 4 * MAX_BYTES;
 export const MAX_ROWS = 20000;
-const MAX_COLUMNS = 500;
-/** The header, and any title above it, lie within this many filled rows. */
-export const HEAD_ROWS = 30;
+export const MAX_COLUMNS = 500;
+export const MAX_TABLES = 200;
+export const MAX_CELLS = 1000000;
 
-export function assertSize(bytes, limit = MAX_BYTES) {
-  if (bytes > limit) throw new UserError("pickFile.tooLarge", {limit: MAX_BYTES / MEGABYTE});
+const REFUSALS = {
+  bytes: ["pickFile.tooLarge", MAX_BYTES / MEGABYTE],
+  rows: ["transfer.refusals.tooManyRows", MAX_ROWS],
+  columns: ["transfer.refusals.tooManyColumns", MAX_COLUMNS],
+  content: ["transfer.refusals.tooMuchContent"],
+};
+
+/** Refuses the file when it has more "bytes", "rows", "columns" or other "content" than `most`. */
+export function assertAtMost(what, count, most) {
+  const [key, limit] = REFUSALS[what];
+  if (count > most) throw new UserError(key, {limit});
 }
 
-export function assertRowCount(count) {
-  if (count > MAX_ROWS) throw new UserError("transfer.refusals.tooManyRows", {limit: MAX_ROWS});
-}
-
-export function assertColumnCount(count) {
-  if (count > MAX_COLUMNS) {
-    throw new UserError("transfer.refusals.tooManyColumns", {limit: MAX_COLUMNS});
-  }
+/** Counts a pattern's matches without collecting them, and stops once there are more than `most`. */
+export function countMatches(text, pattern, most) {
+  const search = new RegExp(pattern, "g");
+  let count = 0;
+  while (count <= most && search.test(text)) count++;
+  return count;
 }

@@ -1,34 +1,32 @@
 // Works out the import of this app's own data file. Where both hold a record, the app's stays.
 import {byId} from "../../../shared/domain/lookups";
 import {COLLECTIONS} from "../../../shared/domain/records";
+import {importedStreakDays} from "../../../shared/domain/streakDays";
 import {personEventPairs} from "./exportRows";
-import {createLedger} from "./ledger";
+import {createRecordIndex} from "./recordIndex";
 import {planImport} from "./planImport";
 
 const OTHER_COLLECTIONS = Object.keys(COLLECTIONS).filter(
   (name) => !["people", "events", "groups"].includes(name),
 );
-const wishKey = ({eventId, occurrenceYear}) => `${eventId} ${occurrenceYear}`;
+const wishKey = ({eventId, date}) => `${eventId} ${date}`;
 
 function entriesOf(file) {
   const groups = byId(file.groups);
-  return personEventPairs(file).map(({person, event}, index) => ({
-    place: {sheet: "", row: index + 1},
-    person: person ? {id: person.id, fields: person, group: groups.get(person.groupId)} : null,
+  return personEventPairs(file).map(({person, event}, at) => ({
+    place: {sheet: "", row: at + 1},
+    person: person
+      ? {id: person.id, fields: person, isRecord: true, group: groups.get(person.groupId)}
+      : null,
     events: event ? [{id: event.id, fields: event}] : [],
   }));
 }
 
 /** As `planImport`, with `extras`: how many records besides people and events are new. */
 export function planMerge(records, file, moment) {
-  const ledger = createLedger(records);
-  file.groups.forEach(ledger.groupIdFor);
-  // The file's past days would be missed days in a streak that is running here.
-  const events =
-    records.wishLogs.length > 0
-      ? file.events.map((event) => ({...event, trackedSince: null}))
-      : file.events;
-  const plan = planImport(records, entriesOf({...file, events}), moment, ledger);
+  const index = createRecordIndex(records);
+  file.groups.forEach(index.groupIdFor);
+  const plan = planImport(records, entriesOf(file), moment, index);
 
   const moved = (record, field, ids) =>
     ids.has(record[field]) ? {...record, [field]: ids.get(record[field])} : record;
@@ -43,7 +41,8 @@ export function planMerge(records, file, moment) {
       .filter((log) => !wished.has(wishKey(log))),
   };
 
-  const changes = {...plan.changes};
+  const streakDays = importedStreakDays(records, file, {today: moment.today, tier: "pro"});
+  const changes = {...plan.changes, streakDays};
   let extras = changes.groups.length - records.groups.length;
   for (const name of OTHER_COLLECTIONS) {
     const {keyOf} = COLLECTIONS[name];
@@ -51,6 +50,12 @@ export function planMerge(records, file, moment) {
     const missing = incoming[name].filter((record) => !present.has(keyOf(record)));
     changes[name] = records[name].concat(missing);
     extras += missing.length;
+  }
+  // The people of a muted group may be heard of only in the overview.
+  const {weeklyOverview} = file.settings;
+  if (weeklyOverview && !records.settings.weeklyOverview) {
+    changes.settings = {...records.settings, weeklyOverview};
+    extras++;
   }
   return {...plan, changes, extras};
 }

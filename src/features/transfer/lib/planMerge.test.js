@@ -1,20 +1,27 @@
+import {fileOf, runImport} from "../../../../test/support/importing";
 import {family, recordsOf} from "../../../../test/support/records";
-import {dayOfIso} from "../../../shared/domain/days";
-import {planMerge} from "./planMerge";
+import {writeDataFile} from "../../../shared/domain/dataFile";
 
-test("a data file keeps its tracking dates, unless they could break a streak that is running", () => {
-  const {people, events} = family({Jan: "03-02"});
-  const file = recordsOf({people, events: [{...events[0], trackedSince: "2026-01-01"}]});
-  const moment = {today: dayOfIso("2027-03-05"), now: Date.parse("2027-03-05T08:00:00Z")};
-  const sinceIn = (data) =>
-    planMerge(recordsOf(data), file, moment).changes.events.at(-1).trackedSince;
-  const wish = {
-    id: "w",
-    eventId: "Eva birthday",
-    occurrenceYear: 2027,
-    wishedAt: "2027-03-01T10:00:00Z",
-    onTime: true,
-  };
-  expect(sinceIn({})).toBe("2026-01-01");
-  expect(sinceIn({...family({Eva: "03-01"}), wishLogs: [wish]})).toBe("2027-03-05");
+const pastOf = (date, wished, missed) => [
+  {date, wished, missed},
+  {date: "2027-03-04", wished: 0, missed: 0},
+];
+
+const {people, events} = family({Jan: "03-02"});
+const theirs = recordsOf({
+  people,
+  events: [{...events[0], trackedSince: "2026-01-01"}],
+  streakDays: pastOf("2027-03-02", 0, 1),
+});
+const file = fileOf(writeDataFile(theirs), "backup.json");
+
+test("a data file changes no settled day, and its celebrations count from today", async () => {
+  const into = recordsOf({...family({Eva: "03-01"}), streakDays: pastOf("2027-03-01", 1, 0)});
+  const {records} = await runImport(file, {into});
+  expect(records.streakDays).toEqual(into.streakDays);
+  expect(records.events.at(-1).trackedSince).toBe("2027-03-05");
+});
+
+test("an app that has counted nothing takes the file's streak", async () => {
+  expect((await runImport(file)).records.streakDays).toEqual(theirs.streakDays);
 });

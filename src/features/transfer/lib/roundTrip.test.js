@@ -40,6 +40,8 @@ const event = fc
         enabled: fc.boolean(),
         timeOfDay: fc.constant("18:30"),
         leadDays: fc.subarray(LEAD_DAYS),
+        advanceTime: fc.constantFrom(undefined, "17:00"),
+        followUpTime: fc.constantFrom(undefined, "21:00"),
       }),
     ),
   })
@@ -93,10 +95,48 @@ test.each(["json", "csv", "xlsx"])("any records come back from %s, and only once
     fc.asyncProperty(anyRecords, async (records) => {
       const file = exported(format, records);
       expect(essence((await runImport(file)).records)).toEqual(essence(records));
-      expect((await runImport(file, {into: records})).records).toEqual(records);
+      expect((await runImport(file, {into: records})).records).toEqual({
+        ...records,
+        streakDays: expect.any(Array),
+      });
     }),
     {seed: 7, numRuns: format === "xlsx" ? 25 : 80},
   ),
+);
+
+test("an own rule without the later fields, as format 1 exported it, still imports", async () => {
+  const {records} = await runImport(
+    "Name,Date,Own reminder\nEva,--03-10,on 18:30 0 7\nJan,--03-11,off 09:00",
+  );
+  expect(records.events.map((one) => one.reminderOverride)).toEqual([
+    {eventType: "birthday", enabled: true, timeOfDay: "18:30", leadDays: [0, 7]},
+    {eventType: "birthday", enabled: false, timeOfDay: "09:00", leadDays: []},
+  ]);
+});
+
+test.each(["csv", "xlsx"])(
+  "JSON after %s fills in photos and groups' rules, once",
+  async (format) => {
+    const reminder = {enabled: true, leadDays: [0, 7]};
+    const weeklyOverview = {weekday: 1, timeOfDay: "08:00"};
+    const records = recordsOf({
+      ...family({Eva: {birthday: "1990-03-10", photoUri: "eva.jpg", groupId: "g"}}),
+      groups: [{id: "g", name: "Family", color: "mint", reminder}],
+      settings: {weeklyOverview},
+    });
+    const json = exported("json", records);
+    const into = (await runImport(exported(format, records))).records;
+    const filled = (await runImport(json, {into})).records;
+    expect(filled).toMatchObject({
+      people: [{photoUri: "eva.jpg"}],
+      groups: [{reminder}],
+      settings: {weeklyOverview},
+    });
+    expect((await runImport(json)).records.groups).toEqual(records.groups);
+
+    const edited = {...filled, people: [{...filled.people[0], photoUri: null}]};
+    expect((await runImport(json, {into: edited})).records.people).toEqual(edited.people);
+  },
 );
 
 test("users' text never becomes a formula", () => {

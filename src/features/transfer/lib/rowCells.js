@@ -10,10 +10,8 @@ export class RowFault {
 
 /** Reads a table's cells by role. Of several columns with one role, the first filled one counts. */
 export function cellReader(columns) {
-  const ranked = [
-    ...columns.filter((one) => one.preferred),
-    ...columns.filter((one) => !one.preferred),
-  ];
+  const isMobile = ({named}) => named === "mobile";
+  const ranked = [...columns.filter(isMobile), ...columns.filter((one) => !isMobile(one))];
   const byRole = groupBy(ranked, ({role}) => role);
   const filled = (cells, role) => byRole.get(role)?.find(({index}) => cells[index]);
   const refuse = (reason, cells, role) => {

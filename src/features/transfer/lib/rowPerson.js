@@ -3,7 +3,7 @@ import {fold} from "../../../shared/domain/text";
 import {RowFault} from "./rowCells";
 import {idInKey} from "./rowKeys";
 import {leadsTheName} from "./words/headerWords";
-import {answerOfWord} from "./words/typeWords";
+import {hasDiedOfWord} from "./words/typeWords";
 
 // Google Contacts joins several values with ":::", and starts its own labels with "* ".
 const GOOGLE_JOINT = ":::";
@@ -13,6 +13,8 @@ const contains = (whole, part) => ` ${fold(whole)} `.includes(` ${fold(part)} `)
 /** Gives the function that reads a row's person: `{fields, id, group}`, or null without a name. */
 export function personReader({columnsOf, text, meaning, refuse}) {
   const familyFirst = columnsOf("lastName").some(({header}) => leadsTheName(header));
+  // Without such a column, a row does not say that its person is alive.
+  const tellsOfDeath = columnsOf("deceased").length + columnsOf("death").length > 0;
 
   function nameIn(cells) {
     const name = text(cells, "name", MAX_LENGTH.name);
@@ -31,7 +33,10 @@ export function personReader({columnsOf, text, meaning, refuse}) {
   }
 
   function labelsIn(cells, exported) {
-    const value = text(cells, "labels");
+    const value = columnsOf("labels")
+      .map(({index}) => cells[index])
+      .filter(Boolean)
+      .join();
     if (!value) return [];
     const parts = value.split(exported ? "," : /:::|[,;]/).map((label) => label.trim());
     const labels = [...new Set(parts)].filter((one) => one && (exported || !one.startsWith("* ")));
@@ -58,7 +63,7 @@ export function personReader({columnsOf, text, meaning, refuse}) {
         phone: phone || null,
         labels: labelsIn(cells, id),
         note: text(cells, "note", MAX_LENGTH.text) || null,
-        deceased: meaning(cells, "deceased", answerOfWord) === "yes",
+        deceased: tellsOfDeath ? meaning(cells, "deceased", hasDiedOfWord) === "yes" : null,
       },
     };
   };

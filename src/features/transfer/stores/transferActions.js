@@ -1,10 +1,9 @@
 import {t} from "../../../shared/i18n/i18n";
 import {currentDay} from "../../../shared/lib/clock";
-import {reportError} from "../../../shared/lib/crashReports";
 import {collectPhotos, storePhotos} from "../../../shared/lib/photos/photoBundle";
-import {deletePhoto} from "../../../shared/lib/photos/photoFiles";
 import {shareFile} from "../../../shared/lib/sharing";
 import {confirm} from "../../../shared/stores/dialogStore";
+import {deleteUnusedPhotos} from "../../../shared/stores/photoActions";
 import {changeRecordsOrNothing, useRecords} from "../../../shared/stores/recordStore";
 import {exportFile} from "../lib/exporter";
 
@@ -12,13 +11,13 @@ import {exportFile} from "../lib/exporter";
 export async function saveImport(planFor, photos = {}) {
   const before = useRecords.getState();
   const inUse = new Set(before.people.map(({photoUri}) => photoUri));
-  let plan = planFor(before);
+  let plan = planFor(before, currentDay());
   const pictured = plan.changes.people.filter(({photoUri}) => photoUri && !inUse.has(photoUri));
   try {
     await storePhotos(pictured, photos);
-    await changeRecordsOrNothing((records) => (plan = planFor(records)).changes);
+    await changeRecordsOrNothing((records) => (plan = planFor(records, currentDay())).changes);
   } catch (error) {
-    for (const {photoUri} of pictured) await deletePhoto(photoUri).catch(reportError);
+    await deleteUnusedPhotos(pictured);
     throw error;
   }
   return plan;

@@ -1,9 +1,14 @@
-// JSON from other programs: a list of records, on its own or inside an object.
+// JSON from other programs: lists of records, or objects that map names to dates or records.
+import {UserError} from "../../../../shared/lib/userError";
+import {DATE_ROLES} from "../columns";
 import {isoTextOf} from "../dateText";
-import {assertColumnCount, assertRowCount, HEAD_ROWS} from "../limits";
-import {lineOf, tableOf} from "../table";
+import {assertAtMost, MAX_COLUMNS, MAX_ROWS, MAX_TABLES} from "../limits";
+import {createLineReader} from "../lines";
+import {tableOf, tablesOf} from "../tables";
+import {namesTheRow, roleOfHeader} from "../words/headerWords";
 
-const DEEPEST = 4;
+const DEEPEST = 12;
+const LONGEST_KEY = 200;
 
 const isObject = (value) => typeof value === "object" && value !== null;
 const isList = (value) => Array.isArray(value) && value.some(isObject);
@@ -12,54 +17,88 @@ const isDate = (value) =>
   Number.isInteger(value.day) &&
   Object.keys(value).every((key) => ["year", "month", "day"].includes(key));
 
+const hasKeyWith = (object, test) =>
+  Object.keys(object)
+    .slice(0, MAX_COLUMNS)
+    .some((key) => test(roleOfHeader(key)));
+
+function assertDepth(depth) {
+  if (depth > DEEPEST) throw new UserError("transfer.refusals.tooDeep");
+}
+
 /** Calls `put(path, header, text)` for each value. The items of an inner list repeat their headers. */
 function flatten(value, path, header, put) {
+  assertDepth(path.length);
   if (!isObject(value)) put(path, header, `${value ?? ""}`);
   else if (Array.isArray(value) && !isList(value)) put(path, header, value.join(", "));
   else if (path.length > 0 && isDate(value)) put(path, header, isoTextOf(value));
-  else if (path.length < DEEPEST) {
-    for (const [key, inner] of Object.entries(value)) {
-      const innerHeader = Array.isArray(value) ? "" : `${header} ${key}`;
-      flatten(inner, [...path, key], innerHeader, put);
+  else {
+    const keys = Array.isArray(value) ? value.keys() : Object.keys(value);
+    for (const key of keys) {
+      const word = `${key}`.slice(0, LONGEST_KEY);
+      flatten(value[key], [...path, word], Array.isArray(value) ? "" : `${header} ${word}`, put);
     }
   }
 }
 
-function recordsTable(name, records) {
+/** Gives the `header` and the `lines` of records, with a column for each path into them. */
+function flattenAll(records, readLine) {
+  assertAtMost("rows", records.length, MAX_ROWS + 1);
   const header = [];
   const indexes = new Map();
-  const lines = records.map((record, at) => {
+  const lines = records.flatMap((record, at) => {
     const cells = [];
     flatten(record, [], "", (path, words, text) => {
       const key = path.join("\n");
       if (!indexes.has(key)) {
         indexes.set(key, header.length);
-        assertColumnCount(header.push(words.trim()));
+        assertAtMost("columns", header.push(words.trim()), MAX_COLUMNS);
       }
       cells[indexes.get(key)] = text;
     });
-    return lineOf(at + 1, cells);
+    return readLine(at + 1, cells) ?? [];
   });
-  return tableOf({name, lines: [{cells: header}, ...lines.filter(Boolean)], headerAt: 0});
+  return {header, lines};
 }
 
-function listTable(name, list) {
-  assertRowCount(list.length - HEAD_ROWS);
-  if (!list.every(Array.isArray)) return recordsTable(name, list);
-  const textOf = (cell) => (isObject(cell) ? JSON.stringify(cell) : `${cell ?? ""}`);
-  const lines = list.map((cells, at) => lineOf(at + 1, cells.map(textOf)));
-  return tableOf({name, lines: lines.filter(Boolean)});
+function listTables({name, list}, readLine) {
+  const isGrid = list.every(Array.isArray);
+  // A row of a grid becomes an object, as a list of plain values would be joined into one cell.
+  const records = isGrid ? list.map((cells) => ({...cells.slice(0, MAX_COLUMNS + 1)})) : list;
+  const {header, lines} = flattenAll(records, readLine);
+  return isGrid ? tablesOf({name, lines}) : tableOf({name, header, rows: lines});
 }
 
 function listsIn(value, name, depth) {
-  if (isList(value)) return [[name, value]];
-  if (!isObject(value) || depth === DEEPEST) return [];
-  return Object.entries(value).flatMap(([key, inner]) => listsIn(inner, key, depth + 1));
+  assertDepth(depth);
+  if (isList(value)) return [{name, list: value}];
+  if (!isObject(value) || Array.isArray(value)) return [];
+  const keys = Object.keys(value);
+  assertAtMost("rows", keys.length, MAX_ROWS);
+  return keys.flatMap((key) => listsIn(value[key], key, depth + 1));
 }
 
-/** A table for each list. An object that holds no list is a single record. */
+/** An object with no list in it is one record, or else its keys are names or the titles of more. */
+function keyedListsIn(object, name) {
+  if (hasKeyWith(object, namesTheRow)) return [{name, list: [object]}];
+  const list = [];
+  const inner = Object.keys(object).flatMap((key) => {
+    const value = object[key];
+    if (!isObject(value) || Array.isArray(value) || isDate(value))
+      list.push({name: key, date: value});
+    else if (hasKeyWith(value, namesTheRow)) list.push(value);
+    else if (hasKeyWith(value, (role) => DATE_ROLES.has(role))) list.push({name: key, ...value});
+    else return keyedListsIn(value, key);
+    return [];
+  });
+  return list.length > 0 ? [{name, list}, ...inner] : inner;
+}
+
 export function readJsonTables(value) {
-  const lists = listsIn(value, "", 0);
-  if (lists.length === 0 && isObject(value)) return [recordsTable("", [value])];
-  return lists.map(([name, list]) => listTable(name, list));
+  if (!isObject(value)) return [];
+  let lists = listsIn(value, "", 0);
+  if (lists.length === 0) lists = Array.isArray(value) ? [{list: value}] : keyedListsIn(value, "");
+  assertAtMost("content", lists.length, MAX_TABLES);
+  const readLine = createLineReader();
+  return lists.flatMap((list) => listTables(list, readLine));
 }

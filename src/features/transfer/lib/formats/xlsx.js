@@ -1,13 +1,26 @@
 import {UserError} from "../../../../shared/lib/userError";
 import {isoTextOf} from "../dateText";
-import {assertRowCount, assertSize, HEAD_ROWS, MAX_BYTES, MAX_ROWS} from "../limits";
-import {lineOf, tableOf} from "../table";
+import {
+  assertAtMost,
+  countMatches,
+  MAX_CELLS,
+  MAX_COLUMNS,
+  MAX_ROWS,
+  MAX_UNPACKED_BYTES,
+} from "../limits";
+import {createLineReader} from "../lines";
+import {tableOf, tablesOf} from "../tables";
 
 // Evaluated only when a workbook is read or written. The mini build has no formats older than XLSX.
 const library = () => require("xlsx/dist/xlsx.mini.min");
 
-const MAX_UNPACKED_BYTES = 4 * MAX_BYTES;
-const FIRST_LOOK_ROWS = MAX_ROWS + 2 * HEAD_ROWS;
+const MAX_ELEMENTS = 2 * MAX_CELLS;
+// Rows whose formulas give nothing are empty, but only the library can tell.
+const MAX_STORED_ROWS = 5 * MAX_ROWS;
+// The library makes an object for every cell that a link covers, and is slow to pass over the empty
+// cells and rows that formatting leaves behind.
+const LINKS_AND_EMPTY_CELLS = /<(?:\w+:)?(?:hyperlink [^<>]*|c r="[^<>]*\/)>/g;
+const EMPTY_ROWS = /<(?:\w+:)?row r="[^<>]*(?:\/>|><\/(?:\w+:)?row>)/g;
 // A date typed without a year gets that year, hidden. A year before XLSX existed is the user's own.
 const FIRST_XLSX_YEAR = 2007;
 const [ZIP_END, ZIP_ENTRY] = [0x06054b50, 0x02014b50];
@@ -27,7 +40,7 @@ function unpackedSize(bytes) {
 }
 
 // A date cell is decoded from its number, because the library's Date objects slip a day in some zones.
-function textOf(cell, date1904) {
+function cellText(cell, date1904) {
   if (cell?.v === undefined) return "";
   if (cell.t === "e") return "#ERROR";
   const {SSF} = library();
@@ -39,44 +52,65 @@ function textOf(cell, date1904) {
   return isoTextOf({year: hidesYear ? null : parts.y, month: parts.m, day: parts.d});
 }
 
-function linesOf(sheet, date1904) {
+/** The archive without the XML that holds no values and would only cost time and memory. */
+function unpack(bytes) {
+  assertAtMost("content", unpackedSize(bytes), MAX_UNPACKED_BYTES);
+  const archive = library().CFB.read(bytes, {type: "buffer"});
+  let elementCount = 0;
+  for (const part of archive.FileIndex.filter(({name}) => /\.xml$/i.test(name))) {
+    const whole = new TextDecoder().decode(part.content);
+    const xml = whole.replace(LINKS_AND_EMPTY_CELLS, "").replace(EMPTY_ROWS, "");
+    assertAtMost("rows", countMatches(xml, /<row /, MAX_STORED_ROWS), MAX_STORED_ROWS);
+    elementCount += countMatches(xml, /<\w/, MAX_ELEMENTS);
+    assertAtMost("content", elementCount, MAX_ELEMENTS);
+    if (xml.length < whole.length) part.content = new TextEncoder().encode(xml);
+  }
+  return archive;
+}
+
+function linesOf(sheet, date1904, readLine) {
   const rows = sheet["!data"] ?? [];
   // A name merged over several rows belongs to each of them.
   for (const {s: start, e: end} of sheet["!merges"] ?? []) {
-    for (let row = start.r + 1; row <= end.r && rows[row] && start.c === end.c; row++) {
-      rows[row][start.c] = rows[start.r]?.[start.c];
+    const cell = start.c === end.c && rows[start.r]?.[start.c];
+    for (
+      let row = start.r + 1;
+      cell && row <= end.r && rows[row] && !rows[row][start.c]?.v;
+      row++
+    ) {
+      rows[row][start.c] = cell;
     }
   }
-  return rows
-    .map((cells, index) =>
-      lineOf(
-        index + 1,
-        cells.map((cell) => textOf(cell, date1904)),
-      ),
-    )
-    .filter(Boolean);
-}
-
-function readSheets(bytes, sheetRows) {
-  const options = {dense: true, cellNF: true, cellText: false, cellHTML: false, cellFormula: false};
-  const {SheetNames, Sheets, Workbook} = library().read(bytes, {...options, sheetRows});
-  const visible = SheetNames.filter((_, index) => !Workbook?.Sheets?.[index]?.Hidden);
-  const date1904 = Boolean(Workbook?.WBProps?.date1904);
-  return visible.map((name) => {
-    const lines = linesOf(Sheets[name], date1904);
-    assertRowCount(lines.length - HEAD_ROWS);
-    const isCut = Sheets[name]["!fullref"] || Sheets[name]["!data"]?.length >= sheetRows;
-    return {name, lines, isCut, date1904};
+  // Rows and cells are sparse arrays, so only their keys are walked.
+  return Object.entries(rows).flatMap(([row, cells]) => {
+    const values = [];
+    for (const [column, cell] of Object.entries(cells)) {
+      const text = cellText(cell, date1904);
+      // Any column past the limit refuses the file, so one place stands for them all.
+      if (/\S/.test(text)) values[Math.min(column, MAX_COLUMNS)] = text;
+    }
+    return readLine(Number(row) + 1, values) ?? [];
   });
 }
 
-/** A table for each visible sheet. */
+const hiddenTable = (name, lines) =>
+  tableOf({name, roles: [], rows: lines.map((line) => ({...line, fault: "hiddenSheet"}))});
+
 export function readXlsx(bytes) {
+  const options = {dense: true, cellNF: true, cellText: false, cellHTML: false, cellFormula: false};
+  const readLine = createLineReader();
   try {
-    assertSize(unpackedSize(bytes), MAX_UNPACKED_BYTES);
-    // The first look refuses a long sheet early. One that is long only by its empty rows is read whole.
-    const sheets = readSheets(bytes, FIRST_LOOK_ROWS);
-    return (sheets.some(({isCut}) => isCut) ? readSheets(bytes) : sheets).map(tableOf);
+    const {SheetNames, Sheets, Workbook} = library().parse_zip(unpack(bytes), options);
+    const date1904 = Boolean(Workbook?.WBProps?.date1904);
+    return SheetNames.flatMap((name, index) => {
+      const lines = linesOf(Sheets[name], date1904, readLine);
+      const tables = tablesOf({name, lines, date1904});
+      if (!Workbook?.Sheets?.[index]?.Hidden) return tables;
+      return hiddenTable(
+        name,
+        tables.flatMap(({rows}) => rows),
+      );
+    });
   } catch (error) {
     throw error instanceof UserError ? error : new UserError("errors.damagedFile");
   }

@@ -4,13 +4,17 @@ import {typeOfWord} from "./typeWords";
 import {wordList} from "./wordList";
 
 const roleOfWord = wordList({
-  name: `name, names, full name, display name, contact name, person name, employee name, person,
+  name: `name, names, full name, display name, contact name, person name, employee name, employee, person,
     contact, who, name and surname, first and last name, jméno, celé jméno, jméno a příjmení,
     příjmení a jméno, osoba, kdo, meno, celé meno, meno a priezvisko, priezvisko a meno, kto,
     imię, imię i nazwisko, nazwisko i imię, vollständiger Name, Vor- und Nachname, Anzeigename,
     wer, nome, nome completo, nome e cognome, cognome e nome, nominativo, persona, név,
     teljes név, személy, όνομα, ονοματεπώνυμο, πλήρες όνομα, ім'я, повне ім'я, ПІБ,
-    ім'я та прізвище, прізвище та ім'я, особа`,
+    ім'я та прізвище, прізвище та ім'я, особа, zaměstnanec, zamestnanec, pracownik, Mitarbeiter,
+    dipendente, munkatárs, υπάλληλος, працівник`,
+  relative: `spouse, spouse name, partner, partner name, wife, husband, child, manžel, manželka,
+    partnerka, dítě, dieťa, mąż, żona, małżonek, dziecko, Ehepartner, Ehefrau, Ehemann, coniuge,
+    moglie, marito, házastárs, feleség, férj, σύζυγος, чоловік, дружина`,
   firstName: `first name, first, given name, forename, name first, křestní jméno, křestní,
     krstné meno, Vorname, nome di battesimo, keresztnév, utónév, μικρό όνομα`,
   middleName: `middle name, additional name, druhé jméno, stredné meno, drugie imię,
@@ -26,7 +30,8 @@ const roleOfWord = wordList({
     home phone, business phone, primary phone, telefon, telefonní číslo, telefónne číslo,
     numer telefonu, nr telefonu, Telefonnummer, Telefon (privat), telefono, numero di telefono,
     telefonszám, τηλέφωνο, τηλ., телефон, номер телефону`,
-  group: "group, skupina, grupa, Gruppe, gruppo, csoport, ομάδα, група",
+  group: `group, skupina, grupa, Gruppe, gruppo, csoport, ομάδα, група, department, team, oddělení,
+    oddelenie, dział, Abteilung, reparto, részleg, τμήμα, відділ`,
   category: "category, kategorie, kategória, categoria, κατηγορία, категорія",
   labels: `labels, label, tags, categories, groups, group membership, štítky, etykiety, tagi,
     Kategorien, Schlagwörter, etichette, categorie, címkék, ετικέτες, мітки, теги`,
@@ -51,6 +56,8 @@ const roleOfWord = wordList({
   year: `year, birth year, year of birth, rok, rok narození, ročník, rok narodenia, rok urodzenia,
     Jahr, Geburtsjahr, Jahrgang, anno, anno di nascita, év, születési év, έτος, έτος γέννησης,
     рік, рік народження`,
+  start: "start, start date, started, starting date, joined, date joined, joining date",
+  timestamp: "timestamp, created, created at, updated, updated at, modified, last modified",
   yearKnown: "year matter",
   groupColor: "group color",
   reminder: "own reminder",
@@ -63,6 +70,7 @@ const LINKING_WORDS = new Set(["of", "the", "di", "del"]);
 
 /** The role that a header names. Numbers and remarks in brackets do not count. */
 export function roleOfHeader(header) {
+  if (!/\p{L}/u.test(header)) return undefined;
   const text = header.slice(0, 100).replace(/\(.*?\)|\[.*?\]|\d|\b(dd|mm|yyyy)\b/gi, " ");
   const role = roleOfWord(text) ?? typeOfWord(text);
   if (role) return role;
@@ -71,6 +79,9 @@ export function roleOfHeader(header) {
   const rest = words.filter((word) => roleOfWord(word) !== "date" && !LINKING_WORDS.has(word));
   return typeOfWord(rest.join(""));
 }
+
+/** Whether a column with this role says who or what a row is about. */
+export const namesTheRow = (role) => ["name", "firstName", "lastName", "title"].includes(role);
 
 /** Hungarian puts the family name first. */
 export const leadsTheName = wordList({yes: "vezetéknév, családnév"});

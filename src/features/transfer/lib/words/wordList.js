@@ -1,5 +1,7 @@
 import {fold} from "../../../../shared/domain/text";
 
+const LONGEST = 100;
+
 /** The letters and digits of a text, so that "First name", "first_name" and "firstName" agree. */
 const wordKey = (text) => fold(text).replace(/[^a-z0-9\u0370-\u052f]/g, "");
 
@@ -9,5 +11,5 @@ export function wordList(wordsByMeaning) {
   for (const [meaning, words] of Object.entries(wordsByMeaning)) {
     for (const word of words.split(",")) meanings.set(wordKey(word), meaning);
   }
-  return (text) => meanings.get(wordKey(text));
+  return (text) => (text.length > LONGEST ? undefined : meanings.get(wordKey(text)));
 }
