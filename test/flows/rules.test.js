@@ -93,7 +93,7 @@ test("on Free the locked types are one row, and a date beyond this year shows it
 });
 
 test.each([
-  ["GB", /^Notable day/, "International Women’s Day is today, 8 March"],
+  ["GB", /^Notable day/, "Mother’s Day is today, 7 March"],
   ["GB", /^Name day/, "Eva has a name day today, 24 December"],
   ["CZ", /^Name day/, "Emanuel has a name day today, 26 March"],
 ])("with nothing of the type, the preview in %s for %s is true", async (country, row, text) => {

@@ -4,7 +4,10 @@ import {reminderOutlookOf} from "./reminderOutlook";
 const OFF = {...ruleOf("birthday", "09:00", [0]), enabled: false};
 const FOLLOW_UP = {...ruleOf("birthday", "09:00", [0]), followUpTime: "19:00"};
 const WISH = {id: "w", eventId: "e", occurrenceYear: 2027, wishedAt: "2027-03-05T09:30:00Z"};
-const WISHED = {reminderRules: [FOLLOW_UP], wishLogs: [{...WISH, onTime: true}]};
+const WISHED = {
+  reminderRules: [FOLLOW_UP],
+  wishLogs: [{...WISH, date: "2027-03-05", onTime: true}],
+};
 const inGroup = (reminder) => ({
   ...family({Eva: {groupId: "g"}}),
   groups: [{id: "g", name: "Family", color: "blue", reminder}],
