@@ -2,6 +2,7 @@
 import {LOCALES} from "../src/shared/domain/constants";
 import {family, ruleOf} from "../test/support/records";
 import {
+  expect,
   expectAccessible,
   expectTidy,
   launch,
@@ -75,13 +76,16 @@ for (const {locale, width, textScale, colorScheme} of CASES) {
       await tap(page, starting(words.settings.rows.Reminders));
       await check(page, "reminders");
       const sheets = {
-        type: words.types.birthday,
+        type: `${words.types.birthday} \\d`,
         overview: words.reminders.overview.title,
         event: "Alexandra",
       };
       for (const [sheet, label] of Object.entries(sheets)) {
         await tap(page, starting(label));
         await check(page, sheet);
+        await expect(page.getByRole("button", {name: words.common.save})).toBeInViewport({
+          ratio: 1,
+        });
         await tap(page, words.common.close);
       }
       await check(page, "reminders-end");

@@ -1,6 +1,6 @@
 import {screen} from "@testing-library/react-native";
 import {useRecords} from "../../src/shared/stores/recordStore";
-import {launch, openTab, relaunch, tap} from "../support/app";
+import {launch, openTab, relaunch, settle, tap} from "../support/app";
 import {notifier} from "../support/notifier";
 import {family, ruleOf} from "../support/records";
 import {openReminders, pendingTimes, pickTime} from "../support/rules";
@@ -74,9 +74,9 @@ test("an event that fires while its type is off is listed, and can go back to th
   data.events[0].reminderOverride = ruleOf("birthday", "07:15", [0]);
   await launch({data});
   await openReminders();
-  expect(screen.queryByText("Jan · Birthday")).toBeNull();
+  expect(screen.queryByText("Jan")).toBeNull();
   expect(pendingTimes()).toEqual(["03-20 06:15"]);
-  await tap("Eva · Birthday");
+  await tap("Eva");
   shows("Next reminder: Sat 20 March, 07:15");
   shows("Rule of the type “Birthday”");
   await tap("Go back to this rule");
@@ -122,4 +122,30 @@ test("the weekly overview is set to a weekday and time, previewed, and turned of
   await tap("Send it every week");
   await tap("Save");
   expect(pendingTimes()).toEqual(["03-10 08:00"]);
+});
+
+test("an event says when it is next reminded of and by which rule, and a tap gives it its own", async () => {
+  const groups = [{id: "g", name: "Family", color: "blue", reminder: {leadDays: [0, 7]}}];
+  await launch({data: {...family({Eva: {birthday: "03-20", groupId: "g"}}), groups}});
+  await tap(/^Eva/);
+  await tap("Next reminder: Sat 13 March, 09:00. Rule of the group “Family”");
+  await tap("Save");
+  expect(useRecords.getState().events[0].reminderOverride).toBeFalsy();
+
+  await tap(/^Next reminder/);
+  await tap("Remind me");
+  await tap("Save");
+  expect(pendingTimes()).toEqual([]);
+  await tap("Next reminder: Reminders are off. Its own rule");
+  await tap("Go back to this rule");
+  expect(pendingTimes()).toEqual(["03-13 08:00", "03-20 08:00"]);
+});
+
+test("a page that stays open says so once the reminder's time has passed", async () => {
+  await launch({now: "2027-03-05T08:59:30+01:00", data: family({Eva: "03-05"})});
+  await tap(/^Eva/);
+  shows("Fri 5 March, 09:00");
+  await settle(31000);
+  shows(/^Sun,? 5 March 2028, 09:00$/);
+  shows(/^This year’s time has passed/);
 });

@@ -1,6 +1,6 @@
 import {useTranslation} from "react-i18next";
 import Field from "../../shared/components/Field";
-import {ruleErrorsOf} from "../../shared/domain/ruleErrors";
+import {timeOfDayOfStep} from "../../shared/domain/reminderTimes";
 import {formatTimeOfDay, leadPhrase} from "../../shared/i18n/rulePhrase";
 import {useToday} from "../../shared/lib/clock";
 import {useRecords} from "../../shared/stores/recordStore";
@@ -11,15 +11,13 @@ import NotificationCard from "./NotificationCard";
 export default function RulePreview({rule}) {
   const {t} = useTranslation();
   const previews = previewRule(rule, useRecords(), useToday());
-  if (ruleErrorsOf(rule)?.leadDays) return null;
+  if (previews.length === 0) return null;
 
-  function captionOf({leadDays, followUp}) {
-    const time = followUp
-      ? rule.followUpTime
-      : (leadDays > 0 && rule.advanceTime) || rule.timeOfDay;
-    const leads = followUp ? t("rule.ifNotWished") : leadPhrase(leadDays);
-    return t("rule.summary", {time: formatTimeOfDay(time), leads});
-  }
+  const captionOf = (step) =>
+    t("rule.summary", {
+      time: formatTimeOfDay(timeOfDayOfStep(step, rule)),
+      leads: step.followUp ? t("rule.ifNotWished") : leadPhrase(step.leadDays),
+    });
 
   return (
     <Field label={t("reminders.preview")}>

@@ -7,6 +7,7 @@ import {nextOccurrences, upcomingOccurrences} from "../../shared/domain/occurren
 import {ruleOf} from "../../shared/domain/reminderRules";
 import {stepsOf} from "../../shared/domain/reminderTimes";
 import {t} from "../../shared/i18n/i18n";
+import {findOverviews, overviewItems} from "./overviews";
 import {describe} from "./wording";
 
 const EXAMPLE_DAYS_AHEAD = 21;
@@ -49,4 +50,17 @@ export function previewRule(rule, records, today) {
       ...step,
       content: describe({items: [{event, day, ...step}]}, records.people, day - step.leadDays),
     }));
+}
+
+/** The first overview that a setting would send, as `{fireAt, content}`, or undefined for none. */
+export function previewOverview(weeklyOverview, {records, ...rest}) {
+  const settings = {...records.settings, weeklyOverview};
+  const state = {...rest, records: {...records, settings}, isDone: () => false};
+  const [first] = findOverviews(state).reminders;
+  if (!first) return undefined;
+  const items = overviewItems(first.day, state);
+  return {
+    fireAt: first.fireAt,
+    content: describe({overview: true, items}, records.people, first.day),
+  };
 }

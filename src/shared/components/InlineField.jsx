@@ -8,7 +8,7 @@ export default function InlineField({label, error, children}) {
     <View className="py-1">
       <Field error={error}>
         <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-          <Typography variant="strong" className="shrink grow basis-32">
+          <Typography variant="strong" className="shrink grow basis-24">
             {label}
           </Typography>
           {children}

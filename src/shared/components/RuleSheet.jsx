@@ -1,5 +1,6 @@
 import {useTranslation} from "react-i18next";
 import {TRAITS} from "../domain/eventTypes";
+import {isRuleOn} from "../domain/reminderRules";
 import {ruleErrorsOf} from "../domain/ruleErrors";
 import {useDraft} from "../hooks/useDraft";
 import {useSubmit} from "../hooks/useSubmit";
@@ -52,7 +53,7 @@ export default function RuleSheet({
       {draft.enabled && (
         <RuleFields rule={draft} offersAdvanceTime={offersAdvanceTime} onChange={edit} />
       )}
-      {draft.enabled && draft.leadDays.length > 0 && renderPreview?.(draft)}
+      {isRuleOn(draft) && renderPreview?.(draft)}
       {children}
     </Sheet>
   );

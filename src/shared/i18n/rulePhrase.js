@@ -1,7 +1,7 @@
 // Reminder rules and their times in words.
 import {yearOf} from "../domain/days";
 import {isRuleOn} from "../domain/reminderRules";
-import {hasFollowUp} from "../domain/reminderTimes";
+import {hasFollowUp, timeOfDayOfStep} from "../domain/reminderTimes";
 import {minutesOf, wallClockAt} from "../domain/zones";
 import {formatDay, formatTime} from "./format";
 import {t} from "./i18n";
@@ -20,7 +20,7 @@ export const followUpPhrase = (timeOfDay) => t("rule.followUp", {time: formatTim
 /** A rule in words, with a line for each of its times: "09:00 · on the day, 7 days before". */
 export function rulePhrase(rule, type = rule.eventType) {
   if (!isRuleOn(rule)) return t("rule.off");
-  const timeOf = (lead) => (lead > 0 && rule.advanceTime) || rule.timeOfDay;
+  const timeOf = (leadDays) => timeOfDayOfStep({leadDays}, rule);
   const lines = [...new Set(rule.leadDays.map(timeOf))].map((time) => {
     const leadDays = rule.leadDays.filter((lead) => timeOf(lead) === time);
     return t("rule.summary", {

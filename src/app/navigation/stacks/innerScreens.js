@@ -10,6 +10,7 @@ export const INNER_SCREENS = {
   FigureList: () => require("../../../features/stats/screens/FigureListScreen"),
   NotableDays: () => require("../../../features/notableDays/screens/NotableDaysScreen"),
   About: () => require("../../../features/settings/screens/AboutScreen"),
+  Licenses: () => require("../../../features/licenses/screens/LicensesScreen"),
   Paywall: () => require("../../../features/pro/screens/PaywallScreen"),
   Groups: () => require("../../../features/groups/screens/GroupsScreen"),
   Group: () => require("../../../features/groups/screens/GroupScreen"),

@@ -30,17 +30,15 @@ export default function EventRules({records, today, tier}) {
   );
   if (events.length === 0) return null;
 
-  const labelOf = (event) =>
-    [...new Set([celebrantOf(event, records.people), kindOf(event)])].join(" · ");
-
   function renderRow(event) {
     const paused = isPaused(event, tier);
+    const rule = paused ? t("common.paused") : rulePhrase(event.reminderOverride, event.type);
     return (
       <Row
         key={event.id}
         leading={<TypeBadge type={event.type} size={36} />}
-        label={labelOf(event)}
-        detail={paused ? t("common.paused") : rulePhrase(event.reminderOverride, event.type)}
+        label={celebrantOf(event, records.people)}
+        detail={`${kindOf(event)}\n${rule}`}
         locked={paused}
         onPress={paused ? openPaywall : () => setEditingId(event.id)}
       />
@@ -55,7 +53,7 @@ export default function EventRules({records, today, tier}) {
       {editing && (
         <EventRuleSheet
           event={editing}
-          title={labelOf(editing)}
+          title={celebrantOf(editing, records.people)}
           onSave={(reminderOverride) => putRecord("events", {...editing, reminderOverride})}
           onClose={() => setEditingId(null)}
         />

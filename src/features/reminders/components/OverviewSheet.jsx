@@ -1,6 +1,7 @@
 import {useTranslation} from "react-i18next";
-import ChipGroup from "../../../shared/components/ChipGroup";
+import {View} from "react-native";
 import Field from "../../../shared/components/Field";
+import RoundToggle from "../../../shared/components/RoundToggle";
 import RowGroup from "../../../shared/components/RowGroup";
 import Sheet from "../../../shared/components/Sheet";
 import SwitchRow from "../../../shared/components/SwitchRow";
@@ -13,11 +14,7 @@ import OverviewPreview from "./OverviewPreview";
 const SUGGESTED = {weekday: 1, timeOfDay: "08:00"};
 
 /** In the language's order. Monday is 1 and Sunday 7. */
-const weekdayOptions = () =>
-  Array.from({length: 7}, (_, at) => {
-    const value = (firstWeekday() + at) % 7 || 7;
-    return {value, label: formatWeekday(value, "weekdayShort"), "aria-label": formatWeekday(value)};
-  });
+const weekdaysInOrder = () => Array.from({length: 7}, (_, at) => (firstWeekday() + at) % 7 || 7);
 
 export default function OverviewSheet({overview, onClose}) {
   const {t} = useTranslation();
@@ -45,12 +42,22 @@ export default function OverviewSheet({overview, onClose}) {
       {enabled && (
         <>
           <Field label={t("reminders.overview.weekday")}>
-            <ChipGroup
-              label={t("reminders.overview.weekday")}
-              options={weekdayOptions()}
-              value={chosen.weekday}
-              onChange={(weekday) => edit({weekday})}
-            />
+            <View
+              role="radiogroup"
+              aria-label={t("reminders.overview.weekday")}
+              className="flex-row flex-wrap gap-1"
+            >
+              {weekdaysInOrder().map((weekday) => (
+                <RoundToggle
+                  key={weekday}
+                  role="radio"
+                  label={formatWeekday(weekday, "weekdayShort")}
+                  aria-label={formatWeekday(weekday)}
+                  checked={weekday === chosen.weekday}
+                  onPress={() => edit({weekday})}
+                />
+              ))}
+            </View>
           </Field>
           <RowGroup>
             <TimeField
@@ -59,7 +66,7 @@ export default function OverviewSheet({overview, onClose}) {
               onChange={(timeOfDay) => edit({timeOfDay})}
             />
           </RowGroup>
-          <OverviewPreview overview={chosen} />
+          <OverviewPreview {...chosen} />
         </>
       )}
     </Sheet>

@@ -15,7 +15,7 @@ const paragraphOf = (text, at) => (
   </Typography>
 );
 
-export default function AboutScreen() {
+export default function AboutScreen({navigation}) {
   const {t} = useTranslation();
   const [open, setOpen] = useState(null);
   const version = Constants.expoConfig?.version;
@@ -32,6 +32,7 @@ export default function AboutScreen() {
             onPress={() => setOpen(notice)}
           />
         ))}
+        <Row label={t("licenses.title")} onPress={() => navigation.navigate("Licenses")} />
       </RowGroup>
       {open && (
         <Sheet title={open.title} onClose={() => setOpen(null)}>
