@@ -78,7 +78,7 @@ export function otherPhoneUploads(names, parent, content = backupOf(names)) {
   const count = names.split(" ").length;
   const seen = mergeSeen(parent?.seen ?? {}, {other: stamp});
   const version = {writer: "other", stamp, seen, fingerprint: names, people: count, events: count};
-  drive.put({content, deviceName: "Tablet", tags: tagsOf({...version, kept: []})});
+  return drive.put({content, deviceName: "Tablet", tags: tagsOf({...version, kept: []})});
 }
 
 export async function pickBackup(text) {

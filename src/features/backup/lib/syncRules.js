@@ -7,6 +7,10 @@ const KEPT_REPLACED = 3;
 const isMuchSmaller = (next, old) =>
   ["people", "events"].some((name) => old[name] > 0 && next[name] <= old[name] / 2);
 
+// An older app cannot open a newer backup, so what it uploads in place of one lacks all that was new.
+const replacesNewerFormat = (head, backups) =>
+  backups.some((other) => other.format > head.format && hasSeen(head.seen, other));
+
 /** The backups that this phone has not taken in, less those that a later one of them includes. */
 export function unseenHeads(backups, seen) {
   const unseen = backups.filter((backup) => !backup.aside && !hasSeen(seen, backup));
@@ -29,6 +33,7 @@ export function nextStep({backups, local, base, seen, requested, restored, mayHa
     if (rivals.length > 0) return ask("conflict", head);
     if (head.fingerprint === local.fingerprint) return {action: "adopt", backup: head};
     if (changed || (base && !hasSeen(head.seen, base))) return ask("conflict", head);
+    if (base && replacesNewerFormat(head, backups)) return ask("conflict", head);
     return isMuchSmaller(head, local) ? ask("smaller", head) : {action: "take", backup: head};
   }
 

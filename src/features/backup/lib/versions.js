@@ -2,6 +2,8 @@
 // `writer`, each backup has a `stamp` above all that its writer knew, and `seen` maps every writer
 // to the highest stamp whose changes the data has taken in or knowingly replaced.
 
+import {FORMAT_VERSION} from "../../../shared/domain/constants";
+
 const SEEN_PREFIX = "seen.";
 // Drive allows a file 30 properties.
 const MOST_WRITERS = 20;
@@ -29,7 +31,7 @@ export function trimSeen(seen, backups) {
 
 /** The version as the strings that Drive stores with a file. */
 export function tagsOf({writer, stamp, seen, fingerprint, people, events, kept, aside}) {
-  const tags = {writer, stamp, print: fingerprint, people, events};
+  const tags = {writer, stamp, print: fingerprint, people, events, format: FORMAT_VERSION};
   if (kept.length > 0) tags.kept = kept.join(" ");
   if (aside) tags.aside = aside;
   for (const [other, highest] of Object.entries(seen)) tags[SEEN_PREFIX + other] = highest;
@@ -49,6 +51,7 @@ export function withVersion({tags, ...meta}) {
     stamp,
     seen: {...Object.fromEntries(seen), [writer]: stamp},
     fingerprint: tags.print,
+    format: Number(tags.format) || 1,
     people: Number(tags.people) || 0,
     events: Number(tags.events) || 0,
     kept: tags.kept?.split(" ") ?? [],
