@@ -17,8 +17,6 @@ import {createTaskQueue} from "../lib/taskQueue";
 import {UserError} from "../lib/userError";
 import {currentTier, noteRecovery, useDevice} from "./deviceStore";
 
-export {flushSpareCopy} from "../lib/storage/spareCopy";
-
 /** The records themselves. Change them only through the functions below. */
 export const useRecords = create(() => emptyRecords());
 
