@@ -1,10 +1,14 @@
+import X from "lucide-react-native/icons/x";
+import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Button from "./Button";
 import Icon from "./Icon";
+import IconButton from "./IconButton";
 import Typography from "./Typography";
 
 /** A banner that says what is wrong or worth knowing, with the button that deals with it. */
-export default function Notice({icon, title, message, actionLabel, onAction, quiet}) {
+export default function Notice({icon, title, message, actionLabel, onAction, onDismiss, quiet}) {
+  const {t} = useTranslation();
   return (
     <View
       role={quiet ? undefined : "alert"}
@@ -28,6 +32,11 @@ export default function Notice({icon, title, message, actionLabel, onAction, qui
           />
         )}
       </View>
+      {onDismiss && (
+        <View className="-mr-3 -mt-3">
+          <IconButton icon={X} tone="secondary" label={t("common.close")} onPress={onDismiss} />
+        </View>
+      )}
     </View>
   );
 }

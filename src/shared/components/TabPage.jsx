@@ -1,5 +1,6 @@
 import {View} from "react-native";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
+import {textBasis} from "../styles/textBasis";
 import Typography from "./Typography";
 
 /** The frame of a tab: a grey caption over the title, and icon buttons at the right. */
@@ -10,8 +11,8 @@ export default function TabPage({caption, title, actions, ground = "bg-page", ch
       className={`flex-1 ${ground}`}
       style={{paddingTop: top, paddingLeft: left, paddingRight: right}}
     >
-      <View className="flex-row items-center gap-1 py-3 pl-5 pr-4">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-1 py-3 pl-5 pr-4">
+        <View className="shrink grow" style={textBasis(7)}>
           <Typography variant="caption" tone="caption" inHeader>
             {caption}
           </Typography>
@@ -19,7 +20,7 @@ export default function TabPage({caption, title, actions, ground = "bg-page", ch
             {title}
           </Typography>
         </View>
-        {actions}
+        {actions && <View className="flex-row items-center gap-1">{actions}</View>}
       </View>
       {children}
     </View>

@@ -1,0 +1,36 @@
+// Lucide draws each stroke of an icon as a native view of its own: nine for the cake. One path is
+// the same picture.
+
+const ellipse = ({cx, cy, r, rx = r, ry = r}) =>
+  `M${cx - rx} ${cy}a${rx} ${ry} 0 1 0 ${2 * rx} 0a${rx} ${ry} 0 1 0 ${-2 * rx} 0z`;
+
+function rect({x = 0, y = 0, width, height, ry, rx: radius = ry ?? 0}) {
+  const [across, down] = [width - 2 * radius, height - 2 * radius];
+  const corner = (dx, dy) => `a${radius} ${radius} 0 0 1 ${dx * radius} ${dy * radius}`;
+  return (
+    `M${x} ${y}m${radius} 0h${across}${corner(1, 1)}v${down}${corner(-1, 1)}` +
+    `h${-across}${corner(-1, -1)}v${-down}${corner(1, -1)}z`
+  );
+}
+
+const PATH_OF_SHAPE = {
+  // A path may begin with a relative move, which counts from the origin.
+  path: ({d}) => (d.startsWith("m") ? `M0 0${d}` : d),
+  line: ({x1, y1, x2, y2}) => `M${x1} ${y1}L${x2} ${y2}`,
+  polyline: ({points}) => `M${points}`,
+  polygon: ({points}) => `M${points}z`,
+  circle: ellipse,
+  ellipse,
+  rect,
+};
+
+const paths = new Map();
+
+/** All the strokes of a lucide icon component, as the `d` of one path. */
+export function iconPath(icon) {
+  if (!paths.has(icon)) {
+    const shapes = icon.render({}).props.icon.node;
+    paths.set(icon, shapes.map(([name, shape]) => PATH_OF_SHAPE[name](shape)).join(""));
+  }
+  return paths.get(icon);
+}
