@@ -1,6 +1,6 @@
 import {fireEvent, screen} from "@testing-library/react-native";
 import {useRecords} from "../../src/shared/stores/recordStore";
-import {fillDate, launch, openTab, returnAt, settle, tap, type} from "../support/app";
+import {fillDate, launch, openTab, relaunch, returnAt, settle, tap, type} from "../support/app";
 import {family} from "../support/records";
 import {sampleData} from "../support/sampleData";
 
@@ -67,12 +67,94 @@ describe("suggestions", () => {
   test.each([
     ["jiri", "Jiří · 24 April", {month: 4, day: 24}],
     ["Honza", "Jan · 24 June", {month: 6, day: 24}],
-  ])("in Czechia, %s is offered %s", async (name, chip, date) => {
+  ])("in Czechia, %s has %s filled in with no tap", async (name, chip, date) => {
     await launchIn("CZ");
-    await startPerson(name);
-    await tap(chip);
+    await startPerson("Eva");
+    await type("Name", name);
+    expect(screen.getByRole("radio", {name: chip})).toBeChecked();
+    expect(screen.getByLabelText("Name day: Day")).toHaveDisplayValue(`${date.day}`);
     await tap("Save");
     expect(nameDays()).toMatchObject([date]);
+  });
+
+  test("a filled-in name day can be removed, and stays so while the name is finished", async () => {
+    await launchIn("CZ");
+    await startPerson("Eva");
+    await tap("Clear the date: Name day");
+    await type("Name", "Eva Malá");
+    await tap("Save");
+    expect(useRecords.getState()).toMatchObject({people: [{name: "Eva Malá"}], events: []});
+  });
+
+  test("a name with two meanings is not guessed, and Person offers the choice later", async () => {
+    await launchIn("CZ");
+    await startPerson("Míša");
+    shows("Several dates fit. Choose one.");
+    await fillDate("Birthday", {day: 20, month: "March"});
+    await tap("Save");
+    expect(nameDays()).toEqual([]);
+    await tap(/Míša/);
+    await tap(/^Add the name day/);
+    await tap("Michaela · 19 October");
+    await tap("Save");
+    expect(nameDays()).toMatchObject([{month: 10, day: 19}]);
+  });
+
+  test("a person with no name day is offered it on their page, and an edit adds none", async () => {
+    await launchIn("CZ", {data: family({"Jiří Novák": "1980-03-10"})});
+    await tap(/Jiří Novák/);
+    await tap("Edit person");
+    await type("Phone", "601000111");
+    await tap("Save");
+    expect(nameDays()).toEqual([]);
+    await tap("Jiří · 24 April");
+    expect(nameDays()).toMatchObject([{personId: "Jiří Novák", month: 4, day: 24}]);
+    expect(screen.queryByText("Add the name day")).toBeNull();
+  });
+
+  test("a rename offers the new name's day, and moves nothing by itself", async () => {
+    await launchIn("CZ", {data: family({Jana: {nameday: "05-24"}})});
+    await tap(/Jana/);
+    await tap("Edit person");
+    await type("Name", "Jana Malá");
+    expect(screen.queryByText(/^The new name/)).toBeNull();
+    await type("Name", "Hana");
+    shows(/^The new name has a day of its own/);
+    expect(screen.getByLabelText("Name day: Day")).toHaveDisplayValue("24");
+    await tap("Hana · 15 August");
+    await tap("Save");
+    expect(nameDays()).toMatchObject([{id: "Jana nameday", month: 8, day: 15}]);
+  });
+
+  test("Maminka is given Marie's day by searching the calendar", async () => {
+    await launchIn("CZ");
+    await startPerson("Maminka");
+    await tap("Find a name");
+    await type("Given name", "mari");
+    await tap("Marie · 12 September");
+    await settle(500);
+    expect(screen.getByRole("radio", {name: "Marie · 12 September"})).toBeChecked();
+    await tap("Save");
+    expect(nameDays()).toMatchObject([{nameDayKey: "CZ/Marie/fixed:09-12"}]);
+  });
+
+  test("the calendar last used is remembered, and so is using none", async () => {
+    await launchIn("GB");
+    await startPerson("Jiří");
+    await tap("Look it up in a calendar");
+    await tap("Czechia");
+    await tap("Save");
+    expect(nameDays()).toHaveLength(1);
+
+    await relaunch();
+    await startPerson("Adam");
+    shows("Adam · 24 December");
+    await tap("Calendar: Czechia");
+    await tap("No calendar");
+    await tap("Save");
+    await startPerson("Eva");
+    await tap("Save");
+    expect(nameDays()).toHaveLength(1);
   });
 
   test.each([

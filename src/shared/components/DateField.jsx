@@ -1,48 +1,120 @@
+import X from "lucide-react-native/icons/x";
+import {useImperativeHandle, useRef, useState} from "react";
 import {useTranslation} from "react-i18next";
-import {View} from "react-native";
+import {Platform, View} from "react-native";
+import {isBlankDate, isPartComplete} from "../domain/dateInput";
 import {formatMonth, isAmerican} from "../i18n/format";
 import {textBasis} from "../styles/textBasis";
+import Button from "./Button";
 import Field from "./Field";
 import Input from "./Input";
-import Select from "./Select";
+import MonthPicker from "./MonthPicker";
+import PickerButton from "./PickerButton";
 
-/** Day, month and year as `readDateInput` reads them. The system's picker cannot leave a year out. */
-export default function DateField({label, value, onChange, error, hint, withYear = true}) {
+const PART_WIDTHS = {day: 4, month: 8, year: 4.5};
+
+function orderOfParts(language) {
+  if (language === "hu") return ["year", "month", "day"];
+  return isAmerican() ? ["month", "day", "year"] : ["day", "month", "year"];
+}
+
+/**
+ * Day, month and year as `readDateInput` reads them; the system's picker cannot leave a year out.
+ * A finished part hands the focus to the next empty one. `onClear` adds a button that empties it.
+ */
+export default function DateField({
+  ref,
+  label,
+  value,
+  onChange,
+  onClear,
+  withYear = true,
+  ...notes
+}) {
   const {t, i18n} = useTranslation();
-  const months = Array.from({length: 12}, (_, at) => ({value: at + 1, label: formatMonth(at + 1)}));
-  const invalid = Boolean(error);
-  const digits = (part, maxLength, width) => (
-    <View key={part} className="grow" style={textBasis(width)}>
-      <Input
-        label={`${label}: ${t(`dateField.parts.${part}`)}`}
-        placeholder={t(`dateField.parts.${part}`)}
-        inputMode="numeric"
-        maxLength={maxLength}
-        invalid={invalid}
-        value={value[part]}
-        onChangeText={(text) => onChange({...value, [part]: text})}
-      />
-    </View>
+  const [monthsShown, setMonthsShown] = useState(false);
+  const dayRef = useRef(null);
+  const monthRef = useRef(null);
+  const yearRef = useRef(null);
+  const parts = orderOfParts(i18n.language).filter((part) => withYear || part !== "year");
+  const invalid = Boolean(notes.error);
+
+  function focus(part) {
+    if (part === "day") dayRef.current?.focus();
+    if (part === "year") yearRef.current?.focus();
+    if (part !== "month") return;
+    setMonthsShown(true);
+    // On a phone only a text box takes the focus, and the keyboard is needed again in a moment.
+    if (Platform.OS === "web") monthRef.current?.focus();
+  }
+
+  useImperativeHandle(ref, () => ({focus: () => focus(parts[0])}));
+
+  function focusAfter(part) {
+    const later = parts.slice(parts.indexOf(part) + 1);
+    const required = parts.filter((other) => other !== part && other !== "year");
+    focus([...later, ...required].find((other) => !value[other]));
+  }
+
+  function change(part, entered) {
+    onChange({...value, [part]: entered});
+    if (part === "month") setMonthsShown(false);
+    if (isPartComplete(part, entered)) focusAfter(part);
+  }
+
+  function clear() {
+    setMonthsShown(false);
+    onClear();
+  }
+
+  const monthButton = (
+    <PickerButton
+      ref={monthRef}
+      label={t("dateField.parts.month")}
+      value={value.month && formatMonth(value.month)}
+      invalid={invalid}
+      expanded={monthsShown}
+      onPress={() => setMonthsShown(!monthsShown || !value.month)}
+    />
   );
-  const day = digits("day", 2, 4.5);
-  const year = withYear && digits("year", 4, 5);
-  const month = (
-    <View key="month" style={textBasis(8.5)} className="grow-[2]">
-      <Select
-        label={t("dateField.parts.month")}
-        options={months}
-        invalid={invalid}
-        value={value.month}
-        onChange={(chosen) => onChange({...value, month: chosen})}
-      />
-    </View>
+  const digits = (part) => (
+    <Input
+      ref={part === "day" ? dayRef : yearRef}
+      label={`${label}: ${t(`dateField.parts.${part}`)}`}
+      placeholder={t(`dateField.parts.${part}`)}
+      inputMode="numeric"
+      maxLength={part === "day" ? 2 : 4}
+      invalid={invalid}
+      value={value[part]}
+      onChangeText={(text) => change(part, text)}
+      onFocus={() => setMonthsShown(!value.month)}
+      onSubmitEditing={() => focusAfter(part)}
+    />
   );
-  const usual = isAmerican() ? [month, day, year] : [day, month, year];
+  const clearButton = onClear && !isBlankDate(value) && (
+    <Button
+      compact
+      kind="quiet"
+      icon={X}
+      label={t("nameDays.clear")}
+      aria-label={`${t("nameDays.clear")}: ${label}`}
+      onPress={clear}
+      className="-my-3 -mr-3 max-w-full"
+    />
+  );
+
   return (
-    <Field label={label} error={error} hint={hint}>
+    <Field label={label} action={clearButton} {...notes}>
       <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
-        {i18n.language === "hu" ? [year, month, day] : usual}
+        {parts.map((part) => (
+          <View key={part} className="grow" style={textBasis(PART_WIDTHS[part])}>
+            {part === "month" ? monthButton : digits(part)}
+          </View>
+        ))}
       </View>
+      {monthsShown && (
+        <MonthPicker value={value.month} onChange={(month) => change("month", month)} />
+      )}
     </Field>
   );
 }

@@ -1,23 +1,35 @@
 import {View} from "react-native";
 import Typography from "./Typography";
 
-/** A label over an input, with its error or hint below. */
-export default function Field({label, error, hint, children}) {
+/**
+ * A label over an input, with its error, warning or hint below. `action` is a small button at the
+ * end of the label's line.
+ */
+export default function Field({label, action, error, warning, hint, children}) {
+  const note = error || warning || hint;
+  const title = label ? (
+    <Typography variant="label" tone="secondary" className={action ? "shrink grow" : undefined}>
+      {label}
+    </Typography>
+  ) : null;
   return (
     <View className="gap-2">
-      {label ? (
-        <Typography variant="label" tone="secondary">
-          {label}
-        </Typography>
-      ) : null}
+      {action ? (
+        <View className="flex-row flex-wrap items-center justify-end">
+          {title}
+          {action}
+        </View>
+      ) : (
+        title
+      )}
       {children}
-      {error || hint ? (
+      {note ? (
         <Typography
           variant="detail"
-          tone={error ? "danger" : "caption"}
-          role={error ? "alert" : undefined}
+          tone={error ? "danger" : warning ? "accent" : "caption"}
+          role={error || warning ? "alert" : undefined}
         >
-          {error || hint}
+          {note}
         </Typography>
       ) : null}
     </View>

@@ -8,7 +8,7 @@ export function routeOfEvent(event) {
   if (event.type === "notable") return ["NotableDays"];
   if (event.type === "christmas") return ["Christmas", {year: event.season}];
   const hasPerson = byId(useRecords.getState().people).has(event.personId);
-  return hasPerson ? ["Person", {personId: event.personId}] : ["EventEdit", {eventId: event.id}];
+  return hasPerson ? ["Person", {personId: event.personId}] : ["Event", {eventId: event.id}];
 }
 
 export function useOpenEvent() {

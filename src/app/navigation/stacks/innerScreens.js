@@ -3,6 +3,7 @@ export const INNER_SCREENS = {
   People: () => require("../../../features/people/screens/PeopleScreen"),
   Person: () => require("../../../features/people/screens/PersonScreen"),
   PersonEdit: () => require("../../../features/people/screens/PersonEditScreen"),
+  Event: () => require("../../../features/people/screens/EventScreen"),
   EventEdit: () => require("../../../features/people/screens/EventEditScreen"),
   Days: () => require("../../../features/upcoming/screens/DaysScreen"),
   Reminders: () => require("../../../features/reminders/screens/RemindersScreen"),

@@ -16,6 +16,7 @@ import {showError} from "../../../shared/lib/showError";
 import {UserError} from "../../../shared/lib/userError";
 import {useSetting} from "../../../shared/stores/recordStore";
 import {showToast} from "../../../shared/stores/toastStore";
+import {textBasis} from "../../../shared/styles/textBasis";
 import {openSms, openWhatsApp} from "../lib/messaging";
 
 // It sits in a corner beside the icon, so it cannot grow with the text size.
@@ -25,11 +26,11 @@ function ActionTile({icon, label, locked, ...props}) {
   const {t} = useTranslation();
   return (
     <Touchable
-      className="min-w-16 max-w-full grow items-center gap-1 rounded-card border border-line bg-card px-2 py-3"
+      className="flex-1 items-center gap-1 rounded-card border border-line bg-card px-1 py-3"
       {...props}
     >
       <Icon as={icon} tone="accent-ink" />
-      <Typography variant="caption" className="text-center">
+      <Typography variant="caption" className="max-w-full text-center">
         {label}
       </Typography>
       {locked && (
@@ -66,8 +67,13 @@ export default function ContactActions({person: {phone}}) {
   return (
     <Field hint={disabled && t("contact.noPhone")}>
       <View className="flex-row flex-wrap gap-x-2 gap-y-3">
-        {tiles.map((tile) => (
-          <ActionTile key={tile.label} disabled={disabled} {...tile} />
+        {/* In pairs, so that the tiles are equally wide on one line or on two. */}
+        {[tiles.slice(0, 2), tiles.slice(2)].map((pair) => (
+          <View key={pair[0].label} className="shrink grow flex-row gap-2" style={textBasis(10)}>
+            {pair.map((tile) => (
+              <ActionTile key={tile.label} disabled={disabled} {...tile} />
+            ))}
+          </View>
         ))}
       </View>
     </Field>

@@ -2,32 +2,26 @@ import Repeat from "lucide-react-native/icons/repeat";
 import {useTranslation} from "react-i18next";
 import ChipGroup from "../../../shared/components/ChipGroup";
 import ShowMore from "../../../shared/components/ShowMore";
-import {formatDate, formatDay} from "../../../shared/i18n/format";
+import {nameDayLabel} from "../lib/nameDayLabel";
 
-const FIRST_SHOWN = 4;
+const optionOf = (nameDay) => ({
+  value: nameDay.nameDayKey,
+  label: nameDayLabel(nameDay),
+  icon: nameDay.movable ? Repeat : undefined,
+});
 
-// A movable day's date holds for one year only, so it is given with that year.
-function optionOf(nameDay) {
-  const {name, rule, movable, nextDay} = nameDay;
-  return {
-    value: rule,
-    label: `${name} · ${movable ? formatDay(nextDay, "full") : formatDate(nameDay)}`,
-    icon: movable ? Repeat : undefined,
-  };
-}
-
-/** The calendar's suggestions, each a single tap. */
-export default function NameDayChips({nameDays, chosenRule, onChoose}) {
+/** Name days to choose from, each a single tap. The `first` so many show at once. */
+export default function NameDayChips({nameDays, first, chosenKey, onChoose}) {
   const {t} = useTranslation();
   if (nameDays.length === 0) return null;
   return (
-    <ShowMore key={nameDays[0].name} items={nameDays} first={FIRST_SHOWN}>
+    <ShowMore key={nameDays[0].name} items={nameDays} first={first}>
       {(shown) => (
         <ChipGroup
           label={t("nameDays.suggestions")}
           options={shown.map(optionOf)}
-          value={chosenRule}
-          onChange={(rule) => onChoose(shown.find((nameDay) => nameDay.rule === rule))}
+          value={chosenKey}
+          onChange={(key) => onChoose(shown.find(({nameDayKey}) => nameDayKey === key))}
         />
       )}
     </ShowMore>

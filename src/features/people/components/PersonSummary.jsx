@@ -9,6 +9,8 @@ import {formatDate} from "../../../shared/i18n/format";
 import {useToday} from "../../../shared/lib/clock";
 import {photoSource} from "../../../shared/lib/photos/photoFiles";
 import {useRecords} from "../../../shared/stores/recordStore";
+import {textBasis} from "../../../shared/styles/textBasis";
+import FullName from "./FullName";
 
 export default function PersonSummary({person, birthday}) {
   const {t} = useTranslation();
@@ -22,30 +24,25 @@ export default function PersonSummary({person, birthday}) {
   ];
   const lines = [person.nickname, facts.filter(Boolean).join(" · "), person.phone].filter(Boolean);
   return (
-    <View className="items-center gap-1">
+    <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
       <Avatar
         name={person.name}
         source={person.photoUri && photoSource(person.photoUri)}
-        size={88}
+        size={72}
       />
-      <Typography variant="title" role="heading" className="mt-2 max-w-full text-center">
-        {person.name}
-      </Typography>
-      {lines.map((line, index) => (
-        <Typography
-          key={index}
-          variant="detail"
-          tone="secondary"
-          className="max-w-full text-center"
-        >
-          {line}
-        </Typography>
-      ))}
-      <View className="mt-1 max-w-full flex-row flex-wrap justify-center gap-2">
-        {group && <Pill small kind="ink" label={group.name} />}
-        {person.labels.map((label, index) => (
-          <Pill key={index} small label={label} />
+      <View className="shrink grow gap-1" style={textBasis(11)}>
+        <FullName name={person.name} />
+        {lines.map((line, index) => (
+          <Typography key={index} tone="secondary">
+            {line}
+          </Typography>
         ))}
+        <View className="flex-row flex-wrap gap-2">
+          {group && <Pill small kind="ink" label={group.name} />}
+          {person.labels.map((label, index) => (
+            <Pill key={index} small label={label} />
+          ))}
+        </View>
       </View>
     </View>
   );

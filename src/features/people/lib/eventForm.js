@@ -1,8 +1,13 @@
 // What Event edit holds, and how it becomes an event.
-import {dateInputOf, readDateInput} from "../../../shared/domain/dateInput";
-import {nameDayInputOf} from "./personForm";
-
-const ALWAYS_PAST = new Set(["birthday", "pet", "memorial"]);
+import {
+  dateInputOf,
+  isUnlikelyYear,
+  latestStartOf,
+  readDateInput,
+} from "../../../shared/domain/dateInput";
+import {dayOf} from "../../../shared/domain/days";
+import {TRAITS} from "../../../shared/domain/eventTypes";
+import {nameDayInputOf} from "./nameDayInput";
 
 export const eventDraftOf = (event, type) => ({
   type: event?.type ?? type,
@@ -10,29 +15,44 @@ export const eventDraftOf = (event, type) => ({
   date: {...nameDayInputOf(event), ...dateInputOf(event)},
   repeat: event?.repeat ?? "yearly",
   reminderOverride: event?.reminderOverride ?? null,
+  markDeceased: false,
 });
 
-/** Gives `errors`, as translation keys by field, or else the event's fields. */
-export function readEventDraft(draft, {today, hasPerson}) {
-  const {type, reminderOverride} = draft;
-  const isNameDay = type === "nameday";
-  const repeat = type === "other" ? draft.repeat : "yearly";
-  const title = draft.title.trim() || null;
-  const {date, error} = readDateInput(isNameDay ? {...draft.date, year: ""} : draft.date, {
-    latest: ALWAYS_PAST.has(type) ? today : Infinity,
-    yearRequired: repeat === "once",
+export const isOnce = ({type, repeat}) => TRAITS[type].canBeOnce && repeat === "once";
+
+// The draft keeps a year that a name day has no use for, in case the type is switched back.
+const readDate = (draft, options) =>
+  readDateInput(TRAITS[draft.type].fromCalendar ? {...draft.date, year: ""} : draft.date, {
+    yearRequired: isOnce(draft),
+    ...options,
   });
-  const needsTitle = !hasPerson || type === "other" || type === "pet";
-  const errors = {title: needsTitle && !title && "event.titleMissing", date: error};
-  if (errors.title || errors.date) return {errors};
+
+/** The event's fields. Those of its `date` go together, and are missing until it is valid. */
+export function eventFieldsOf(draft) {
+  const {type, reminderOverride} = draft;
+  const {date} = readDate(draft);
   return {
-    fields: {
-      type,
-      title,
-      ...date,
-      repeat,
-      nameDayKey: isNameDay ? draft.date.key : null,
-      reminderOverride: reminderOverride && {...reminderOverride, eventType: type},
-    },
+    type,
+    title: draft.title.trim() || null,
+    date: date && {...date, nameDayKey: TRAITS[type].fromCalendar ? draft.date.key : null},
+    repeat: isOnce(draft) ? "once" : "yearly",
+    reminderOverride: reminderOverride && {...reminderOverride, eventType: type},
   };
+}
+
+/** Translation keys by field. */
+export function eventErrorsOf(draft, {today, hasPerson}) {
+  const needsTitle = !hasPerson || TRAITS[draft.type].titled;
+  return {
+    title: needsTitle && !draft.title.trim() && "event.titleMissing",
+    date: readDate(draft, {latest: latestStartOf(draft.type, today)}).error,
+  };
+}
+
+/** A translation key when the date looks like a slip. */
+export function dateWarningOf(draft, today) {
+  const {date} = readDate(draft, {latest: latestStartOf(draft.type, today)});
+  if (!date) return null;
+  if (isOnce(draft) && dayOf(date.year, date.month, date.day) < today) return "event.passed";
+  return isUnlikelyYear(date.year, draft.type, today) ? "dateField.unlikelyYear" : null;
 }

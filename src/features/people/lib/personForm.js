@@ -1,17 +1,20 @@
 // What Person edit holds, and how it becomes a person with their birthday and name day.
 import {MAX_LABELS, MAX_LENGTH} from "../../../shared/domain/constants";
-import {dateInputOf, isBlankDate, readDateInput} from "../../../shared/domain/dateInput";
+import {
+  dateInputOf,
+  isBlankDate,
+  isUnlikelyYear,
+  readDateInput,
+} from "../../../shared/domain/dateInput";
+import {byId} from "../../../shared/domain/lookups";
+import {fold} from "../../../shared/domain/text";
+import {nameDayInputOf} from "./nameDayInput";
 
 export const firstOfType = (events, type) => events.find((event) => event.type === type);
 
-/** A name day in a form is a date input plus the `key` of the calendar entry that it came from. */
-export const nameDayInputOf = (event) => ({
-  ...dateInputOf(event),
-  year: "",
-  key: event?.nameDayKey ?? null,
-});
-
+/** A new person's `nameDay` is null, and follows the name, until the user sets or clears it. */
 export function personDraftOf(person, events, prefill = {}) {
+  const nameDay = firstOfType(events, "nameday") ?? prefill.nameDay;
   return {
     name: person?.name ?? prefill.name ?? "",
     nickname: person?.nickname ?? "",
@@ -23,42 +26,62 @@ export function personDraftOf(person, events, prefill = {}) {
     photoUri: person?.photoUri ?? null,
     newPhoto: null,
     birthday: dateInputOf(firstOfType(events, "birthday")),
-    nameDay: nameDayInputOf(firstOfType(events, "nameday") ?? prefill.nameDay),
+    nameDay: person || nameDay ? nameDayInputOf(nameDay) : null,
   };
 }
 
-/** Gives `errors`, as translation keys by field, or else the person's fields and dates by type. */
-export function readPersonDraft(draft, today) {
-  const readOptional = (input, options) =>
-    isBlankDate(input) ? {} : readDateInput(input, options);
-  const birthday = readOptional(draft.birthday, {latest: today});
-  const nameDay = readOptional(draft.nameDay);
-  const labels = [...new Set(draft.labels.split(",").map((label) => label.trim()))].filter(Boolean);
+const readOptionalDate = (input, options) =>
+  isBlankDate(input) ? {} : readDateInput(input, options);
+
+const labelsIn = (text) =>
+  [...new Set(text.split(",").map((label) => label.trim()))].filter(Boolean);
+
+/** The person's fields, with their `birthday` and `nameday` as an event's date or null. */
+export function personFieldsOf(draft) {
+  const trimmed = (field) => draft[field].trim() || null;
+  const nameDay = readOptionalDate(draft.nameDay).date;
+  return {
+    name: trimmed("name"),
+    nickname: trimmed("nickname"),
+    phone: trimmed("phone"),
+    note: trimmed("note"),
+    groupId: draft.groupId,
+    deceased: draft.deceased,
+    photoUri: draft.photoUri,
+    labels: labelsIn(draft.labels),
+    birthday: readOptionalDate(draft.birthday).date ?? null,
+    nameday: nameDay ? {...nameDay, nameDayKey: draft.nameDay.key} : null,
+  };
+}
+
+/** Translation keys by field. */
+export function personErrorsOf(draft, today) {
+  const labels = labelsIn(draft.labels);
   const tooMany =
     labels.length > MAX_LABELS || labels.some(({length}) => length > MAX_LENGTH.label);
-  const errors = {
+  return {
     name: !draft.name.trim() && "person.nameMissing",
-    birthday: birthday.error,
-    nameDay: nameDay.error,
+    birthday: readOptionalDate(draft.birthday, {latest: today}).error,
+    nameDay: readOptionalDate(draft.nameDay).error,
     labels: tooMany && "person.labelsTooLong",
   };
-  if (Object.values(errors).some(Boolean)) return {errors};
+}
 
-  const textOf = (field) => draft[field].trim() || null;
-  return {
-    fields: {
-      name: textOf("name"),
-      nickname: textOf("nickname"),
-      phone: textOf("phone"),
-      note: textOf("note"),
-      groupId: draft.groupId,
-      deceased: draft.deceased,
-      photoUri: draft.photoUri,
-      labels,
-    },
-    dates: {
-      birthday: birthday.date,
-      nameday: nameDay.date && {...nameDay.date, nameDayKey: draft.nameDay.key},
-    },
-  };
+const isSameBirthday = (event, {year, month, day}) =>
+  event.type === "birthday" &&
+  event.day === day &&
+  event.month === month &&
+  (!event.year || !year || event.year === year);
+
+/** A translation key when the birthday looks like a slip, or like someone who is already there. */
+export function birthdayWarningOf(draft, {personId, records, today}) {
+  const {date} = readOptionalDate(draft.birthday, {latest: today});
+  if (!date) return null;
+  if (isUnlikelyYear(date.year, "birthday", today)) return "dateField.unlikelyYear";
+  const isNamesake = (id) =>
+    id !== personId && fold(byId(records.people).get(id)?.name ?? "") === fold(draft.name);
+  const isRepeated = records.events.some(
+    (event) => isSameBirthday(event, date) && isNamesake(event.personId),
+  );
+  return isRepeated ? "person.alreadyThere" : null;
 }

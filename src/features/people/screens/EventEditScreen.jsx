@@ -1,21 +1,24 @@
 import Lock from "lucide-react-native/icons/lock";
 import Trash from "lucide-react-native/icons/trash-2";
 import {useTranslation} from "react-i18next";
-import Button from "../../../shared/components/Button";
 import ChipGroup from "../../../shared/components/ChipGroup";
 import DateField from "../../../shared/components/DateField";
 import Field from "../../../shared/components/Field";
 import IconButton from "../../../shared/components/IconButton";
+import NextReminderRow from "../../../shared/components/NextReminderRow";
 import Page from "../../../shared/components/Page";
+import RowGroup from "../../../shared/components/RowGroup";
+import SwitchRow from "../../../shared/components/SwitchRow";
 import TextField from "../../../shared/components/TextField";
 import Typography from "../../../shared/components/Typography";
 import {MAX_LENGTH} from "../../../shared/domain/constants";
-import {EVENT_TYPES} from "../../../shared/domain/eventTypes";
+import {EVENT_TYPES, TRAITS} from "../../../shared/domain/eventTypes";
 import {EVENT_STYLES} from "../../../shared/styles/eventStyles";
 import {useTheme} from "../../../shared/styles/theme";
 import NameDayField from "../components/NameDayField";
-import OwnRuleRows from "../components/OwnRuleRows";
+import SaveButton from "../components/SaveButton";
 import {useEventEditor} from "../hooks/useEventEditor";
+import {isOnce} from "../lib/eventForm";
 
 export default function EventEditScreen({route}) {
   const {t} = useTranslation();
@@ -23,8 +26,7 @@ export default function EventEditScreen({route}) {
   const editor = useEventEditor(route.params);
   const {draft, edit, errorOf, event, person} = editor;
   // Birthdays and name days belong to a person, which is also what the free limit counts.
-  const offered = (type) =>
-    person || type === event?.type || !["birthday", "nameday"].includes(type);
+  const offered = (type) => person || type === event?.type || !TRAITS[type].personal;
   const types = EVENT_TYPES.filter(offered).map((type) => ({
     value: type,
     label: t(`types.${type}`),
@@ -32,7 +34,7 @@ export default function EventEditScreen({route}) {
     color: hues[EVENT_STYLES[type].hue],
   }));
   const repeats = ["yearly", "once"].map((value) => ({value, label: t(`event.repeats.${value}`)}));
-  const isOnce = draft.type === "other" && draft.repeat === "once";
+  const traits = TRAITS[draft.type];
   const dateProps = {value: draft.date, error: errorOf("date")};
 
   return (
@@ -41,10 +43,10 @@ export default function EventEditScreen({route}) {
       actions={
         event && <IconButton icon={Trash} label={t("event.delete")} onPress={editor.remove} />
       }
-      footer={<Button label={t("common.save")} onPress={editor.submit} />}
+      footer={<SaveButton warned={editor.warned} submit={editor.submit} />}
     >
       {person && <Typography variant="heading">{person.name}</Typography>}
-      <Field label={t("filter.type")}>
+      <Field label={t("filter.type")} error={errorOf("type")}>
         <ChipGroup
           label={t("filter.type")}
           options={types}
@@ -53,12 +55,12 @@ export default function EventEditScreen({route}) {
         />
       </Field>
       <TextField
-        label={t(draft.type === "pet" ? "event.petName" : "event.title")}
+        label={t(traits.titleCelebrates ? "event.petName" : "event.title")}
         error={errorOf("title")}
         maxLength={MAX_LENGTH.name}
         {...editor.bind("title")}
       />
-      {draft.type === "other" && (
+      {traits.canBeOnce && (
         <Field label={t("event.repeat")}>
           <ChipGroup
             label={t("event.repeat")}
@@ -68,26 +70,37 @@ export default function EventEditScreen({route}) {
           />
         </Field>
       )}
-      {draft.type === "nameday" ? (
+      {traits.fromCalendar ? (
         <NameDayField
           name={person?.name ?? draft.title}
           nickname={person?.nickname}
-          onChange={(date) => edit({date})}
+          onChange={(date) => edit({date: {...date, year: draft.date.year}})}
           {...dateProps}
         />
       ) : (
         <DateField
           label={t("event.date")}
-          hint={isOnce ? null : t("dateField.yearOptional")}
+          warning={editor.warningOf("date")}
+          hint={isOnce(draft) ? null : t("dateField.yearOptional")}
           onChange={(date) => edit({date: {...date, key: null}})}
           {...dateProps}
         />
       )}
-      <OwnRuleRows
-        type={draft.type}
-        value={draft.reminderOverride}
-        onChange={(reminderOverride) => edit({reminderOverride})}
-      />
+      <RowGroup title={t("event.reminder")}>
+        <NextReminderRow
+          event={editor.preview}
+          onChangeRule={(reminderOverride) => edit({reminderOverride})}
+        />
+      </RowGroup>
+      {editor.canMarkDeceased && (
+        <RowGroup note={`${t("event.deceasedHelp")} ${t("person.deceasedHelp")}`}>
+          <SwitchRow
+            label={t("event.markDeceased", {name: person.name})}
+            value={draft.markDeceased}
+            onChange={(markDeceased) => edit({markDeceased})}
+          />
+        </RowGroup>
+      )}
     </Page>
   );
 }

@@ -9,23 +9,35 @@ import Page from "../../../shared/components/Page";
 import PersonRow from "../../../shared/components/PersonRow";
 import SearchField from "../../../shared/components/SearchField";
 import SelectionBar from "../../../shared/components/SelectionBar";
-import {search} from "../../../shared/domain/search";
+import Typography from "../../../shared/components/Typography";
+import {searchOrGuess} from "../../../shared/domain/search";
+import {peopleLimit} from "../../../shared/domain/tiers";
 import {useAddPerson} from "../../../shared/hooks/useAddPerson";
 import {useSelection} from "../../../shared/hooks/useSelection";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {sortByName} from "../../../shared/i18n/format";
 import {confirmRemoval} from "../../../shared/stores/removalActions";
+import {personCaption} from "../lib/personCaption";
 
 /** Everyone, including those who have no date to come and so no row in Upcoming. */
 export default function PeopleScreen() {
   const {t} = useTranslation();
-  const {people} = useVisibleRecords().records;
+  const {records, today, tier} = useVisibleRecords();
+  const {people, groups} = records;
+  const limit = peopleLimit(tier);
   const addPerson = useAddPerson();
   const selection = useSelection();
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed);
   const sorted = useMemo(() => sortByName(people), [people]);
-  const shown = useMemo(() => (query ? search(sorted, query) : sorted), [sorted, query]);
+  const {matches: shown, guessed} = useMemo(
+    () => (query ? searchOrGuess(sorted, query, groups) : {matches: sorted}),
+    [sorted, query, groups],
+  );
+  const count = t(limit === Infinity ? "person.count" : "person.countOfLimit", {
+    number: people.length,
+    limit,
+  });
 
   return (
     <Page
@@ -36,8 +48,11 @@ export default function PeopleScreen() {
         <IconButton filled icon={Plus} label={t("person.add")} onPress={() => addPerson()} />
       }
     >
-      <View className="px-5 pb-2">
+      <View className="gap-2 px-5 pb-2">
         <SearchField value={typed} onChangeText={setTyped} />
+        <Typography variant="detail" tone="caption">
+          {guessed ? t("search.guesses") : count}
+        </Typography>
       </View>
       <List
         data={shown}
@@ -49,11 +64,7 @@ export default function PeopleScreen() {
         renderItem={({item}) => (
           <PersonRow
             person={item}
-            detail={
-              item.deceased
-                ? t("person.inMemory")
-                : [item.nickname, ...item.labels].filter(Boolean).join(" · ")
-            }
+            detail={personCaption(item, records.events, today)}
             selected={selection.chosen?.has(item.id)}
             onPress={selection.active ? selection.toggle : undefined}
             onLongPress={selection.toggle}
@@ -63,6 +74,7 @@ export default function PeopleScreen() {
       {selection.active && (
         <SelectionBar
           selection={selection}
+          personIds={[...selection.chosen]}
           allIds={shown.map(({id}) => id)}
           onDelete={(personIds) => confirmRemoval({personIds})}
         />

@@ -1,6 +1,5 @@
+import {useRef} from "react";
 import {useTranslation} from "react-i18next";
-import {View} from "react-native";
-import Button from "../../../shared/components/Button";
 import DateField from "../../../shared/components/DateField";
 import Page from "../../../shared/components/Page";
 import RowGroup from "../../../shared/components/RowGroup";
@@ -8,49 +7,50 @@ import SwitchRow from "../../../shared/components/SwitchRow";
 import TextField from "../../../shared/components/TextField";
 import {MAX_LENGTH} from "../../../shared/domain/constants";
 import {BLANK_DATE} from "../../../shared/domain/dateInput";
-import ClearDateButton from "../components/ClearDateButton";
 import GroupField from "../components/GroupField";
 import NameDayField from "../components/NameDayField";
 import PhotoField from "../components/PhotoField";
+import SaveButton from "../components/SaveButton";
 import {usePersonEditor} from "../hooks/usePersonEditor";
 
 export default function PersonEditScreen({route}) {
   const {t} = useTranslation();
-  const {draft, edit, bind, errorOf, submit, isNew} = usePersonEditor(route.params);
+  const editor = usePersonEditor(route.params);
+  const {draft, edit, bind, errorOf, isNew} = editor;
+  const birthdayField = useRef(null);
   const nameProps = {maxLength: MAX_LENGTH.name, autoCapitalize: "words", autoCorrect: false};
   return (
     <Page
       title={t(isNew ? "person.new" : "person.edit")}
-      footer={<Button label={t("common.save")} onPress={submit} />}
+      footer={<SaveButton warned={editor.warned} submit={editor.submit} />}
     >
       <TextField
         label={t("person.name")}
         autoFocus={isNew}
         error={errorOf("name")}
+        enterKeyHint="next"
+        blurOnSubmit={false}
+        onSubmitEditing={() => birthdayField.current.focus()}
         {...nameProps}
         {...bind("name")}
       />
-      <View>
-        <DateField
-          label={t("types.birthday")}
-          hint={t("dateField.yearOptional")}
-          error={errorOf("birthday")}
-          value={draft.birthday}
-          onChange={(birthday) => edit({birthday})}
-        />
-        <View className="-mx-3">
-          <ClearDateButton
-            of={t("types.birthday")}
-            value={draft.birthday}
-            onPress={() => edit({birthday: BLANK_DATE})}
-          />
-        </View>
-      </View>
+      <DateField
+        ref={birthdayField}
+        label={t("types.birthday")}
+        hint={t("dateField.yearOptional")}
+        error={errorOf("birthday")}
+        warning={editor.warningOf("birthday")}
+        value={draft.birthday}
+        onChange={(birthday) => edit({birthday})}
+        onClear={() => edit({birthday: BLANK_DATE})}
+      />
       <NameDayField
         name={draft.name}
         nickname={draft.nickname}
         birthday={draft.birthday}
         error={errorOf("nameDay")}
+        filledIn={editor.isNameDayFilledIn}
+        renamed={editor.renamed}
         value={draft.nameDay}
         onChange={(nameDay) => edit({nameDay})}
       />

@@ -9,12 +9,14 @@ import FeatureRow from "../../../shared/components/FeatureRow";
 import Field from "../../../shared/components/Field";
 import IconButton from "../../../shared/components/IconButton";
 import Page from "../../../shared/components/Page";
+import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
 import Typography from "../../../shared/components/Typography";
 import {byId, byPerson} from "../../../shared/domain/lookups";
 import {useRecords} from "../../../shared/stores/recordStore";
 import {confirmRemoval} from "../../../shared/stores/removalActions";
 import ContactActions from "../components/ContactActions";
+import {headerName} from "../components/FullName";
 import PersonEvents from "../components/PersonEvents";
 import PersonSummary from "../components/PersonSummary";
 import {firstOfType} from "../lib/personForm";
@@ -35,18 +37,12 @@ export default function PersonScreen({route, navigation}) {
 
   const params = {personId};
   const remove = async () => (await confirmRemoval({personIds: [personId]})) && navigation.goBack();
-  const actions = (
-    <>
-      <IconButton icon={Trash} label={t("person.delete")} onPress={remove} />
-      <IconButton
-        icon={Pencil}
-        label={t("person.edit")}
-        onPress={() => navigation.navigate("PersonEdit", params)}
-      />
-    </>
-  );
+  const edit = () => navigation.navigate("PersonEdit", params);
   return (
-    <Page title={t("person.title")} actions={actions}>
+    <Page
+      title={headerName(person.name)}
+      actions={<IconButton icon={Pencil} label={t("person.edit")} onPress={edit} />}
+    >
       <PersonSummary person={person} birthday={firstOfType(events, "birthday")} />
       {!person.deceased && <ContactActions person={person} />}
       <PersonEvents person={person} events={events} />
@@ -89,6 +85,9 @@ export default function PersonScreen({route, navigation}) {
           <Typography selectable>{person.note}</Typography>
         </Field>
       ) : null}
+      <RowGroup>
+        <Row icon={Trash} tone="danger" label={t("person.delete")} onPress={remove} />
+      </RowGroup>
     </Page>
   );
 }
