@@ -42,6 +42,17 @@ for (const {name, colorScheme, textScale, width} of LOOKS) {
     await tap(page, "Close");
     await tap(page, "Cancel");
 
+    const list = "Name,Birthday,Last seen\nAnna Roe,3/25/1985,2020-01-01\nHelga Lenz,10.3.1940,";
+    await pick(page, {name: "list.csv", mimeType: "text/csv", buffer: Buffer.from(list)});
+    await expect(page.getByText(/what column 3, “Last seen”, holds/)).toBeVisible();
+    await expect(page.getByRole("button", {name: "Import", exact: true})).toBeDisabled();
+    await check("question");
+    await tap(page, /^Last seen/);
+    await tap(page, "Not imported", "radio");
+    await expect(page.getByRole("status").last()).toContainText("To add: 2");
+    await check("answered");
+    await tap(page, "Cancel");
+
     await pick(page, `${FIXTURES}/plain.csv`);
     await tap(page, "Import");
     await expect(page.getByText("Row 5 · Petr Černý")).toBeVisible();

@@ -1,14 +1,6 @@
-// expo-contacts' class API with the worse of each system: like Android, it fails a whole query
-// for one contact that is marked `odd`, and like iOS it can grant access to only some contacts.
+// The native side of expo-contacts, with the worse of each system: like Android, it fails a whole
+// query for one contact that is marked `odd`, and like iOS it can share only some contacts.
 export const addressBook = {access: "all", contacts: [], hidden: []};
-
-export const ContactField = {
-  FULL_NAME: "fullName",
-  NICKNAME: "nickname",
-  PHONES: "phones",
-  BIRTHDAY: "birthday",
-  DATES: "dates",
-};
 
 function detailsOf(contact, fields) {
   if (addressBook.access === "none") throw new Error("Missing permission");
@@ -24,9 +16,12 @@ export const requestPermissionsAsync = async () => ({
   accessPrivileges: addressBook.access,
 });
 
-export const Contact = {
-  getAllDetails: async (fields) => addressBook.contacts.map((one) => detailsOf(one, fields)),
-  getAll: async () =>
-    addressBook.contacts.map((one) => ({getDetails: async (fields) => detailsOf(one, fields)})),
-  presentAccessPicker: async () => addressBook.contacts.push(...addressBook.hidden.splice(0)),
-};
+export class Contact {
+  static getAllDetails = async (fields) =>
+    addressBook.contacts.map((one) => detailsOf(one, fields));
+  static getAll = async () =>
+    addressBook.contacts.map((one) => ({getDetails: async (fields) => detailsOf(one, fields)}));
+  /** With nobody hidden, the user closes the picker without a choice. */
+  static presentAccessPicker = async () =>
+    addressBook.contacts.push(...addressBook.hidden.splice(0));
+}

@@ -1,6 +1,9 @@
-jest.mock("expo-contacts", () => require("../fakeContacts"));
-jest.mock("expo-document-picker", () => ({
-  getDocumentAsync: jest.fn(require("../fakeDocumentPicker").getDocumentAsync),
+// Only the native modules are replaced, so each package's own JavaScript runs.
+jest.mock("../../../node_modules/expo-contacts/src/ExpoContactsNext", () => ({
+  ...require("../fakeContacts"),
+}));
+jest.mock("expo-document-picker/build/ExpoDocumentPicker", () => ({
+  getDocumentAsync: require("../fakeDocumentPicker").getDocumentAsync,
 }));
 // Where the decoder finds Node's Buffer it trusts the global TextDecoder, which under Expo knows
 // only UTF-8. A phone has no Buffer, so it is hidden while the library loads.

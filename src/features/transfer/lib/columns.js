@@ -1,6 +1,6 @@
 // What each column of a table is taken for. A column is `{index, header, role}`. One whose meaning
 // is open has `isOpen` and no role, until the user gives it one.
-import {EVENT_TYPES} from "../../../shared/domain/eventTypes";
+import {EVENT_TYPES, TRAITS} from "../../../shared/domain/eventTypes";
 import {fitsOrder, meansNoDate, ORDERS, scanDate} from "./dateText";
 import {namesTheRow, roleOfHeader} from "./words/headerWords";
 import {answerOfWord, clearTypeOfWord, isRelation, typeOfWord, UNCLEAR} from "./words/typeWords";
@@ -14,8 +14,8 @@ export const isPlain = ({role}) => role === "date" || role === "day";
 
 function sampleOf(rows, index) {
   const values = [];
-  for (const {cells} of rows) {
-    const cell = cells[index];
+  for (const {cells, fault} of rows) {
+    const cell = !fault && cells[index];
     if (cell && !meansNoDate(cell) && values.push(cell) === SAMPLE_SIZE) break;
   }
   return values;
@@ -95,12 +95,18 @@ function findByValues(columns) {
 /** A second name is someone else when it repeats the first's header, or leads a repeated date. */
 function findOtherPeople(columns) {
   const first = columns.find(({role}) => role === "name");
+  const firstDate = columns.find(({role}) => DATE_ROLES.has(role));
+  // Where the dates come before their names, a date after a name is not that person's.
+  if (!columns.some(({role, index}) => namesTheRow(role) && index < firstDate?.index)) return;
   columns.forEach((column, at) => {
     if (column.named !== "name" && column.named !== "relative") return;
     const datesBefore = columns.slice(0, at).filter(({role}) => DATE_ROLES.has(role));
     const repeatsName = column !== first && column.header === first?.header;
-    const repeatsDate = datesBefore.some(({role}) => role === columns[at + 1]?.role);
+    const next = columns[at + 1];
+    const repeatsDate = datesBefore.some(({role}) => role === next?.role);
     if (repeatsDate || (repeatsName && datesBefore.length > 0)) column.role = "otherName";
+    // Under "Name", "Child" and "Birthday", the birthday can be either's.
+    else if (column.named === "relative" && TRAITS[next?.role]?.personal) leaveOpen(column);
   });
 }
 

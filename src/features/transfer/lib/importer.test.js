@@ -176,6 +176,7 @@ test.each([
   "Meno;Deň;Mesiac;Rok\nEva Malá;10;3;1990",
   "Name,Date\nEva Malá,1990-03-09T23:00:00.000Z",
   "Eva,Malá,19900310",
+  "Name,Type,Date\nEva Malá,Ｂｉｒｔｈｄａｙ,1990-03-10",
   "Name,Date\n----,----\nEva Malá,32942",
 ])("reads %j", async (text) => expect(await datesOf(text)).toEqual(EVA));
 

@@ -59,10 +59,13 @@ function blocksOf(lines) {
     const titles = titleLines.map((line) => filledCells(line).join(" "));
     // A lone date above the header is as likely the day of printing as someone's birthday.
     if (!above.headLine && above.datedCount === 1) above.fault = "aboveHeader";
-    // A header that is repeated with no title goes on with the topic, as on a new page.
+    // A title holds until a list has followed it, and past a header that is repeated on each page.
     const isRepeat = titleCount === 0 && `${above.headLine?.cells}` === `${headLine.cells}`;
-    if (above.rows.length === 0 || isRepeat) titles.unshift(...above.titles.slice(-1));
-    blocks.push({headLine, titles, rows: [], datedCount: 0});
+    if (above.datedCount === 0 || above.fault || isRepeat)
+      titles.unshift(...above.titles.slice(-1));
+    // A header without one known word may be someone's row, so the report lists it.
+    const rows = rolesIn(headLine).length > 0 ? [] : [{...headLine, fault: "takenForHeader"}];
+    blocks.push({headLine, titles, rows, datedCount: 0});
   }
 
   lines.forEach((line, at) => {
@@ -105,19 +108,19 @@ export function tableOf({name = "", header = [], rows, titles = [], ...details})
 /** With `strict`, a row that is wider than its header is faulty, as its cells have slipped. */
 export function tablesOf({name, lines, strict, date1904}) {
   const tables = new Map();
-  for (const {headLine, titles, rows, isSection, fault} of blocksOf(
-    lines.filter((line) => !isRuling(line)),
-  )) {
+  const blocks = blocksOf(lines.filter((line) => !isRuling(line)));
+  for (const {headLine, titles, rows, isSection, fault} of blocks) {
     const faultOf = ({cells}) => (strict && cells.length > headLine?.span ? "extraCells" : fault);
     const table = tableOf({
       name,
       header: headLine?.cells,
-      rows: rows.map((line) => ({...line, fault: faultOf(line)})),
+      rows: rows.map((line) => ({...line, fault: line.fault ?? faultOf(line)})),
       titles,
       isSection,
       date1904,
       roles: fault && [],
     });
+    // Blocks that are read alike are one table, so the preview asks about them once.
     const key = JSON.stringify([table.header, table.topic, isSection, fault]);
     if (tables.has(key)) tables.get(key).rows.push(...table.rows);
     else assertAtMost("content", tables.set(key, table).size, MAX_TABLES);

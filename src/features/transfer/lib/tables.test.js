@@ -23,11 +23,11 @@ test("a table takes the date order that another table shows", async () => {
 });
 
 test("a list above the first header is read, and a lone date there fails", async () => {
-  const rest = "Name,Anniversary\nMum,20.6.1980";
+  const rest = "Name,Date\nMum,20.6.1980";
   expect((await runImport(`Anna,25.3.1990\nBob,1.2.1985\n${rest}`)).counts.added).toBe(3);
-  expect(await runImport(`Printed,1.3.2027\n${rest}`)).toMatchObject({
+  expect(await runImport(`Anniversaries\nPrinted,1.3.2027\n${rest}`)).toMatchObject({
     dates: [MUM],
-    failures: ["1 aboveHeader"],
+    failures: ["2 aboveHeader"],
   });
 });
 
@@ -64,6 +64,8 @@ test.each([
   ["Last seen", 3, "Name,Birthday,Last seen\nEva,1.2.1990,2020-01-01"],
   ["Date", 3, "Name,Birthday,Date\nEva,1.2.1990,3.4.2015"],
   ["Birthday", 4, "Name,Birthday,Other half,Birthday\nJohn,1.2.1960,Mary,3.4.1962"],
+  ["Birthday", 3, "Birthday,Spouse,Birthday,Name\n3.4.1962,Mary,1.2.1960,John"],
+  ["Child", 2, "Name,Child,Birthday\nJohn,Tim,1.2.2020"],
   ["Spouse birthday", 4, "Name,Birthday,Spouse,Spouse birthday\nJohn,1.2.1960,Mary,3.4.1962"],
   ["Parent", 1, "Parent,Pupil's name,Birthday\nJohn,Tim,1.2.2020"],
   ["Start date", 2, "Name,Start date\nAva,1.2.2017"],
@@ -77,6 +79,13 @@ test.each([
     values: {name, number},
   }),
 );
+
+test("a first row that was taken for the header is reported", async () => {
+  expect(await runImport("Bob,soon\nAnna,25.3.1990", {answer: "birthday"})).toMatchObject({
+    dates: [ANNA],
+    failures: ["1 takenForHeader"],
+  });
+});
 
 const HEADERS = [
   ["Name", "Birthday"],

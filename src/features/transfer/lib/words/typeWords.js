@@ -37,7 +37,7 @@ export const typeOfWord = wordList({
   memorial: `memorial, memorials, remembrance, in memory, vzpomínka, památka, spomienka, pamiatka,
     wspomnienie, pamięć, Gedenktag, Gedenken, commemorazione, ricordo, in memoria,
     megemlékezés, emléknap, μνημόσυνο, μνήμη, день пам'яті, пам'ять, роковини`,
-  death: `death, died, died on, death anniversary, úmrtí, výročí úmrtí, úmrtie, úmrtia,
+  death: `death, died, died on, year of death, death year, passed away, death anniversary, úmrtí, výročí úmrtí, úmrtie, úmrtia,
     výročie úmrtia, śmierci, zgonu, rocznica śmierci, Todestag, Todesdatum, Sterbedatum,
     Sterbetag, morte, decesso, anniversario di morte, halál, halálozás, halálozási,
     halál évfordulója, θάνατος, θανάτου, смерті, річниця смерті`,
@@ -74,7 +74,8 @@ export function topicOfTitle(title) {
 
 /** Whether a text says how someone is known, which some files head "Type". */
 export const isRelation = wordList({
-  yes: `family, relative, friend, friends, colleague, colleagues, coworker, neighbour, neighbor,
+  yes: `family, relative, mother, father, mum, mom, dad, sister, brother, son, daughter, cousin,
+    aunt, uncle, friend, friends, colleague, colleagues, coworker, neighbour, neighbor,
     client, customer, rodina, přítel, přátelé, kamarád, kolega, priateľ, priatelia, kamarát,
     rodzina, przyjaciel, przyjaciele, znajomy, znajomi, Familie, Freund, Freundin, Freunde,
     Kollege, Kollegin, Kollegen, famiglia, parente, amico, amica, amici, collega, család, rokon,
@@ -88,9 +89,11 @@ export const answerOfWord = wordList({
   no: "no, n, false, 0, ne, nie, nepravda, fałsz, nein, falsch, falso, nem, hamis, όχι, ні",
 });
 
+const stateOfWord = wordList({yes: "deceased, dead, died", no: "alive, living"});
+
 /** As `answerOfWord`, for whether someone has died. A cross or the year alone says yes. */
 export const hasDiedOfWord = (text) =>
-  /[†✝]|\b(1\d|20)\d\d\b/.test(text) ? "yes" : answerOfWord(text);
+  /[†✝]|\b(1\d|20)\d\d\b/.test(text) ? "yes" : (answerOfWord(text) ?? stateOfWord(text));
 
 /** "yearly" or "once". */
 export const repeatOfWord = wordList({

@@ -3,7 +3,7 @@ import {fold} from "../../../../shared/domain/text";
 const LONGEST = 100;
 
 /** The letters and digits of a text, so that "First name", "first_name" and "firstName" agree. */
-const wordKey = (text) => fold(text).replace(/[^a-z0-9\u0370-\u052f]/g, "");
+const wordKey = (text) => fold(text.normalize("NFKC")).replace(/[^a-z0-9\u0370-\u052f]/g, "");
 
 /** From `{meaning: "word, other word"}`, a function that gives the meaning of a text, if any. */
 export function wordList(wordsByMeaning) {
