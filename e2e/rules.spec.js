@@ -89,6 +89,6 @@ test("a muted group is in the weekly overview and nowhere else", async ({page}) 
   await page.evaluate(() => window.shown[0].dispatchEvent(new Event("click")));
   for (const name of ["Karel", "Olga", "Eva"])
     await expect(
-      page.getByRole("button", {name: new RegExp(`${name}.*March`)}).last(),
+      page.getByRole("button", {name: new RegExp(`^${name} Birthday`)}).last(),
     ).toBeVisible();
 });
