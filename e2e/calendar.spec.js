@@ -90,7 +90,7 @@ test("with 4,000 people the calendar opens on this month and draws only a few", 
   await openTab(page, "Calendar");
   const today = page.getByRole("button", {name: /^Today, Friday/});
   await expect(today).toBeInViewport();
-  expect(await page.getByRole("button", {name: /\d events?, /}).count()).toBeLessThan(95);
+  expect(await page.getByRole("button", {name: /\d events?, /}).count()).toBeLessThan(93);
   await screenshot(page, "calendar-full");
   await tap(page, "Whole year", "radio");
   await screenshot(page, "year-full");
@@ -99,4 +99,28 @@ test("with 4,000 people the calendar opens on this month and draws only a few", 
   await expect(page.getByRole("heading", {name: "January"})).toBeInViewport();
   await tap(page, "Today");
   await expect(today).toBeInViewport();
+});
+
+test("no week in view is blank, on opening or after scrolling, on any screen", async ({page}) => {
+  await launch(page, {now});
+  await openTab(page, "Calendar");
+  const list = page.getByTestId("months");
+  // Every point down the middle of the list lies in a month that is drawn.
+  const blanks = () =>
+    list.evaluate((view) => {
+      const {top, bottom} = view.getBoundingClientRect();
+      const months = [...view.firstChild.children].map((month) => month.getBoundingClientRect());
+      const points = Array.from({length: (bottom - top) / 4}, (_, at) => top + at * 4 + 1);
+      return points.filter((y) => !months.some((box) => box.top <= y && y <= box.bottom));
+    });
+  for (const height of [568, 1100, 844]) {
+    await page.setViewportSize({width: 390, height});
+    await expect.poll(blanks).toEqual([]);
+  }
+  for (const distance of [-30, -5000, 700, 5000]) {
+    await list.evaluate((view, by) => view.scrollBy(0, by), distance);
+    await expect.poll(blanks).toEqual([]);
+  }
+  await page.getByRole("button", {name: /31 December$/}).press("Enter");
+  await expect(page.getByRole("dialog", {name: "31 December 2027"})).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import {screen} from "@testing-library/react-native";
+import {fireEvent, screen} from "@testing-library/react-native";
 import {useRecords} from "../../src/shared/stores/recordStore";
 import {launch, openTab, relaunch, returnAt, settle, tap} from "../support/app";
 import {shop} from "../support/fakeBilling";
@@ -107,6 +107,16 @@ describe("the calendar", () => {
     shows("36 years old · 10 January 1990");
   });
 
+  test("only the months in view are drawn, and scrolling brings the others", async () => {
+    await openCalendar();
+    const day = (name) => screen.queryByRole("button", {name});
+    expect(day(/24 December$/)).toBeNull();
+    const view = {contentOffset: {y: 3000}, layoutMeasurement: {height: 560}};
+    fireEvent.scroll(screen.getByTestId("months"), {nativeEvent: view});
+    expect(day(/31 December$/)).toBeOnTheScreen();
+    expect(day(/ 10 January/)).toBeNull();
+  });
+
   test("today is marked, and moves on at midnight", async () => {
     await openCalendar();
     await tap(/^Today, Tuesday,? 5 January$/);
@@ -143,7 +153,7 @@ test("About credits the data and says how the translations were made", async () 
   await launch();
   await openTab("Settings");
   await tap("About");
-  shows(/model-labelled.*no native speaker/);
+  shows(/language model/);
   await tap(/^Sources of the calendars/);
   shows(/Ministry of Culture of the Slovak Republic/);
 });

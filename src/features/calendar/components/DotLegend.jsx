@@ -1,26 +1,30 @@
+import {Fragment} from "react";
 import {useTranslation} from "react-i18next";
-import {View} from "react-native";
+import {Text} from "react-native";
 import Typography from "../../../shared/components/Typography";
 import {TRAITS} from "../../../shared/domain/eventTypes";
 import {useTheme} from "../../../shared/styles/theme";
+
+const unbroken = (text) => text.replace(/ /g, "\u00A0");
 
 /** What the colours mean. A screen reader skips it, because each day names its own types. */
 export default function DotLegend({types}) {
   const {t} = useTranslation();
   const {hues} = useTheme();
   return (
-    <View aria-hidden className="flex-row flex-wrap gap-x-3 gap-y-1">
+    <Typography
+      aria-hidden
+      inHeader
+      variant="caption"
+      tone="secondary"
+      className="border-t border-line px-5 py-2"
+    >
       {types.map((type) => (
-        <View key={type} className="max-w-full flex-row items-center gap-1.5">
-          <View
-            className="h-2 w-2 rounded-full"
-            style={{backgroundColor: hues[TRAITS[type].hue]}}
-          />
-          <Typography variant="caption" tone="secondary" className="shrink">
-            {t(`types.${type}`)}
-          </Typography>
-        </View>
+        <Fragment key={type}>
+          <Text style={{color: hues[TRAITS[type].hue]}}>●</Text>
+          {`${unbroken(` ${t(`types.${type}`)}  `)} `}
+        </Fragment>
       ))}
-    </View>
+    </Typography>
   );
 }

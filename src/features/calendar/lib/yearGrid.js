@@ -13,14 +13,24 @@ const BEFORE_ANY_EVENT = dayOf(1000, 1, 1);
 
 export const MONTHS = Array.from({length: 12}, (_, at) => at + 1);
 
-/** Each type once, and always in the same order. */
-const orderedTypes = (types) => ALL_TYPES.filter((type) => types.includes(type));
+/** The types among some occurrences, each once and always in the same order. */
+const typesOf = (occurrences) =>
+  ALL_TYPES.filter((type) => occurrences.some(({event}) => event.type === type));
 
-/** A year's occurrences as a Map by day, and how many there are. */
+/** A year's occurrences as a Map by day, how many there are, and of which types. */
 export function yearOfEvents(events, year) {
   const occurrences = occurrencesInYear(events, year);
-  return {byDay: groupBy(occurrences, ({day}) => day), count: occurrences.length};
+  return {
+    byDay: groupBy(occurrences, ({day}) => day),
+    count: occurrences.length,
+    types: typesOf(occurrences),
+  };
 }
+
+const blanksBefore = (first, firstWeekday) => (weekdayOf(first) - firstWeekday + 7) % 7;
+
+export const rowCountOf = ({year, month, firstWeekday}) =>
+  Math.ceil((blanksBefore(dayOf(year, month, 1), firstWeekday) + daysInMonth(year, month)) / 7);
 
 /**
  * A month's days in a grid of seven columns, each with how many events it has and of which types.
@@ -28,7 +38,7 @@ export function yearOfEvents(events, year) {
  */
 export function cellsOf({year, month, firstWeekday, byDay}) {
   const first = dayOf(year, month, 1);
-  const blanks = (weekdayOf(first) - firstWeekday + 7) % 7;
+  const blanks = blanksBefore(first, firstWeekday);
   return Array.from({length: daysInMonth(year, month)}, (_, at) => {
     const occurrences = byDay.get(first + at) ?? [];
     return {
@@ -37,12 +47,10 @@ export function cellsOf({year, month, firstWeekday, byDay}) {
       column: (blanks + at) % 7,
       row: Math.floor((blanks + at) / 7),
       count: occurrences.length,
-      types: orderedTypes(occurrences.map(({event}) => event.type)),
+      types: typesOf(occurrences),
     };
   });
 }
-
-export const typesOfCells = (cells) => orderedTypes(cells.flatMap(({types}) => types));
 
 const oneOffOccurrences = rememberEach((events) =>
   events

@@ -7,6 +7,7 @@ import {activeEvents} from "../../../shared/domain/occurrences";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {formatDay} from "../../../shared/i18n/format";
 import {namesPhrase} from "../../../shared/i18n/namesPhrase";
+import DotLegend from "../components/DotLegend";
 import EventsSheet from "../components/EventsSheet";
 import MonthList from "../components/MonthList";
 import ViewSwitch from "../components/ViewSwitch";
@@ -25,7 +26,7 @@ export default function YearScreen() {
   const now = partsOf(today);
   const year = place.year ?? now.year;
   const events = activeEvents(records);
-  const {byDay, count} = useMemo(() => yearOfEvents(events, year), [events, year]);
+  const {byDay, count, types} = useMemo(() => yearOfEvents(events, year), [events, year]);
   const past = useMemo(() => pastOneOffs(events, today), [events, today]);
   const names = openDay !== null && namesPhrase(namesOn(records.settings.country, openDay));
   const grid = {year, byDay, today};
@@ -55,6 +56,7 @@ export default function YearScreen() {
           onOpen={setOpenDay}
         />
       )}
+      {types.length > 0 && <DotLegend types={types} />}
       {openDay !== null && (
         <EventsSheet
           title={formatDay(openDay, "full")}
