@@ -18,10 +18,11 @@ export const addDays = (date, days) =>
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 export function fallsOn({month, day, year, repeat, type}, date) {
-  const [thisYear, thisMonth, thisDay] = date.split("-").map(Number);
+  if (month !== Number(date.slice(5, 7))) return false;
+  const [thisYear, , thisDay] = date.split("-").map(Number);
   if (repeat === "once" ? year !== thisYear : type !== "nameday" && year > thisYear) return false;
   const isLeap = new Date(Date.UTC(thisYear, 1, 29)).getUTCDate() === 29;
-  return month === thisMonth && thisDay === (month === 2 && day === 29 && !isLeap ? 28 : day);
+  return thisDay === (month === 2 && day === 29 && !isLeap ? 28 : day);
 }
 
 const instants = new Map();

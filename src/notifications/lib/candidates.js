@@ -1,5 +1,6 @@
 // Every notification that is worth a slot: each reminder's next firing, grouped by instant.
 import {TRAITS} from "../../shared/domain/eventTypes";
+import {groupBy} from "../../shared/domain/lookups";
 import {activeEvents} from "../../shared/domain/occurrences";
 import {nextRemindersOf} from "../../shared/domain/reminderTimes";
 import {OVERVIEW} from "./overviews";
@@ -21,6 +22,8 @@ export function parseNotificationId(id) {
   return {kind, quiet: sound === "quiet", fireAt: Number(fireAt)};
 }
 
+export const createCandidate = (fields) => ({id: notificationId(fields), ...fields});
+
 export const inFiringOrder = (a, b) => a.fireAt - b.fireAt || (a.id < b.id ? -1 : 1);
 
 export const findReminders = (state) =>
@@ -28,14 +31,19 @@ export const findReminders = (state) =>
 
 /** Reminders of one instant share a Candidate, but quiet ones and the overview keep apart. */
 export function groupReminders(reminders) {
-  const candidates = new Map();
-  for (const reminder of reminders) {
-    const {event, fireAt} = reminder;
-    const kind = event === OVERVIEW ? "overview" : "due";
-    const quiet = kind === "due" && TRAITS[event.type].quiet;
-    const id = notificationId({kind, quiet, fireAt});
-    if (!candidates.has(id)) candidates.set(id, {id, kind, quiet, fireAt, reminders: []});
-    candidates.get(id).reminders.push(reminder);
-  }
-  return [...candidates.values()].sort(inFiringOrder);
+  const lanes = groupBy(reminders, ({event}) =>
+    event === OVERVIEW ? "overview" : TRAITS[event.type].quiet ? "quiet" : "loud",
+  );
+  return [...lanes]
+    .flatMap(([lane, ofLane]) =>
+      [...groupBy(ofLane, ({fireAt}) => fireAt)].map(([fireAt, together]) =>
+        createCandidate({
+          kind: lane === "overview" ? "overview" : "due",
+          quiet: lane === "quiet",
+          fireAt,
+          reminders: together,
+        }),
+      ),
+    )
+    .sort(inFiringOrder);
 }

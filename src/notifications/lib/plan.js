@@ -4,7 +4,7 @@ import {nextDayOf} from "../../shared/domain/occurrences";
 import {ruleOf} from "../../shared/domain/reminderRules";
 import {fireAtOf} from "../../shared/domain/reminderTimes";
 import {dayAt, instantAt} from "../../shared/domain/zones";
-import {findReminders, groupReminders, inFiringOrder, notificationId} from "./candidates";
+import {createCandidate, findReminders, groupReminders, inFiringOrder} from "./candidates";
 import {findOverviews, overviewItems} from "./overviews";
 
 /**
@@ -72,8 +72,7 @@ const lastToAsk = ({chosen, coverEnd}, canAsk) =>
 function withRequest({chosen, coverEnd}, {now, zone}) {
   const fireAt = instantAt(dayAt(coverEnd, zone) - REQUEST.daysEarly, REQUEST.minutes, zone);
   if (fireAt <= now) return null;
-  const request = {kind: "request", quiet: false, fireAt, reminders: []};
-  request.id = notificationId(request);
+  const request = createCandidate({kind: "request", quiet: false, fireAt, reminders: []});
   return {chosen: [...chosen, request].sort(inFiringOrder), coverEnd};
 }
 

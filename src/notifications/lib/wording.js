@@ -2,8 +2,9 @@
 import {TRAITS} from "../../shared/domain/eventTypes";
 import {groupBy} from "../../shared/domain/lookups";
 import {isRound, occurrenceOn} from "../../shared/domain/occurrences";
+import {rememberEach} from "../../shared/domain/remember";
 import {formatDay} from "../../shared/i18n/format";
-import {t} from "../../shared/i18n/i18n";
+import i18n, {t} from "../../shared/i18n/i18n";
 import {celebrantOf, countdownPhrase, personOf} from "../../shared/i18n/phrases";
 import {WEEK_DAYS} from "./overviews";
 
@@ -26,18 +27,29 @@ function subjectOf(event, people) {
   return titled ? `${event.title} (${name})` : `${name} (${event.title})`;
 }
 
-function sentenceOf({event, day}, people, fireDay) {
+function writeSentence(event, name, day, fireDay) {
   const occurrence = occurrenceOn(event, day);
   const {type} = event;
   const countdown = countdownPhrase(day - fireDay);
   const date = formatDay(day, day > fireDay ? "weekdayDate" : "dayMonth");
   const when = `${countdown[0].toLowerCase()}${countdown.slice(1)}, ${date}`;
-  const values = {name: subjectOf(event, people), when};
+  const values = {name, when};
   // The sentences below speak of what is to come.
   if (day < fireDay) return t("notification.late", {...values, kind: t(`types.${type}`)});
   if (!occurrence.years || !TRAITS[type].counts) return t(`notification.plain.${type}`, values);
   const sentence = t(`notification.counted.${type}`, {...values, count: occurrence.years});
   return isRound(occurrence) ? `🎉 ${sentence}` : sentence;
+}
+
+// Translating is most of a pass's work, and most sentences are those of the pass before.
+const sentencesOf = rememberEach(() => new Map());
+
+function sentenceOf({event, day}, people, fireDay) {
+  const name = subjectOf(event, people);
+  const sentences = sentencesOf(event);
+  const key = `${i18n.language} ${day} ${fireDay} ${name}`;
+  if (!sentences.has(key)) sentences.set(key, writeSentence(event, name, day, fireDay));
+  return sentences.get(key);
 }
 
 function adviceOf({event, day}, fireDay) {
