@@ -69,6 +69,21 @@ for (const {locale, width, textScale, colorScheme} of CASES) {
       await check(page, "onboarding-full");
     });
 
+    test("an event's next reminder and the group picker are readable", async ({page}) => {
+      await launch(page, {tier: "pro", data: dataIn(locale), textScale});
+      await page.getByRole("button", {name: /Olga/}).click({delay: 800});
+      await tap(page, words.groups.pick);
+      await check(page, "group-picker");
+      await tap(page, /^Family/);
+      await tap(page, /Olga/);
+      await expect(
+        page.getByText(words.rule.sources.group.replace("{{name}}", "Family")),
+      ).toBeVisible();
+      await check(page, "next-reminder");
+      await tap(page, starting(words.rule.next));
+      await check(page, "event-usual");
+    });
+
     test("Reminders, its sheets and a group are readable", async ({page}) => {
       await launch(page, {tier: "pro", data: dataIn(locale), textScale});
       await openTab(page, "Settings");

@@ -1,4 +1,5 @@
 import {View} from "react-native";
+import {textBasis} from "../styles/textBasis";
 import Field from "./Field";
 import Typography from "./Typography";
 
@@ -8,7 +9,7 @@ export default function InlineField({label, error, children}) {
     <View className="py-1">
       <Field error={error}>
         <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-          <Typography variant="strong" className="shrink grow basis-24">
+          <Typography variant="strong" style={textBasis(6)} className="shrink grow">
             {label}
           </Typography>
           {children}

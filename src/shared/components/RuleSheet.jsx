@@ -53,7 +53,7 @@ export default function RuleSheet({
       {draft.enabled && (
         <RuleFields rule={draft} offersAdvanceTime={offersAdvanceTime} onChange={edit} />
       )}
-      {isRuleOn(draft) && renderPreview?.(draft)}
+      {isRuleOn(draft) && renderPreview(draft)}
       {children}
     </Sheet>
   );

@@ -20,12 +20,16 @@ export default function GroupMembersScreen({navigation, route}) {
   const {t} = useTranslation();
   const {groupId} = route.params;
   const people = useRecords((records) => records.people);
-  const groups = useRecords((records) => byId(records.groups));
+  const groups = useRecords((records) => records.groups);
+  const groupsById = byId(groups);
   const [changes, setChanges] = useState(() => new Map());
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed);
   const sorted = useMemo(() => sortByName(people), [people]);
-  const shown = useMemo(() => (query ? search(sorted, query) : sorted), [sorted, query]);
+  const shown = useMemo(
+    () => (query ? search(sorted, query, groups) : sorted),
+    [sorted, query, groups],
+  );
   const release = useDiscardGuard(changes.size > 0);
 
   const toggle = useCallback(
@@ -39,7 +43,7 @@ export default function GroupMembersScreen({navigation, route}) {
   );
   const {submit} = useSubmit({
     save() {
-      if (groups.has(groupId)) changeMembers(groupId, changes);
+      if (groupsById.has(groupId)) changeMembers(groupId, changes);
       release();
       navigation.goBack();
     },
@@ -47,7 +51,7 @@ export default function GroupMembersScreen({navigation, route}) {
 
   return (
     <Page
-      title={groups.get(groupId)?.name}
+      title={groupsById.get(groupId)?.name}
       ground="bg-page"
       scroll={false}
       footer={<Button label={t("common.save")} onPress={submit} />}
@@ -65,7 +69,7 @@ export default function GroupMembersScreen({navigation, route}) {
         renderItem={({item}) => (
           <PersonRow
             person={item}
-            detail={item.groupId !== groupId && groups.get(item.groupId)?.name}
+            detail={item.groupId !== groupId && groupsById.get(item.groupId)?.name}
             selected={changes.get(item.id) ?? item.groupId === groupId}
             onPress={toggle}
           />
