@@ -70,7 +70,7 @@ test("Greek at 200% text on a narrow phone is tidy, with the details open too", 
     data: {...withWishes(25), settings: {locale: "el"}},
   });
   await openTab(page, "Stats");
-  await expect(page.getByRole("heading")).toHaveCount(9);
+  await expect(page.getByRole("heading")).toHaveCount(10);
   await screenshot(page, "stats-large-text");
   await expectTidy(page);
   for (let card = 0; card < 2; card++)

@@ -1,8 +1,9 @@
-import {act, fireEvent, screen} from "@testing-library/react-native";
+import {act, screen} from "@testing-library/react-native";
 import {figuresOf} from "../../src/features/stats/lib/figures";
 import {putRecord} from "../../src/shared/stores/recordStore";
 import {addPerson, launch, openTab, returnAt, settle, tap, type} from "../support/app";
 import {family} from "../support/records";
+import {scrollStatsToEnd} from "../support/stats";
 
 jest.mock("../../src/features/stats/lib/figures", () => ({
   figuresOf: jest.fn(jest.requireActual("../../src/features/stats/lib/figures").figuresOf),
@@ -10,15 +11,6 @@ jest.mock("../../src/features/stats/lib/figures", () => ({
 
 const streakIs = (count) =>
   expect(screen.getByLabelText(`${count} Wished on time in a row`)).toBeOnTheScreen();
-
-/** Later sections are drawn as the end of the content comes into view. */
-function scrollToEnd() {
-  const sections = screen.getByTestId("stats-sections");
-  fireEvent(sections, "contentSizeChange", 390, 400);
-  for (let step = 0; step < 5; step++) {
-    fireEvent.scroll(sections, {nativeEvent: {contentOffset: {y: 400}}});
-  }
-}
 
 const DATA = {
   ...family({
@@ -49,6 +41,7 @@ test("acceptance check 12: Wished on two consecutive events gives a streak of 2"
   await returnAt("2027-03-08T00:01:00+01:00");
   streakIs(0);
   expect(screen.getByText("Best: 1")).toBeOnTheScreen();
+  scrollStatsToEnd();
   expect(screen.getByLabelText("Jan, 7 March: missed")).toBeOnTheScreen();
 });
 
@@ -61,7 +54,7 @@ test.each([
   await launch({tier, data: DATA});
   await openTab("Stats");
   expect(headings()).toEqual(["Stats", ...first]);
-  scrollToEnd();
+  scrollStatsToEnd();
   expect(headings()[first.length + 1]).toBe(next);
 });
 
@@ -73,7 +66,7 @@ test("the headline names everyone of the nearest day, and its tile is the solid 
   const isSolid = (name) =>
     screen.getByRole("button", {name}).findAllByProps({tone: "onSolid"}).length > 0;
   expect([/^Today:/, /^Within 7/, /^Within 30/].map(isSolid)).toEqual([false, true, false]);
-  scrollToEnd();
+  scrollStatsToEnd();
   expect(screen.queryByText("Petr")).toBeNull();
   expect(screen.getByText("Olga")).toBeOnTheScreen();
 });
@@ -81,7 +74,7 @@ test("the headline names everyone of the nearest day, and its tile is the solid 
 test("ages are ranges from the youngest to the oldest, and nothing is commonest alone", async () => {
   await launch({tier: "pro", data: family({Eva: "1997-04-06", Jan: "1980-01-10"})});
   await openTab("Stats");
-  scrollToEnd();
+  scrollStatsToEnd();
   const ranges = screen.getAllByText(/^\d+–\d+$/).map(({props}) => props.children);
   expect(ranges).toEqual(["20–29", "30–39", "40–49"]);
   expect(screen.queryByText(/^Commonest|^Busiest/)).toBeNull();
@@ -97,7 +90,7 @@ test("each figure leads to the people behind it", async () => {
     screen.getByLabelText("5 events. Birthday: 60%; Name day: 20%; Anniversary: 20%"),
   ).toBeOnTheScreen();
   await tap("Details: Split by type");
-  scrollToEnd();
+  scrollStatsToEnd();
   for (const [figure, name] of [
     [/^Anniversary$/, "Jan"],
     ["May: 1 event", "Olga"],

@@ -3,6 +3,7 @@ import {useDevice} from "../../src/shared/stores/deviceStore";
 import {useRecords} from "../../src/shared/stores/recordStore";
 import {addPerson, launch, openTab, relaunch, returnAt, tap, type} from "../support/app";
 import {family, ruleOf} from "../support/records";
+import {scrollStatsToEnd} from "../support/stats";
 
 const onMarch = (date) => returnAt(`2027-03-${date}T12:00:00+01:00`);
 const NAME_DAYS_OFF = [{...ruleOf("nameday", "09:00", [0]), enabled: false}];
@@ -95,12 +96,14 @@ test("deleting someone who was missed does not revive it, and leaves no name beh
   await wishTwo({others: {Olga: "03-12"}});
   await onMarch(13);
   await openTab("Stats");
+  scrollStatsToEnd();
   expect(screen.getByLabelText("Olga, 12 March: missed")).toHaveTextContent(/Olga12\sMar/);
   expect(screen.getByLabelText("Jan, 11 March: on time")).toHaveTextContent(/Jan11\sMar/);
   await openTab("Upcoming");
   await deletePerson("Olga");
   await expectStreak(0, 2);
   await openTab("Stats");
+  scrollStatsToEnd();
   expect(screen.getByLabelText("Deleted entry, 12 March: missed")).toBeOnTheScreen();
 });
 

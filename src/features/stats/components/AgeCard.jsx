@@ -31,7 +31,7 @@ export default function AgeCard({ages, people, today, openList}) {
     label: decadeRange(decade).replace("–", crowded ? "–\n" : "–"),
     spoken: `${LISTS.decade.title(decade)}: ${t("stats.people", {count})}`,
   }));
-  const leftOutNames = leftOut.map(({event, person}) => person?.name ?? nameOf(event, people));
+  const nameOfLeftOut = ({event, person}) => person?.name ?? nameOf(event, people);
 
   return (
     <Section
@@ -61,7 +61,7 @@ export default function AgeCard({ages, people, today, openList}) {
             style={textBasis(10)}
             className="shrink grow"
           >
-            {t("stats.leftOut", {names: joinNames(leftOutNames, 1)})}
+            {t("stats.leftOut", {names: joinNames(leftOut, 1, nameOfLeftOut)})}
           </Typography>
           <Typography variant="label" tone="accent">
             {t("stats.fillIn")}

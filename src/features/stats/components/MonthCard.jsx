@@ -2,11 +2,11 @@ import {useTranslation} from "react-i18next";
 import Row from "../../../shared/components/Row";
 import Typography from "../../../shared/components/Typography";
 import {formatMonth, formatWeekday} from "../../../shared/i18n/format";
-import {STAR_SIGNS} from "../lib/commonest";
+import {commonestOf, STAR_SIGNS} from "../lib/commonest";
 import Bars from "./Bars";
 import Section from "./Section";
 
-export default function MonthCard({byMonth, commonest, openList}) {
+export default function MonthCard({byMonth, upcoming, today, openList}) {
   const {t} = useTranslation();
   const most = Math.max(...byMonth);
   const busiest = byMonth.flatMap((count, index) => (count === most ? formatMonth(index + 1) : []));
@@ -36,7 +36,7 @@ export default function MonthCard({byMonth, commonest, openList}) {
         </Typography>
       )}
       <Bars bars={bars} height={96} onPress={(index) => openList("month", index + 1)} />
-      {Object.entries(commonest)
+      {Object.entries(commonestOf(upcoming, today))
         .filter(([, winners]) => winners)
         .map(commonestRow)}
     </Section>

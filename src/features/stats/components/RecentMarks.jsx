@@ -3,14 +3,12 @@ import X from "lucide-react-native/icons/x";
 import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Icon from "../../../shared/components/Icon";
-import ShowMore from "../../../shared/components/ShowMore";
 import Typography from "../../../shared/components/Typography";
 import {byId} from "../../../shared/domain/lookups";
 import {formatDay, formatDayUnbroken} from "../../../shared/i18n/format";
 import {celebrantOf} from "../../../shared/i18n/phrases";
 import {textBasis} from "../../../shared/styles/textBasis";
-
-const SHOWN_FIRST = 4;
+import Section from "./Section";
 
 /** The streak's latest ticks and crosses, newest first. A deletion leaves no name behind. */
 export default function RecentMarks({marks, records}) {
@@ -41,14 +39,5 @@ export default function RecentMarks({marks, records}) {
     );
   }
 
-  return (
-    <View className="gap-1.5">
-      <Typography variant="label" tone="secondary">
-        {t("stats.streak.recent")}
-      </Typography>
-      <ShowMore items={[...marks].reverse()} first={SHOWN_FIRST}>
-        {(shown) => shown.map(markRow)}
-      </ShowMore>
-    </View>
-  );
+  return <Section title={t("stats.streak.recent")}>{marks.map(markRow).reverse()}</Section>;
 }

@@ -2,12 +2,14 @@ import {useTranslation} from "react-i18next";
 import Button from "../../../shared/components/Button";
 import OccurrenceRow from "../../../shared/components/OccurrenceRow";
 import Typography from "../../../shared/components/Typography";
+import {roundOnes} from "../lib/ages";
 import Section from "./Section";
 
 const SHOWN = 3;
 
-export default function RoundOnes({occurrences, openList}) {
+export default function RoundOnes({upcoming, openList}) {
   const {t} = useTranslation();
+  const occurrences = roundOnes(upcoming);
   const number = occurrences.length - SHOWN;
   return (
     <Section bare title={t("stats.round")}>

@@ -6,19 +6,18 @@ import {formatNumber} from "../../../shared/i18n/format";
 import {celebrantOf} from "../../../shared/i18n/phrases";
 import {joinNames} from "../lib/wording";
 import Figure from "./Figure";
-import RecentMarks from "./RecentMarks";
 import Section from "./Section";
 
 const MOST_NAMES = 3;
 
-export default function StreakCard({streak, records, inGroup, onOpenToday}) {
+export default function StreakCard({streak, people, inGroup, onOpenToday}) {
   const {t} = useTranslation();
-  const {current, best, recent} = streak;
+  const {current, best} = streak;
   const {wished, due, optional} = streak.today;
   const total = wished + due.length;
   const namesOf = (events) => ({
     names: joinNames(
-      events.map((event) => celebrantOf(event, records.people)),
+      events.map((event) => celebrantOf(event, people)),
       MOST_NAMES,
     ),
   });
@@ -43,7 +42,6 @@ export default function StreakCard({streak, records, inGroup, onOpenToday}) {
           onPress={onOpenToday}
         />
       )}
-      {recent.length > 0 && <RecentMarks marks={recent} records={records} />}
       <Typography variant="detail" tone="caption">
         {hasToday ? "" : `${t("stats.streak.nothingToday")} `}
         {t("stats.streak.help")}

@@ -1,9 +1,9 @@
 import {View} from "react-native";
-import Svg, {Circle} from "react-native-svg";
-import Icon from "../../../shared/components/Icon";
+import Svg, {Circle, Path} from "react-native-svg";
 import Typography from "../../../shared/components/Typography";
 import {formatNumber} from "../../../shared/i18n/format";
 import {EVENT_STYLES} from "../../../shared/styles/eventStyles";
+import {iconPath} from "../../../shared/styles/iconPath";
 import {useTheme} from "../../../shared/styles/theme";
 
 const SIZE = 128;
@@ -30,18 +30,17 @@ function slicesOf(byType, total) {
   });
 }
 
-function iconPlace({start, length}) {
+/** Moves an icon, drawn on a 24-point grid, to the middle of its slice. */
+function iconTransform({start, length}) {
   const angle = (start + length / 2) / RADIUS;
-  return {
-    position: "absolute",
-    left: CENTER + RADIUS * Math.sin(angle) - ICON / 2,
-    top: CENTER - RADIUS * Math.cos(angle) - ICON / 2,
-  };
+  const x = CENTER + RADIUS * Math.sin(angle) - ICON / 2;
+  const y = CENTER - RADIUS * Math.cos(angle) - ICON / 2;
+  return `translate(${x} ${y}) scale(${ICON / 24})`;
 }
 
 /** Each slice with room for it carries its type's icon, so colour is not the only sign. */
 export default function TypeRing({byType, total}) {
-  const {hues} = useTheme();
+  const {colors, hues} = useTheme();
   const slices = slicesOf(byType, total);
   return (
     <View className="items-center justify-center">
@@ -59,14 +58,21 @@ export default function TypeRing({byType, total}) {
             transform={`rotate(${(start / AROUND) * 360 - 90} ${CENTER} ${CENTER})`}
           />
         ))}
+        {slices
+          .filter(({length}) => length > ICON)
+          .map((slice) => (
+            <Path
+              key={slice.type}
+              d={iconPath(slice.icon)}
+              transform={iconTransform(slice)}
+              fill="none"
+              stroke={colors.card}
+              strokeWidth={2}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          ))}
       </Svg>
-      {slices
-        .filter(({length}) => length > ICON)
-        .map((slice) => (
-          <View key={slice.type} style={iconPlace(slice)}>
-            <Icon as={slice.icon} tone="card" size={ICON} />
-          </View>
-        ))}
       <Typography variant="figure" allowFontScaling={false} className="absolute" style={TOTAL}>
         {formatNumber(total)}
       </Typography>

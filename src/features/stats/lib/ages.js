@@ -9,8 +9,6 @@ export const decadeOf = (age) => Math.min(Math.floor(age / 10), OLDEST_DECADE);
 
 const isBirthday = ({type}) => TRAITS[type].personal && TRAITS[type].counts === "age";
 
-export const birthDayOf = ({year, month, day}) => dayOf(year, month, day);
-
 /** One birthday for each person. Namesakes are different people. */
 export function birthdaysOf(occurrences) {
   const byOwner = new Map();
@@ -23,10 +21,14 @@ export function birthdaysOf(occurrences) {
   return [...byOwner.values()];
 }
 
-/** `{event, age}` for each birthday whose age today is known. */
+/** `{event, age, born}` for each birthday whose age today is known. */
 export const agesOf = (birthdays, today) =>
   birthdays
-    .map(({event}) => ({event, age: completedYears(event, today)}))
+    .map(({event}) => ({
+      event,
+      age: completedYears(event, today),
+      born: event.year && dayOf(event.year, event.month, event.day),
+    }))
     .filter(({age}) => age !== null);
 
 /**
@@ -70,9 +72,7 @@ function countByDecade(ages) {
 
 /** The figures on ages. They are null when no birthday has a year. */
 export function ageFigures(birthdays, today) {
-  const known = agesOf(birthdays, today)
-    .map((entry) => ({...entry, born: birthDayOf(entry.event)}))
-    .sort((a, b) => b.born - a.born);
+  const known = agesOf(birthdays, today).sort((a, b) => b.born - a.born);
   const covered = known.length;
   if (covered === 0) {
     return {covered, average: null, median: null, oldest: null, youngest: null, byDecade: []};

@@ -1,6 +1,6 @@
 import {weekdayOf} from "../../../shared/domain/days";
 import {groupBy} from "../../../shared/domain/lookups";
-import {agesOf, birthDayOf} from "./ages";
+import {agesOf, birthdaysOf} from "./ages";
 
 export const STAR_SIGNS = [
   "capricorn",
@@ -30,11 +30,12 @@ function mostFrequent(numbers) {
 }
 
 /** The commonest birth `weekday`, birth `decade` and star `sign`. The sign needs no year. */
-export function commonestOf(birthdays, today) {
-  const born = agesOf(birthdays, today).map(({event}) => event);
+export function commonestOf(occurrences, today) {
+  const birthdays = birthdaysOf(occurrences);
+  const known = agesOf(birthdays, today);
   return {
-    weekday: mostFrequent(born.map((event) => weekdayOf(birthDayOf(event)))),
-    decade: mostFrequent(born.map(({year}) => Math.floor(year / 10))),
+    weekday: mostFrequent(known.map(({born}) => weekdayOf(born))),
+    decade: mostFrequent(known.map(({event}) => Math.floor(event.year / 10))),
     sign: mostFrequent(birthdays.map(({event}) => signOf(event))),
   };
 }

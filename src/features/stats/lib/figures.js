@@ -1,8 +1,8 @@
-// Everything the Stats tab shows. docs/stats.md defines each figure.
+// The main figures of the Stats tab; the cards further down derive theirs from `occurrences`.
+// docs/stats.md defines each figure.
 import {recordsOfGroup} from "../../../shared/domain/lookups";
 import {upcomingOccurrences} from "../../../shared/domain/occurrences";
-import {ageFigures, birthdaysOf, leftOutOf, roundOnes} from "./ages";
-import {commonestOf} from "./commonest";
+import {ageFigures, birthdaysOf, leftOutOf} from "./ages";
 import {nearestEvents} from "./nearest";
 import {splitEvents} from "./split";
 import {streakOf} from "./streak";
@@ -12,8 +12,7 @@ function proFigures(records, occurrences, today) {
   return {
     ...splitEvents(occurrences),
     ages: {...ageFigures(birthdays, today), leftOut: leftOutOf(records, birthdays)},
-    round: roundOnes(occurrences),
-    commonest: commonestOf(birthdays, today),
+    occurrences,
   };
 }
 

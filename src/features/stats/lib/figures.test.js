@@ -3,13 +3,14 @@ import {addDays, daysBetween, fallsOn} from "../../../../test/support/plainCalen
 import {family, recordsOf} from "../../../../test/support/records";
 import {sampleData, seededRandom} from "../../../../test/support/sampleData";
 import {dayOfIso, isoOf} from "../../../shared/domain/days";
-import {completedMonths} from "./ages";
-import {STAR_SIGNS} from "./commonest";
+import {completedMonths, roundOnes} from "./ages";
+import {commonestOf, STAR_SIGNS} from "./commonest";
 import {figuresOf} from "./figures";
 
 const ENDED_BY_DEATH = ["birthday", "nameday", "anniversary", "work"];
 const figures = (data, today = "2027-03-05", options) =>
   figuresOf(recordsOf(data), {today: dayOfIso(today), tier: "pro", ...options});
+const commonestIn = (data) => commonestOf(figures(data).occurrences, dayOfIso("2027-03-05"));
 const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 describe("ages", () => {
@@ -68,7 +69,7 @@ describe("ages", () => {
 
   test("nothing is commonest unless it repeats, and signs change on the right day", () => {
     const data = family({A: "1990-03-20", B: "1985-03-21", C: "12-22", D: "01-19"});
-    expect(figures(data).commonest).toEqual({
+    expect(commonestIn(data)).toEqual({
       weekday: null,
       decade: null,
       sign: {values: [STAR_SIGNS.indexOf("capricorn")], count: 2},
@@ -77,8 +78,8 @@ describe("ages", () => {
 
   test("ties are kept as ties, and twins are both the oldest", () => {
     const data = family({A: "1990-03-20", B: "1991-05-01", C: "1985-03-21", D: "1985-03-21"});
-    const {commonest, ages} = figures(data);
-    expect(commonest.decade).toEqual({values: [198, 199], count: 2});
+    const {ages} = figures(data);
+    expect(commonestIn(data).decade).toEqual({values: [198, 199], count: 2});
     expect(ages.oldest.events.map(({personId}) => personId)).toEqual(["C", "D"]);
   });
 
@@ -88,7 +89,10 @@ describe("ages", () => {
       B: "1992-06-01",
       C: {anniversary: "2002-07-01", memorial: "2017-07-01"},
     });
-    expect(figures(data).round.map(({event}) => event.id)).toEqual(["A birthday", "C anniversary"]);
+    expect(roundOnes(figures(data).occurrences).map(({event}) => event.id)).toEqual([
+      "A birthday",
+      "C anniversary",
+    ]);
   });
 });
 

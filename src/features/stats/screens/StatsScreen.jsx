@@ -16,6 +16,7 @@ import GroupFilter from "../components/GroupFilter";
 import Headline from "../components/Headline";
 import LockedFigures from "../components/LockedFigures";
 import MonthCard from "../components/MonthCard";
+import RecentMarks from "../components/RecentMarks";
 import RoundOnes from "../components/RoundOnes";
 import Section from "../components/Section";
 import SectionScroll from "../components/SectionScroll";
@@ -35,7 +36,7 @@ export default function StatsScreen({navigation}) {
   const full = allows(tier, "fullStats");
   const hasGroups = allows(tier, "groups") && records.groups.length > 0;
   const groupId = hasGroups && byId(records.groups).has(chosenGroup) ? chosenGroup : null;
-  const {nearest, streak, byType, byMonth, ages, round, commonest} = useMemo(
+  const {nearest, streak, byType, byMonth, ages, occurrences} = useMemo(
     () => figuresOf(records, {today, tier, groupId, full}),
     [records, today, tier, groupId, full],
   );
@@ -71,16 +72,17 @@ export default function StatsScreen({navigation}) {
         {(hasEvents || streak.best > 0) && (
           <StreakCard
             streak={streak}
-            records={records}
+            people={records.people}
             inGroup={Boolean(groupId)}
             onOpenToday={openToday}
           />
         )}
         {!full && <LockedFigures onUnlock={openPaywall} />}
-        {hasOwnEvents && <MonthCard byMonth={byMonth} commonest={commonest} {...shared} />}
+        {streak.recent.length > 0 && <RecentMarks marks={streak.recent} records={records} />}
+        {hasOwnEvents && <MonthCard byMonth={byMonth} upcoming={occurrences} {...shared} />}
         {hasEvents && <DayStrip strip={nearest.strip} {...shared} />}
         {nearest.following.length > 0 && <Following occurrences={nearest.following} {...shared} />}
-        {hasOwnEvents && <RoundOnes occurrences={round} {...shared} />}
+        {hasOwnEvents && <RoundOnes upcoming={occurrences} {...shared} />}
       </SectionScroll>
     </TabPage>
   );
