@@ -103,6 +103,7 @@ test("a family of 20 takes four taps a person, and every name day is there", asy
     await page.keyboard.type(`${day}`);
     await tap(page, month, "radio");
     await expect(textbox("Birthday: Year")).toBeFocused();
+    await expect(page.getByRole("radio", {name: month, exact: true})).toBeHidden();
     await page.keyboard.type(`${year}`);
     await tap(page, "Save");
     await expect(page.getByRole("status")).toContainText("First reminder");

@@ -1,7 +1,7 @@
 import X from "lucide-react-native/icons/x";
 import {useImperativeHandle, useRef, useState} from "react";
 import {useTranslation} from "react-i18next";
-import {Platform, View} from "react-native";
+import {Keyboard, Platform, View} from "react-native";
 import {isBlankDate, isPartComplete} from "../domain/dateInput";
 import {formatMonth, isAmerican} from "../i18n/format";
 import {textBasis} from "../styles/textBasis";
@@ -32,7 +32,9 @@ export default function DateField({
   ...notes
 }) {
   const {t, i18n} = useTranslation();
-  const [monthsShown, setMonthsShown] = useState(false);
+  const [started, setStarted] = useState(false);
+  const [monthsOpened, setMonthsOpened] = useState(false);
+  const monthsShown = monthsOpened || (started && !value.month);
   const dayRef = useRef(null);
   const monthRef = useRef(null);
   const yearRef = useRef(null);
@@ -43,7 +45,7 @@ export default function DateField({
     if (part === "day") dayRef.current?.focus();
     if (part === "year") yearRef.current?.focus();
     if (part !== "month") return;
-    setMonthsShown(true);
+    setStarted(true);
     // On a phone only a text box takes the focus, and the keyboard is needed again in a moment.
     if (Platform.OS === "web") monthRef.current?.focus();
   }
@@ -58,13 +60,20 @@ export default function DateField({
 
   function change(part, entered) {
     onChange({...value, [part]: entered});
-    if (part === "month") setMonthsShown(false);
+    if (part === "month") setMonthsOpened(false);
     if (isPartComplete(part, entered)) focusAfter(part);
   }
 
   function clear() {
-    setMonthsShown(false);
+    setStarted(false);
+    setMonthsOpened(false);
     onClear();
+  }
+
+  function toggleMonths() {
+    // Low on the screen, the keyboard would hide them.
+    Keyboard.dismiss();
+    setMonthsOpened(!monthsOpened);
   }
 
   const monthButton = (
@@ -74,7 +83,7 @@ export default function DateField({
       value={value.month && formatMonth(value.month)}
       invalid={invalid}
       expanded={monthsShown}
-      onPress={() => setMonthsShown(!monthsShown || !value.month)}
+      onPress={toggleMonths}
     />
   );
   const digits = (part) => (
@@ -87,7 +96,7 @@ export default function DateField({
       invalid={invalid}
       value={value[part]}
       onChangeText={(text) => change(part, text)}
-      onFocus={() => setMonthsShown(!value.month)}
+      onFocus={() => setStarted(true)}
       onSubmitEditing={() => focusAfter(part)}
     />
   );
