@@ -13,7 +13,7 @@ import {
   statusPhrase,
   yearsPhrase,
 } from "../i18n/phrases";
-import {hasLargeText} from "../styles/hasLargeText";
+import {hasLargeText, isNarrowScreen} from "../styles/room";
 import {textBasis} from "../styles/textBasis";
 import CallButton from "./CallButton";
 import EventAvatar from "./EventAvatar";
@@ -43,11 +43,12 @@ function title(text, roundLabel, roundKind) {
 /** "Birthday · 10 March (Wed)", or the date alone on a person's own page. */
 function dateLine({event, day}, today, byKind) {
   const needsYear = Math.abs(day - today) > 365 || (day < today && yearOf(day) !== yearOf(today));
+  const hasRoom = !hasLargeText() && !isNarrowScreen();
   const date = formatDayUnbroken(day, needsYear ? "full" : "dayMonth");
   return (
     <Typography variant="caption" tone="caption">
       <Text>{byKind ? date : captionOf(event, date)}</Text>
-      {`${hasLargeText() ? " " : NO_BREAK_SPACE}(${formatDay(day, "weekdayShort")})`}
+      {`${hasRoom ? NO_BREAK_SPACE : " "}(${formatDay(day, "weekdayShort")})`}
     </Typography>
   );
 }

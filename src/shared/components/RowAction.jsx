@@ -1,4 +1,4 @@
-import {hasLargeText} from "../styles/hasLargeText";
+import {hasLargeText} from "../styles/room";
 import Touchable from "./Touchable";
 import Typography from "./Typography";
 

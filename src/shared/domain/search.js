@@ -1,26 +1,33 @@
 import {wordsLike} from "./nearMisses";
 import {rememberEach} from "./remember";
-import {fold, wordsOf} from "./text";
+import {fold, spaced, wordsOf} from "./text";
 
 const NO_GROUPS = [];
+const RECORD_END = "\0";
 
-// Each word has a space before it, so finding " ev" finds a word that starts so.
-const searchTextOf = rememberEach(({name, nickname, title, labels = []}) => {
-  return ` ${wordsOf(fold([name, nickname, title, ...labels].join(" "))).join(" ")} `;
-});
+const wordsIn = ({name, nickname, title, labels = []}) =>
+  [name, nickname, title, ...labels].join(" ").replaceAll(RECORD_END, " ");
+
+// Each word has a space before it, so finding " ev" finds a word that starts so. A whole list is
+// folded at once, which is many times quicker than a record at a time.
+const searchTextsOf = rememberEach((records) =>
+  ` ${spaced(fold(records.map(wordsIn).join(` ${RECORD_END} `)))} `.split(RECORD_END),
+);
 
 const vocabularyOf = rememberEach((records) => [
-  ...new Set(records.map(searchTextOf).join("").split(" ")),
+  ...new Set(searchTextsOf(records).join("").split(" ")),
 ]);
 
 /** The records that have, for each word of the query, one of the texts that `spellingsOf` gives. */
 function filterByWords(records, query, groups, spellingsOf) {
-  return wordsOf(fold(query)).reduce((remaining, word) => {
+  const [texts, groupTexts] = [records, groups].map(searchTextsOf);
+  const tests = wordsOf(fold(query)).map((word) => {
     const spellings = spellingsOf(word);
-    const hasWord = (record) => spellings.some((text) => searchTextOf(record).includes(text));
-    const groupIds = new Set(groups.filter(hasWord).map(({id}) => id));
-    return remaining.filter((record) => groupIds.has(record.groupId) || hasWord(record));
-  }, records);
+    const hasWord = (text) => spellings.some((spelling) => text.includes(spelling));
+    const groupIds = new Set(groups.filter((_, at) => hasWord(groupTexts[at])).map(({id}) => id));
+    return (record, at) => groupIds.has(record.groupId) || hasWord(texts[at]);
+  });
+  return records.filter((record, at) => tests.every((passes) => passes(record, at)));
 }
 
 /**

@@ -8,11 +8,14 @@ export function fold(text) {
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
     .replace(/[łßςđø’ʼ]/g, (letter) => PLAIN[letter])
-    .replace(/\s+/g, " ")
+    .replace(/\s\s+|[^\S ]/g, " ")
     .trim();
 }
 
-export const wordsOf = (text) => text.split(/[\s,.?!()"„“”/&+-]+/).filter(Boolean);
+/** The text with a space for each mark that parts words. */
+export const spaced = (text) => text.replace(/[,.?!()"„“”/&+-]/g, " ");
+
+export const wordsOf = (text) => spaced(text).split(/\s+/).filter(Boolean);
 
 /** The first letters of the first two words. A remark in brackets is no part of a name. */
 export function initialsOf(name) {

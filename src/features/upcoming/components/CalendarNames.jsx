@@ -31,7 +31,10 @@ export default function CalendarNames({entries, records: {people, events}, today
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-1">
-      <View style={textBasis(7)} className={`shrink grow ${offers.length > 0 ? "min-w-full" : ""}`}>
+      <View
+        style={textBasis(6.25)}
+        className={`shrink grow ${offers.length > 0 ? "min-w-full" : ""}`}
+      >
         {children}
       </View>
       {offers.length > 0 && (

@@ -2,24 +2,23 @@ import {useNavigation} from "@react-navigation/native";
 import Gift from "lucide-react-native/icons/gift";
 import {memo} from "react";
 import {useTranslation} from "react-i18next";
-import {useWindowDimensions, View} from "react-native";
+import {View} from "react-native";
 import Button from "../../../shared/components/Button";
 import DashedRule from "../../../shared/components/DashedRule";
 import Mascot from "../../../shared/components/Mascot";
 import Typography from "../../../shared/components/Typography";
 import {NAME_DAY_COUNTRIES} from "../../../shared/domain/constants";
 import {useFeature} from "../../../shared/hooks/useFeature";
+import {isNarrowScreen} from "../../../shared/styles/room";
 import NoOneYet from "./NoOneYet";
 import TodayNames from "./TodayNames";
 
 const TAIL = {transform: [{rotate: "45deg"}]};
-const NARROW_SCREEN = 360;
 
 function Bubble({withMascot, children}) {
-  const {width} = useWindowDimensions();
   return (
     <View className="flex-row items-center gap-2 pb-2">
-      {withMascot && <Mascot size={width < NARROW_SCREEN ? 44 : 60} />}
+      {withMascot && <Mascot size={isNarrowScreen() ? 44 : 60} />}
       <View className="min-h-11 flex-1 justify-center rounded-card border border-line bg-card py-1 pl-3.5 pr-1.5">
         {withMascot && (
           <View

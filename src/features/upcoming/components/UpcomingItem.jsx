@@ -1,3 +1,4 @@
+import {memo} from "react";
 import {View} from "react-native";
 import Button from "../../../shared/components/Button";
 import ListHeading from "../../../shared/components/ListHeading";
@@ -27,7 +28,7 @@ function rowProps(item, {t, records, today, tier, chosen, toggle, openEvent}) {
 }
 
 /** One item of `upcomingItems`. `screen` holds what the screen has looked up for all of them. */
-export default function UpcomingItem({item, index, screen}) {
+export default memo(function UpcomingItem({item, screen}) {
   const {t, records, today} = screen;
   switch (item.kind) {
     case "section":
@@ -67,7 +68,7 @@ export default function UpcomingItem({item, index, screen}) {
           today={today}
           quiet={item.quiet}
           isEmpty={screen.isEmpty}
-          isFirst={index === 0}
+          isFirst={item.isFirst}
         />
       );
     case "nameDay":
@@ -85,4 +86,4 @@ export default function UpcomingItem({item, index, screen}) {
     default:
       return <PlainOccurrenceRow withCall={item.kind === "missed"} {...rowProps(item, screen)} />;
   }
-}
+});

@@ -1,10 +1,10 @@
 import {useScrollToTop} from "@react-navigation/native";
-import {memo, useCallback, useEffect, useMemo, useRef, useState} from "react";
+import {memo, useEffect, useMemo, useRef, useState} from "react";
 import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Obstacles from "../../../notifications/components/Obstacles";
 import BlankSlate from "../../../shared/components/BlankSlate";
-import List from "../../../shared/components/List";
+import RowList from "../../../shared/components/RowList";
 import SelectionBar from "../../../shared/components/SelectionBar";
 import {useOpenEvent} from "../../../shared/hooks/useOpenEvent";
 import {useSelection} from "../../../shared/hooks/useSelection";
@@ -23,14 +23,12 @@ function peopleOfEvents(events, eventIds) {
   return [...new Set(personIds.filter(Boolean))];
 }
 
-function Notices() {
-  return (
-    <View className="gap-2">
-      <StorageNotice />
-      <Obstacles />
-    </View>
-  );
-}
+const NOTICES = (
+  <View className="gap-2">
+    <StorageNotice />
+    <Obstacles />
+  </View>
+);
 
 /** The list and the bar under it. It is apart from the screen so that typing does not wait for it. */
 export default memo(function UpcomingList({records, today, tier, query, groupId, type}) {
@@ -48,14 +46,13 @@ export default memo(function UpcomingList({records, today, tier, query, groupId,
     const filter = narrowed ? {query, groupId, type} : null;
     return upcomingItems(records, {today, zone, filter, unfolded});
   }, [records, today, zone, narrowed, query, groupId, type, unfolded]);
-  const renderItem = useCallback(
-    ({item, index}) => {
-      const unfold = (name) => setUnfolded((names) => [...names, name]);
-      const screen = {t, records, today, tier, isEmpty, chosen, toggle, openEvent, unfold};
-      return <UpcomingItem item={item} index={index} screen={screen} />;
-    },
-    [t, records, today, tier, isEmpty, chosen, toggle, openEvent],
-  );
+  const renderItem = useMemo(() => {
+    const unfold = (name) => setUnfolded((names) => [...names, name]);
+    const screen = {t, records, today, tier, isEmpty, chosen, toggle, openEvent, unfold};
+    return function drawItem({item}) {
+      return <UpcomingItem item={item} screen={screen} />;
+    };
+  }, [t, records, today, tier, isEmpty, chosen, toggle, openEvent]);
 
   useScrollToTop(list);
   useEffect(() => {
@@ -68,13 +65,13 @@ export default memo(function UpcomingList({records, today, tier, query, groupId,
   );
   return (
     <>
-      <List
+      <RowList
         ref={list}
         data={items}
         keyExtractor={keyOfItem}
         getItemType={kindOfItem}
         renderItem={renderItem}
-        ListHeaderComponent={narrowed ? null : Notices}
+        ListHeaderComponent={narrowed ? null : NOTICES}
         ListFooterComponent={isBlank ? blank : null}
       />
       {selection.active ? (

@@ -82,7 +82,7 @@ export function upcomingItems(records, {today, zone, filter, unfolded}) {
   if (!found) {
     // No grinning mascot beside a memorial of this week, or over one that heads the list.
     const quiet = coming.slice(0, Math.max(later, tomorrow + 1)).some(isQuiet);
-    return first.concat({kind: "corner", key: "corner", quiet}, rest);
+    return first.concat({kind: "corner", key: "corner", quiet, isFirst: first.length === 0}, rest);
   }
 
   const own = first.concat(

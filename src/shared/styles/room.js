@@ -1,5 +1,6 @@
-import {PixelRatio, Platform} from "react-native";
+import {Dimensions, PixelRatio, Platform} from "react-native";
 
+const NARROW_WIDTH = 360;
 const LARGE_SCALE = 1.3;
 const BROWSER_FONT_SIZE = 16;
 let browserScale;
@@ -12,3 +13,5 @@ const readBrowserScale = () =>
 export const hasLargeText = () =>
   (Platform.OS === "web" ? (browserScale ??= readBrowserScale()) : PixelRatio.getFontScale()) >
   LARGE_SCALE;
+
+export const isNarrowScreen = () => Dimensions.get("window").width < NARROW_WIDTH;
