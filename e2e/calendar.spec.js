@@ -3,6 +3,7 @@ import {sampleData} from "../test/support/sampleData";
 import {
   expect,
   expectAccessible,
+  expectTidy,
   launch,
   openTab,
   screenshot,
@@ -44,12 +45,12 @@ for (const [look, {colorScheme, width, textScale}] of Object.entries(LOOKS)) {
     await tap(page, /^Add person: /);
     await check("name-sheet");
     await tap(page, "Γιώργος");
-    await expect(page.getByText(/moves from year to year.*3 May 2027/)).toBeVisible();
+    await expect(page.getByText(/moves from year to year.*3\sMay\s2027/)).toBeVisible();
     await check("movable-name-day");
     await type(page, "Name", "Andrzej");
     await tap(page, "Calendar: Greece");
     await tap(page, "Poland", "radio");
-    await tap(page, "Andrzej · 6 January", "radio");
+    await tap(page, /^Andrzej · 6\sJanuary/, "radio");
     await check("name-day-suggestions");
     await tap(page, "Save");
 
@@ -65,7 +66,7 @@ for (const [look, {colorScheme, width, textScale}] of Object.entries(LOOKS)) {
     await expect(page.getByRole("dialog")).toBeHidden();
     await tap(page, "Back");
     await expect(today).toBeInViewport();
-    await tap(page, "Whole year", "radio");
+    await tap(page, "Year", "radio");
     await check("year");
     await tap(page, "December, 1 event");
     await expect(page.getByRole("button", {name: /24 December/})).toBeInViewport();
@@ -82,6 +83,11 @@ for (const [look, {colorScheme, width, textScale}] of Object.entries(LOOKS)) {
     await check("about");
     await tap(page, /^MIT License/);
     await check("notice-sheet");
+    await tap(page, "Close");
+    await tap(page, "Open-source licences");
+    await check("licenses");
+    await tap(page, "@babel/runtime");
+    await check("license-sheet");
   });
 }
 
@@ -92,7 +98,7 @@ test("with 4,000 people the calendar opens on this month and draws only a few", 
   await expect(today).toBeInViewport();
   expect(await page.getByRole("button", {name: /\d events?, /}).count()).toBeLessThan(93);
   await screenshot(page, "calendar-full");
-  await tap(page, "Whole year", "radio");
+  await tap(page, "Year", "radio");
   await screenshot(page, "year-full");
   await tap(page, "Months", "radio");
   await tap(page, "Next year");
@@ -124,3 +130,21 @@ test("no week in view is blank, on opening or after scrolling, on any screen", a
   await page.getByRole("button", {name: /31 December$/}).press("Enter");
   await expect(page.getByRole("dialog", {name: "31 December 2027"})).toBeVisible();
 });
+
+for (const locale of ["de-DE", "el"]) {
+  test(`on a small screen with large text, the months keep their room in ${locale}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({width: 320, height: 640});
+    const crowd = sampleData(400);
+    const stored = {...crowd, events: [...crowd.events, data.events.at(-1)], settings: {locale}};
+    await launch(page, {now, tier: "pro", data: stored, textScale: 2});
+    await openTab(page, "Calendar");
+    await screenshot(page, `calendar-${locale}`);
+    await expectTidy(page);
+    expect((await page.getByTestId("months").boundingBox()).height).toBeGreaterThan(144);
+    await page.getByRole("radio").last().click();
+    await screenshot(page, `year-${locale}`);
+    await expectTidy(page);
+  });
+}

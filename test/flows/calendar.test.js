@@ -134,7 +134,7 @@ describe("the calendar", () => {
     await tap("Close");
     await tap("Today");
     await tap("Previous year");
-    await tap("Whole year", "radio");
+    await tap("Year", "radio");
     await tap("January, 4 events");
     await tap(/20 January, 1 event/);
     shows("Visa");

@@ -13,7 +13,7 @@ export default function DayMarks({cells, rows, cellWidth, today, markedDay}) {
   const {colors} = useTheme();
 
   function drawDot({column, row, types}, at) {
-    const pitch = Math.min(DOT_PITCH, (cellWidth - 6) / types.length);
+    const pitch = Math.min(DOT_PITCH, (cellWidth - 12) / types.length);
     const x = (column + 0.5) * cellWidth + (at - (types.length - 1) / 2) * pitch;
     return circlePath(x, row * ROW_HEIGHT + NUMBER_HEIGHT + DOT_RADIUS, DOT_RADIUS);
   }

@@ -1,30 +1,31 @@
 import {Fragment} from "react";
 import {useTranslation} from "react-i18next";
-import {Text} from "react-native";
+import {ScrollView, Text} from "react-native";
 import Typography from "../../../shared/components/Typography";
 import {TRAITS} from "../../../shared/domain/eventTypes";
 import {useTheme} from "../../../shared/styles/theme";
 
+const FRAME = {flexGrow: 0, flexShrink: 0, maxHeight: 64, borderTopWidth: 1};
+
 const unbroken = (text) => text.replace(/ /g, "\u00A0");
 
-/** What the colours mean. A screen reader skips it, because each day names its own types. */
+/**
+ * What the colours mean. With large text it scrolls, and leaves the months their room. A screen
+ * reader skips it, because each day names its own types.
+ */
 export default function DotLegend({types}) {
   const {t} = useTranslation();
-  const {hues} = useTheme();
+  const {colors, hues} = useTheme();
   return (
-    <Typography
-      aria-hidden
-      inHeader
-      variant="caption"
-      tone="secondary"
-      className="border-t border-line px-5 py-2"
-    >
-      {types.map((type) => (
-        <Fragment key={type}>
-          <Text style={{color: hues[TRAITS[type].hue]}}>●</Text>
-          {`${unbroken(` ${t(`types.${type}`)}  `)} `}
-        </Fragment>
-      ))}
-    </Typography>
+    <ScrollView aria-hidden style={[FRAME, {borderColor: colors.line}]}>
+      <Typography inHeader variant="caption" tone="secondary" className="px-5 py-1.5">
+        {types.map((type) => (
+          <Fragment key={type}>
+            <Text style={{color: hues[TRAITS[type].hue]}}>●</Text>
+            {`${unbroken(` ${t(`types.${type}`)}  `)} `}
+          </Fragment>
+        ))}
+      </Typography>
+    </ScrollView>
   );
 }

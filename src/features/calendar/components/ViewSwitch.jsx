@@ -10,12 +10,14 @@ export default function ViewSwitch({view, onChange, onPast}) {
   const {t} = useTranslation();
   return (
     <View className="flex-row flex-wrap items-center justify-between pl-5 pr-2">
-      <ChipGroup
-        label={t("tabs.Calendar")}
-        options={VIEWS.map((value) => ({value, label: t(`calendar.views.${value}`)}))}
-        value={view}
-        onChange={onChange}
-      />
+      <View className="max-w-full">
+        <ChipGroup
+          label={t("tabs.Calendar")}
+          options={VIEWS.map((value) => ({value, label: t(`calendar.views.${value}`)}))}
+          value={view}
+          onChange={onChange}
+        />
+      </View>
       {onPast && <Button compact kind="quiet" label={t("calendar.pastEvents")} onPress={onPast} />}
     </View>
   );
