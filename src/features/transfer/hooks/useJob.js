@@ -1,5 +1,5 @@
-import {useRef, useState} from "react";
-import {showError} from "../../../shared/lib/showError";
+import {useState} from "react";
+import {useSubmit} from "../../../shared/hooks/useSubmit";
 
 const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve, 0));
 
@@ -9,25 +9,22 @@ const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve, 0));
  */
 export function useJob() {
   const [progress, setProgress] = useState(null);
-  const running = useRef(false);
 
   function report(share) {
     setProgress(share);
     return letScreenDraw();
   }
 
-  async function run(job) {
-    if (running.current) return;
-    running.current = true;
+  async function save(job) {
     try {
       await report(0);
       await job(report);
-    } catch (error) {
-      showError(error);
+    } finally {
+      setProgress(null);
     }
-    running.current = false;
-    setProgress(null);
+    // The screen stays open for the next job.
+    return false;
   }
 
-  return {progress, run};
+  return {progress, run: useSubmit({save}).submit};
 }
