@@ -1,4 +1,5 @@
 import {eventOn, family} from "../test/support/records";
+import {sampleData} from "../test/support/sampleData";
 import {
   expect,
   expectAccessible,
@@ -9,6 +10,7 @@ import {
   test,
   type,
 } from "./support/app";
+import {watchNotifications} from "./support/shownNotifications";
 
 // The app opens on Friday 5 March 2027.
 const RELATIVES = {
@@ -52,6 +54,57 @@ test.describe("at 390 × 844", () => {
     await screenshot(page, "upcoming-delete");
   });
 
+  test("a long list fills as it scrolls, and a search starts at its top", async ({page}) => {
+    await launch(page, {tier: "pro", data: sampleData(400)});
+    await page.mouse.move(200, 500);
+    await expect(async () => {
+      await page.mouse.wheel(0, 600);
+      await expect(page.getByRole("heading", {name: "May"})).toBeVisible({timeout: 300});
+    }).toPass({intervals: [0]});
+    expect(await rowsOf(page).count()).toBeLessThan(60);
+    await type(page, "Search by name or label", "m");
+    await expect(rowsOf(page).first()).toBeInViewport();
+    await expect(rowsOf(page).nth(7)).toBeInViewport();
+  });
+
+  test("today's card shows the photo", async ({page}) => {
+    await page.setContent('<body style="background: linear-gradient(teal, gold)">');
+    const picture = await page.screenshot({type: "jpeg", quality: 20});
+    await launch(page, {
+      data: family({Eva: {birthday: "1990-03-05", photoUri: "eva.jpg"}, ...RELATIVES}),
+    });
+    await page.evaluate(
+      (text) => localStorage.setItem("photos/eva.jpg", text),
+      picture.toString("base64"),
+    );
+    await page.reload();
+    await expect(rowsOf(page).first().locator("img")).toHaveAttribute("src", /^data:image\/jpeg/);
+    await screenshot(page, "upcoming-photo");
+  });
+
+  test("the empty app", async ({page}) => {
+    await launch(page, {data: {settings: settingsIn()}});
+    await expect(page.getByText("No one yet – add your first person")).toBeVisible();
+    await screenshot(page, "upcoming-empty");
+    await expectTidy(page);
+  });
+
+  test("the weekly overview opens its days, with Call and Wished on each row", async ({page}) => {
+    const shown = await watchNotifications(page);
+    const settings = {...settingsIn(), weeklyOverview: {weekday: 5, timeOfDay: "08:30"}};
+    await launch(page, {data: {...family({...GRANDMA, ...RELATIVES}), settings}});
+    await page.waitForTimeout(2000);
+    await page.clock.fastForward("31:00");
+    await expect.poll(shown).toHaveLength(1);
+    await page.evaluate(() => window.shown[0].dispatchEvent(new Event("click")));
+    await expect(page.getByRole("heading", {name: /Thursday,?\s11\sMarch/})).toBeVisible();
+    await expect(page.getByRole("button", {name: /^Call: /})).toHaveCount(4);
+    await tap(page, "Wished: Ludmila Horáková", "checkbox");
+    await expect(page.getByRole("checkbox", {checked: true})).toHaveCount(1);
+    await screenshot(page, "upcoming-days");
+    await expectAccessible(page);
+  });
+
   test("a busy day stays compact", async ({page}) => {
     const data = family({
       ...RELATIVES,
@@ -68,6 +121,8 @@ test.describe("at 390 × 844", () => {
     await expect(page.getByText("Today’s name day")).toBeInViewport();
     await expectTidy(page);
     await expectAccessible(page);
+    await rowsOf(page).first().click({delay: 800});
+    await expect(page.getByText("Selected: 1")).toBeVisible();
   });
 });
 
@@ -91,5 +146,10 @@ for (const [width, theme, textScale, locale] of [
     await screenshot(page, `upcoming-${width}-${theme}-${textScale}-${locale}`);
     await expectTidy(page);
     await expectAccessible(page);
+
+    await rowsOf(page).first().click({delay: 800});
+    await expect(page.getByRole("checkbox", {checked: true})).toHaveCount(1);
+    await screenshot(page, `upcoming-selecting-${width}-${theme}-${textScale}`);
+    await expectTidy(page);
   });
 }

@@ -27,6 +27,8 @@ const NOTICES = (
   <View className="gap-2">
     <StorageNotice />
     <Obstacles />
+    {/* Leaves a gap under the last notice, and none when there is no notice. */}
+    <View />
   </View>
 );
 
