@@ -1,5 +1,6 @@
 // A "day" is a whole number of days since 1 January 1970. It has no time and no zone, so
-// subtracting two gives a countdown and travel cannot move one.
+// subtracting two gives a countdown and travel cannot move one. dayjs, in UTC, does the calendar's
+// arithmetic. Lists ask about the same few hundred days again and again, so its answers are cached.
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
 
@@ -8,59 +9,55 @@ dayjs.extend(utc);
 export const DAY_MS = 86400000;
 export const LEAP_YEAR = 2000;
 
-const monthStartsByYear = new Map();
-const partsByDay = new Map();
+const EPOCH = dayjs.utc(0);
+const SHORTEST_MONTH = 28;
 
-/** The first day of each month at index 1 to 12, and of the next January at 13. */
-function monthStarts(year) {
-  let starts = monthStartsByYear.get(year);
-  if (starts === undefined) {
-    starts = [NaN];
-    for (let month = 0; month <= 12; month++) {
-      starts.push(dayjs.utc(Date.UTC(year, month, 1)).valueOf() / DAY_MS);
-    }
-    monthStartsByYear.set(year, starts);
-  }
-  return starts;
+function memoize(compute) {
+  const results = new Map();
+  return (key) => results.get(key) ?? results.set(key, compute(key)).get(key);
 }
 
-export function daysInMonth(year, month) {
-  const starts = monthStarts(year);
-  return starts[month + 1] - starts[month];
-}
+const firstDayOfYear = memoize((year) => EPOCH.year(year).diff(EPOCH, "day"));
+
+/** `{offset, length}` for each month of a year that has so many days. */
+const monthsByYearLength = memoize((length) => {
+  const january = EPOCH.year(length === 366 ? LEAP_YEAR : LEAP_YEAR + 1);
+  return Array.from({length: 12}, (_, index) => {
+    const month = january.add(index, "month");
+    return {offset: month.diff(january, "day"), length: month.daysInMonth()};
+  });
+});
+
+/** `{first, length}` for each month, from January at index 0. */
+const monthsOf = memoize((year) => {
+  const start = firstDayOfYear(year);
+  const months = monthsByYearLength(firstDayOfYear(year + 1) - start);
+  return months.map(({offset, length}) => ({first: start + offset, length}));
+});
+
+export const daysInMonth = (year, month) => monthsOf(year)[month - 1].length;
 
 /** 29 February falls on the 28th in a common year. */
-export function dayOf(year, month, date) {
-  const starts = monthStarts(year);
-  const day = starts[month] + date - 1;
-  return day < starts[month + 1] ? day : starts[month + 1] - 1;
+export function dayOf(year, month, dayOfMonth) {
+  const {first, length} = monthsOf(year)[month - 1];
+  return first + Math.min(dayOfMonth, length) - 1;
 }
 
-/** `{year, month, day, weekday, iso}`, with Sunday as weekday 0. */
-export function partsOf(day) {
-  let parts = partsByDay.get(day);
-  if (parts === undefined) {
-    const date = dayjs.utc(day * DAY_MS);
-    parts = {
-      year: date.year(),
-      month: date.month() + 1,
-      day: date.date(),
-      weekday: weekdayOf(day),
-      iso: date.toISOString().slice(0, 10),
-    };
-    partsByDay.set(day, parts);
-  }
-  return parts;
-}
+/** `{year, month, day, weekday, iso}`: `day` is the day of the month, and Sunday is weekday 0. */
+export const partsOf = memoize((day) => {
+  const date = dayjs.utc(day * DAY_MS);
+  return {
+    year: date.year(),
+    month: date.month() + 1,
+    day: date.date(),
+    weekday: date.day(),
+    iso: date.toISOString().slice(0, 10),
+  };
+});
 
-export function yearOf(day) {
-  const guess = 1970 + Math.floor(day / 365.2425);
-  const starts = monthStarts(guess);
-  if (day < starts[1]) return guess - 1;
-  return day < starts[13] ? guess : guess + 1;
-}
+export const yearOf = (day) => partsOf(day).year;
 
-export const weekdayOf = (day) => (((day + 4) % 7) + 7) % 7;
+export const weekdayOf = (day) => (((EPOCH.day() + day) % 7) + 7) % 7;
 
 export const isoOf = (day) => partsOf(day).iso;
 
@@ -68,5 +65,6 @@ export const dayOfIso = (iso) => dayOf(+iso.slice(0, 4), +iso.slice(5, 7), +iso.
 
 /** Without a year, 29 February counts as real. */
 export function isRealDate({year, month, day}) {
-  return month >= 1 && month <= 12 && day >= 1 && day <= daysInMonth(year ?? LEAP_YEAR, month);
+  if (!(Number.isInteger(month) && month >= 1 && month <= 12 && day >= 1)) return false;
+  return day <= SHORTEST_MONTH || day <= daysInMonth(year ?? LEAP_YEAR, month);
 }
