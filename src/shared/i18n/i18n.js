@@ -24,20 +24,33 @@ const i18n = createInstance({
   fallbackLng: (locale) => VARIANTS[locale] ?? "en-US",
   resources: {"en-US": {translation: LOADERS["en-US"]()}},
   initAsync: false,
-  // React Native shows text as it is, and the notifee adapter escapes what Android would parse.
-  interpolation: {escapeValue: false},
 });
 i18n.init();
 // The app's locale codes are canonical already, and i18next would ask Intl so for every string.
 i18n.services.languageUtils.formatLanguageCode = (code) => code;
 
-let plainStrings = {};
-
 export default i18n;
 
+// i18next finds a string and its plural form afresh at each call, which was most of a reminder pass.
+const templates = new Map();
+
+function templateOf(key, count) {
+  const id = `${key} ${count}`;
+  if (!templates.has(id)) templates.set(id, i18n.t(key, {count, skipInterpolation: true}));
+  return templates.get(id);
+}
+
 /** For code outside React. Components use `useTranslation`, which follows a change of language. */
-export const t = (key, values) =>
-  values ? i18n.t(key, values) : (plainStrings[key] ??= i18n.t(key));
+export function t(key, values) {
+  const template = templateOf(key, values?.count);
+  if (!values) return template;
+  return template.replace(/{{(\w+)}}/g, (placeholder, name) =>
+    name in values ? (values[name] ?? "") : placeholder,
+  );
+}
+
+// `useTranslation` asks for a new function after each change of language, and gets the same strings.
+i18n.getFixedT = () => (key, values) => t(key, values);
 
 export function setLocale(locale) {
   if (locale === i18n.language) return;
@@ -45,6 +58,6 @@ export function setLocale(locale) {
     if (!i18n.hasResourceBundle(name, "translation"))
       i18n.addResourceBundle(name, "translation", LOADERS[name]());
   }
-  plainStrings = {};
+  templates.clear();
   i18n.changeLanguage(locale);
 }
