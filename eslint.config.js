@@ -48,7 +48,17 @@ module.exports = defineConfig([
     rules: {
       "no-restricted-imports": [
         "error",
-        {patterns: ["react*", "expo*", "zustand", "@react*", "**/stores/*", "**/components/*"]},
+        {
+          patterns: [
+            "react*",
+            "expo*",
+            "zustand",
+            "@react*",
+            "**/stores/*",
+            "**/components/*",
+            "**/i18n/*",
+          ],
+        },
       ],
     },
   },

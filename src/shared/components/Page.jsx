@@ -33,7 +33,7 @@ export default function Page({
           label={t("common.back")}
           onPress={() => navigation.goBack()}
         />
-        <Typography variant="title" role="heading" inHeader className="flex-1">
+        <Typography variant="title" role="heading" inHeader className="min-w-0 flex-1">
           {title}
         </Typography>
         {actions}

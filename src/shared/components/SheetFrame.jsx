@@ -137,7 +137,7 @@ export default memo(function SheetFrame(props) {
           >
             <View>
               <View className="flex-row items-center gap-1 bg-page px-5 pb-2">
-                <Typography variant="title" role="heading" inHeader className="flex-1">
+                <Typography variant="title" role="heading" inHeader className="min-w-0 flex-1">
                   {title}
                 </Typography>
                 <IconButton icon={X} label={t("common.close")} onPress={requestClose} />
