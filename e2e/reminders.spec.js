@@ -10,25 +10,15 @@ import {
   test,
   type,
 } from "./support/app";
+import {watchNotifications} from "./support/shownNotifications";
 
 const DAY_MS = 86400000;
-
-/** Records what the page hands to the browser's own Notification API. */
-function watchNotifications() {
-  window.shown = [];
-  window.Notification = class extends Notification {
-    constructor(...values) {
-      super(...values);
-      window.shown.push(this);
-    }
-  };
-}
 
 test("a birthday typed in is reminded of 7 days ahead and on the day, after a reload", async ({
   page,
 }) => {
   const shown = () => page.evaluate(() => window.shown.map(({title}) => title));
-  await page.addInitScript(watchNotifications);
+  await watchNotifications(page);
   await launch(page, {fresh: true});
   await tap(page, "Continue");
   await tap(page, "Allow notifications");

@@ -24,6 +24,7 @@ import {
 import {notifier} from "../support/notifier";
 import {phone} from "../support/phone";
 import {family, ruleOf} from "../support/records";
+import {openReminders, pickTime} from "../support/rules";
 
 jest.mock("expo-linking", () => ({openURL: jest.fn(async () => {})}));
 
@@ -35,17 +36,6 @@ beforeAll(startNotificationHandlers);
 
 async function press(notification, action) {
   await act(() => notifier.press(notification, action));
-  await settle();
-}
-
-async function openReminders() {
-  await openTab("Settings");
-  await tap("Reminders");
-}
-
-async function setTime(hours, minutes) {
-  const picker = screen.UNSAFE_getByProps({mode: "time", timeZoneName: "UTC", display: "compact"});
-  fireEvent(picker, "valueChange", {}, new Date(Date.UTC(2000, 0, 1, hours, minutes)));
   await settle();
 }
 
@@ -70,15 +60,14 @@ test("each type has its own time, and an event can override its type", async () 
   await launch({data: family({Eva: {birthday: "03-10", nameday: "03-11"}, Jan: "03-12"})});
   await tap(/Jan/);
   await tap(/^Birthday/);
-  await tap(/Its own reminder/);
-  await setTime(7, 15);
-  // The sheet's Save, which the mock draws inside the form and so before the form's own.
-  fireEvent.press(screen.getAllByRole("button", {name: "Save"})[0]);
+  await tap(/^Next reminder/);
+  await pickTime("Time", "07:15");
+  await tap("Save");
   await tap("Save");
   await tap("Back");
   await openReminders();
   await tap(/^Name day/);
-  await setTime(18, 30);
+  await pickTime("Time", "18:30");
   await tap("Save");
   expect(times()).toEqual([
     "2027-03-10T08:00:00.000Z",
@@ -223,8 +212,8 @@ test("adding a memorial offers to stop the celebrations, and deletes nothing", a
   await tap("Add event");
   await tap("Memorial");
   await fillDate("Date", {day: 2, month: "April", year: 2025});
+  await tap(/mark as having died/, "switch");
   await tap("Save");
-  await tap("Yes, stop the celebrations");
   await tap("Back");
   expect(screen.queryByText(/turns 81/)).toBeNull();
   expect(screen.getByText(/2 years since passing/)).toBeOnTheScreen();

@@ -22,7 +22,7 @@ export default function GroupPickerSheet({personIds, onClose, onDone}) {
   function choose(group) {
     moveToGroup(personIds, group);
     const people = t("groups.members", {count: personIds.length});
-    showToast(`${group?.name ?? t("groups.none")}: ${people}`);
+    showToast(`${people} → ${group?.name ?? t("groups.none")}`);
     onClose();
     onDone?.();
   }
