@@ -28,7 +28,9 @@ export default function AgeCard({ages, people, today, openList}) {
   const crowded = byDecade.length * RANGE_WIDTH > useWindowDimensions().width - MARGINS;
   const bars = byDecade.map(({decade, count}) => ({
     count,
-    label: decadeRange(decade).replace("–", crowded ? "–\n" : "–"),
+    label: crowded
+      ? decadeRange(decade).replace("–", "–\n").replace("+", "\n+")
+      : decadeRange(decade),
     spoken: `${LISTS.decade.title(decade)}: ${t("stats.people", {count})}`,
   }));
   const nameOfLeftOut = ({event, person}) => person?.name ?? nameOf(event, people);

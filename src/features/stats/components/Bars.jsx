@@ -1,13 +1,16 @@
-import {Text, View} from "react-native";
+import {StyleSheet, Text, View} from "react-native";
 import Svg, {Path} from "react-native-svg";
 import Touchable from "../../../shared/components/Touchable";
 import {useTheme} from "../../../shared/styles/theme";
 
 const LINE = 14;
 const WIDER_THAN_ANY_CARD = 2000;
-// Up to twelve labels share one line, so they keep their size. A screen reader gets each bar in words.
-const LABEL = {fontFamily: "PretendardMedium", fontSize: 11, lineHeight: LINE, textAlign: "center"};
-const BAR = {width: 16, marginBottom: 4, borderTopLeftRadius: 8, borderTopRightRadius: 8};
+
+const styles = StyleSheet.create({
+  // Up to twelve labels share one line, so they keep their size. A screen reader gets each in words.
+  label: {fontFamily: "PretendardMedium", fontSize: 11, lineHeight: LINE, textAlign: "center"},
+  bar: {width: 16, borderTopLeftRadius: 8, borderTopRightRadius: 8},
+});
 
 /**
  * Round-topped grey bars on a dashed grid. The tallest is orange, unless nothing repeats. A bar is
@@ -28,25 +31,32 @@ export default function Bars({bars, height, onPress}) {
       </View>
       {bars.map(({label, spoken, count}, index) => {
         const tallest = standsOut && count === most;
-        const size = count === 0 ? 0 : Math.max(4, (count / most) * height);
+        const size = Math.max(4, (count / most) * height);
         const countColor = tallest ? colors["accent-ink"] : colors.secondary;
         return (
           <Touchable
             key={index}
             aria-label={spoken}
             onPress={() => onPress(index)}
-            className="flex-1 items-center"
+            className="flex-1 items-center justify-end"
           >
+            {count > 0 && (
+              <>
+                <Text allowFontScaling={false} style={[styles.label, {color: countColor}]}>
+                  {count}
+                </Text>
+                <View
+                  style={[
+                    styles.bar,
+                    {height: size, backgroundColor: tallest ? colors.accent : colors.bar},
+                  ]}
+                />
+              </>
+            )}
             <Text
               allowFontScaling={false}
-              style={[LABEL, {color: countColor, height: LINE, marginTop: height - size}]}
+              style={[styles.label, {color: colors.caption, marginTop: 4}]}
             >
-              {count > 0 ? count : ""}
-            </Text>
-            <View
-              style={[BAR, {height: size, backgroundColor: tallest ? colors.accent : colors.bar}]}
-            />
-            <Text allowFontScaling={false} style={[LABEL, {color: colors.caption}]}>
               {label}
             </Text>
           </Touchable>

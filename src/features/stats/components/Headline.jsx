@@ -1,26 +1,23 @@
 import {useTranslation} from "react-i18next";
-import {View} from "react-native";
-import Mascot from "../../../shared/components/Mascot";
 import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
 import {TRAITS} from "../../../shared/domain/eventTypes";
 import {useOpenEvent} from "../../../shared/hooks/useOpenEvent";
 import {formatDayUnbroken} from "../../../shared/i18n/format";
 import {captionOf, celebrantOf, countdownPhrase, statusPhrase} from "../../../shared/i18n/phrases";
-import {textBasis} from "../../../shared/styles/textBasis";
 import {joinNames} from "../lib/wording";
 
 const MOST_NAMES = 8;
-// Longer than this, the names get smaller type and the cake's room, so the figures stay in view.
-const SHORT_NAMES = 32;
+// Longer than this, the names get smaller type, so the figures stay in view.
+const SHORT_NAMES = 40;
 
-/** Names everyone whose day is nearest. A memorial gets neither the orange nor the cake. */
+/** Names everyone whose day is nearest. A day of memorials alone is not orange. */
 export default function Headline({occurrences, people, today, openList}) {
   const {t} = useTranslation();
   const openEvent = useOpenEvent();
   const [{event, day}] = occurrences;
   const single = occurrences.length === 1;
-  const quiet = occurrences.filter((next) => TRAITS[next.event.type].quiet).length;
+  const quiet = occurrences.every((next) => TRAITS[next.event.type].quiet);
   // Someone with two events on the day is named once, and two namesakes are both named.
   const everyone = new Map(
     occurrences.map((next) => {
@@ -29,29 +26,22 @@ export default function Headline({occurrences, people, today, openList}) {
     }),
   );
   const names = joinNames([...everyone.values()], MOST_NAMES);
-  const short = names.length <= SHORT_NAMES;
-  const variant = short ? "title" : "heading";
+  const variant = names.length <= SHORT_NAMES ? "title" : "heading";
   const date = formatDayUnbroken(day);
 
   return (
-    <Touchable
-      onPress={() => (single ? openEvent(event) : openList("day", day))}
-      className="flex-row flex-wrap items-center justify-end gap-x-2"
-    >
-      <View style={textBasis(11)} className="shrink grow">
-        <Typography variant={variant} tone="secondary">
-          {t("stats.nextUp")}{" "}
-          <Typography variant={variant} tone={quiet === occurrences.length ? "ink" : "accent"}>
-            {names}
-          </Typography>
+    <Touchable onPress={() => (single ? openEvent(event) : openList("day", day))}>
+      <Typography variant={variant} tone="secondary">
+        {t("stats.nextUp")}{" "}
+        <Typography variant={variant} tone={quiet ? "ink" : "accent"}>
+          {names}
         </Typography>
-        <Typography variant="detail" tone="secondary">
-          {single
-            ? `${statusPhrase(occurrences[0], today)} · ${captionOf(event, date)}`
-            : `${countdownPhrase(day - today)} · ${date}`}
-        </Typography>
-      </View>
-      {short && quiet === 0 && <Mascot size={56} />}
+      </Typography>
+      <Typography variant="detail" tone="secondary">
+        {single
+          ? `${statusPhrase(occurrences[0], today)} · ${captionOf(event, date)}`
+          : `${countdownPhrase(day - today)} · ${date}`}
+      </Typography>
     </Touchable>
   );
 }
