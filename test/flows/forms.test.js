@@ -36,6 +36,16 @@ describe("entering a date", () => {
   });
 });
 
+test("a new person's further details are one tap away", async () => {
+  await launch();
+  await tap("Add person");
+  await type("Name", "Eva");
+  await tap("Nickname, labels, group, photo, note");
+  await type("Labels", "Choir, Family");
+  await tap("Save");
+  expect(records().people).toMatchObject([{name: "Eva", labels: ["Choir", "Family"]}]);
+});
+
 describe("after saving", () => {
   test("the toast gives the first reminder, and opens an empty form for another", async () => {
     await launch({data: {reminderRules: [ruleOf("birthday", "18:30", [0, 3])]}});

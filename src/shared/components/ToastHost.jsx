@@ -7,7 +7,7 @@ import Typography from "./Typography";
 
 const SHOWN_MS = 2500;
 const SHOWN_WITH_ACTION_MS = 8000;
-// Only the button takes taps. In a browser, "box-none" works only through a style sheet.
+// Taps beside the toast pass through. In a browser, "box-none" works only through a style sheet.
 const styles = StyleSheet.create({passTaps: {pointerEvents: "box-none"}});
 const NO_TAPS = {pointerEvents: "none"};
 
@@ -38,7 +38,12 @@ export default function ToastHost() {
         className="max-w-full items-center rounded-dialog bg-ink px-5 py-2.5"
         style={action ? null : NO_TAPS}
       >
-        <Typography variant="label" tone="onSolid" className="max-w-full text-center">
+        <Typography
+          variant="label"
+          tone="onSolid"
+          className="max-w-full text-center"
+          onPress={action && hideToast}
+        >
           {message}
         </Typography>
         {action && (

@@ -1,15 +1,14 @@
-import {useRef} from "react";
+import Plus from "lucide-react-native/icons/plus";
+import {useRef, useState} from "react";
 import {useTranslation} from "react-i18next";
+import Button from "../../../shared/components/Button";
 import DateField from "../../../shared/components/DateField";
 import Page from "../../../shared/components/Page";
-import RowGroup from "../../../shared/components/RowGroup";
-import SwitchRow from "../../../shared/components/SwitchRow";
 import TextField from "../../../shared/components/TextField";
 import {MAX_LENGTH} from "../../../shared/domain/constants";
 import {BLANK_DATE} from "../../../shared/domain/dateInput";
-import GroupField from "../components/GroupField";
 import NameDayField from "../components/NameDayField";
-import PhotoField from "../components/PhotoField";
+import PersonDetailFields from "../components/PersonDetailFields";
 import SaveButton from "../components/SaveButton";
 import {usePersonEditor} from "../hooks/usePersonEditor";
 
@@ -18,7 +17,7 @@ export default function PersonEditScreen({route}) {
   const editor = usePersonEditor(route.params);
   const {draft, edit, bind, errorOf, isNew} = editor;
   const birthdayField = useRef(null);
-  const nameProps = {maxLength: MAX_LENGTH.name, autoCapitalize: "words", autoCorrect: false};
+  const [detailsShown, setDetailsShown] = useState(!isNew);
   return (
     <Page
       title={t(isNew ? "person.new" : "person.edit")}
@@ -31,7 +30,9 @@ export default function PersonEditScreen({route}) {
         enterKeyHint="next"
         blurOnSubmit={false}
         onSubmitEditing={() => birthdayField.current.focus()}
-        {...nameProps}
+        maxLength={MAX_LENGTH.name}
+        autoCapitalize="words"
+        autoCorrect={false}
         {...bind("name")}
       />
       <DateField
@@ -60,24 +61,16 @@ export default function PersonEditScreen({route}) {
         maxLength={MAX_LENGTH.phone}
         {...bind("phone")}
       />
-      <TextField label={t("person.nickname")} {...nameProps} {...bind("nickname")} />
-      <TextField
-        label={t("person.labels")}
-        hint={t("person.labelsHint")}
-        error={errorOf("labels")}
-        {...bind("labels")}
-      />
-      <GroupField value={draft.groupId} onChange={(groupId) => edit({groupId})} />
-      <PhotoField draft={draft} edit={edit} />
-      <TextField label={t("person.note")} multiline maxLength={MAX_LENGTH.text} {...bind("note")} />
-      {!isNew && (
-        <RowGroup note={t("person.deceasedHelp")}>
-          <SwitchRow
-            label={t("person.deceased")}
-            value={draft.deceased}
-            onChange={(deceased) => edit({deceased})}
-          />
-        </RowGroup>
+      {detailsShown ? (
+        <PersonDetailFields editor={editor} />
+      ) : (
+        <Button
+          compact
+          kind="outline"
+          icon={Plus}
+          label={t("person.moreDetails")}
+          onPress={() => setDetailsShown(true)}
+        />
       )}
     </Page>
   );
