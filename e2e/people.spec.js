@@ -132,6 +132,20 @@ test("a family of 20 takes four taps a person, and every name day is there", asy
   ).toEqual(FAMILY);
 });
 
+for (const width of [320, 390]) {
+  test(`at ${width} wide Person has equal tiles, and Delete far from Edit`, async ({page}) => {
+    await page.setViewportSize({width, height: 844});
+    const people = [{id: "eva", name: "Eva Malá", phone: "601000111"}];
+    await launch(page, {tier: "pro", data: {people}});
+    await tap(page, "People");
+    await tap(page, /Eva Malá/);
+    const boxOf = (name) => page.getByRole("button", {name, exact: true}).boundingBox();
+    const tiles = await Promise.all(["Call", "SMS", "WhatsApp", "Copy number"].map(boxOf));
+    for (const tile of tiles) expect(tile.width).toBeCloseTo(tiles[0].width, 0);
+    expect((await boxOf("Delete person")).y).toBeGreaterThan(tiles.at(-1).y);
+  });
+}
+
 test("a long list keeps its place and its few rows while another screen covers it", async ({
   page,
 }) => {

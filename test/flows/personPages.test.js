@@ -1,4 +1,5 @@
 import {act, screen} from "@testing-library/react-native";
+import {startNotificationHandlers} from "../../src/notifications/background/startNotificationHandlers";
 import {useRecords} from "../../src/shared/stores/recordStore";
 import {hold, launch, settle, tap, type} from "../support/app";
 import {notifier} from "../support/notifier";
@@ -55,6 +56,7 @@ describe("an event with no person", () => {
   });
 
   test("its notification opens that page", async () => {
+    startNotificationHandlers();
     await launch({tier: "pro", data: {events}});
     await act(() => notifier.press(notifier.fireNext(), "open"));
     await settle();

@@ -60,8 +60,14 @@ export default function DateField({
 
   function change(part, entered) {
     onChange({...value, [part]: entered});
-    if (part === "month") setMonthsOpened(false);
     if (isPartComplete(part, entered)) focusAfter(part);
+  }
+
+  function chooseMonth(month) {
+    setMonthsOpened(false);
+    // The months go away, and would take a keyboard user's place in the form with them.
+    focus("month");
+    change("month", month);
   }
 
   function clear() {
@@ -121,9 +127,7 @@ export default function DateField({
           </View>
         ))}
       </View>
-      {monthsShown && (
-        <MonthPicker value={value.month} onChange={(month) => change("month", month)} />
-      )}
+      {monthsShown && <MonthPicker value={value.month} onChange={chooseMonth} />}
     </Field>
   );
 }

@@ -6,7 +6,6 @@ import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
 import {TRAITS} from "../../../shared/domain/eventTypes";
 import {allowsType} from "../../../shared/domain/tiers";
-import {useFeature} from "../../../shared/hooks/useFeature";
 import {useToday} from "../../../shared/lib/clock";
 import {useTier} from "../../../shared/stores/deviceStore";
 import {firstOfType} from "../lib/personForm";
@@ -17,11 +16,12 @@ import NameDayOffer from "./NameDayOffer";
 const LIKELY_TYPES = ["birthday", "anniversary", "other", "nameday"];
 const LAST = Number.MAX_SAFE_INTEGER;
 
-/** The type that a new event starts with, or undefined when the tier allows the person no more. */
+/** The type that a new event starts with: a locked one only when the tier allows no more. */
 function likelyType(person, events, tier) {
   const likely = person.deceased ? ["memorial", ...LIKELY_TYPES] : LIKELY_TYPES;
   const isTaken = (type) => !TRAITS[type].titled && firstOfType(events, type);
-  return likely.find((type) => allowsType(tier, type) && !isTaken(type));
+  const missing = likely.filter((type) => !isTaken(type));
+  return missing.find((type) => allowsType(tier, type)) ?? missing[0];
 }
 
 /** A person's events, nearest first. Those with no day to come close the list. */
@@ -29,8 +29,8 @@ export default function PersonEvents({person, events}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const type = likelyType(person, events, useTier());
-  const {openPaywall} = useFeature("allTypes");
+  const tier = useTier();
+  const type = likelyType(person, events, tier);
   const shown = events
     .map((event) => ({event, occurrence: shownOccurrenceOf(event, person, today)}))
     .sort((a, b) => (a.occurrence?.day ?? LAST) - (b.occurrence?.day ?? LAST));
@@ -43,7 +43,7 @@ export default function PersonEvents({person, events}) {
       ))}
       <RowGroup>
         {!person.deceased && !firstOfType(events, "nameday") && <NameDayOffer person={person} />}
-        <Row icon={Plus} label={t("event.add")} locked={!type} onPress={type ? add : openPaywall} />
+        <Row icon={Plus} label={t("event.add")} locked={!allowsType(tier, type)} onPress={add} />
       </RowGroup>
     </Field>
   );
