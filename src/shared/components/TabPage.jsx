@@ -20,7 +20,7 @@ export default function TabPage({caption, title, actions, ground = "bg-page", ch
             {title}
           </Typography>
         </View>
-        {actions && <View className="flex-row items-center gap-1">{actions}</View>}
+        {actions}
       </View>
       {children}
     </View>

@@ -2,6 +2,7 @@ import Cake from "lucide-react-native/icons/cake";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChartColumn from "lucide-react-native/icons/chart-no-axes-column";
 import Settings from "lucide-react-native/icons/settings";
+import {memo} from "react";
 import {useTranslation} from "react-i18next";
 import {Platform, View} from "react-native";
 import Icon from "../../../shared/components/Icon";
@@ -12,8 +13,35 @@ const ICONS = {Upcoming: Cake, Calendar: CalendarDays, Stats: ChartColumn, Setti
 // Four labels share one line, so they do not grow with the text size, as in the system's tab bars.
 const LABEL_SIZE = {fontSize: 12, lineHeight: 16};
 
-export default function TabBar({state, navigation, insets}) {
+const TabButton = memo(function TabButton({routeKey, name, selected, navigation}) {
   const {t} = useTranslation();
+  function open() {
+    navigation.emit({type: "tabPress", target: routeKey, canPreventDefault: true});
+    navigation.navigate(name);
+  }
+  return (
+    <Touchable
+      // VoiceOver does not announce the tab role as something to press.
+      role={Platform.OS === "ios" ? "button" : "tab"}
+      testID={`tab-${name}`}
+      aria-selected={selected}
+      onPress={open}
+      className="grow items-center gap-1 py-2"
+    >
+      <Icon as={ICONS[name]} tone={selected ? "ink" : "muted"} />
+      <Typography
+        variant="caption"
+        tone={selected ? "ink" : "caption"}
+        allowFontScaling={false}
+        style={LABEL_SIZE}
+      >
+        {t(`tabs.${name}`)}
+      </Typography>
+    </Touchable>
+  );
+});
+
+export default function TabBar({state, navigation, insets}) {
   const ground = state.routes[state.index].name === "Settings" ? "bg-form" : "bg-page";
   return (
     <View
@@ -21,30 +49,15 @@ export default function TabBar({state, navigation, insets}) {
       className={`flex-row px-1 ${ground}`}
       style={{paddingBottom: insets.bottom}}
     >
-      {state.routes.map(({key, name}, index) => {
-        const selected = index === state.index;
-        const tone = selected ? "ink" : "caption";
-        const open = () => {
-          navigation.emit({type: "tabPress", target: key, canPreventDefault: true});
-          navigation.navigate(name);
-        };
-        return (
-          <Touchable
-            key={key}
-            // VoiceOver does not announce the tab role as something to press.
-            role={Platform.OS === "ios" ? "button" : "tab"}
-            testID={`tab-${name}`}
-            aria-selected={selected}
-            onPress={open}
-            className="grow items-center gap-1 py-2"
-          >
-            <Icon as={ICONS[name]} tone={selected ? "ink" : "muted"} />
-            <Typography variant="caption" tone={tone} allowFontScaling={false} style={LABEL_SIZE}>
-              {t(`tabs.${name}`)}
-            </Typography>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({key, name}, index) => (
+        <TabButton
+          key={key}
+          routeKey={key}
+          name={name}
+          selected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }
