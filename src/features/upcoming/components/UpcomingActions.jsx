@@ -4,6 +4,7 @@ import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Plus from "lucide-react-native/icons/plus";
 import {memo} from "react";
 import {useTranslation} from "react-i18next";
+import {View} from "react-native";
 import IconButton from "../../../shared/components/IconButton";
 import ProMark from "../../../shared/components/ProMark";
 import {useAddPerson} from "../../../shared/hooks/useAddPerson";
@@ -15,7 +16,7 @@ export default memo(function UpcomingActions() {
   const addPerson = useAddPerson();
   const {locked, guard} = useFeature("allTypes");
   return (
-    <>
+    <View className="flex-row items-center gap-1">
       <IconButton
         icon={BellRing}
         label={t("upcoming.reminders")}
@@ -29,6 +30,6 @@ export default memo(function UpcomingActions() {
         />
       </ProMark>
       <IconButton filled icon={Plus} label={t("person.add")} onPress={() => addPerson()} />
-    </>
+    </View>
   );
 });
