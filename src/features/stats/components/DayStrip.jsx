@@ -46,12 +46,7 @@ export default function DayStrip({strip, today}) {
 
   return (
     <Section title={t("stats.strip")}>
-      <View
-        accessible
-        role="img"
-        aria-label={spoken.join("; ") || t("stats.events", {count: 0})}
-        className="gap-1"
-      >
+      <View accessible role="img" aria-label={spoken.join("; ")} className="gap-1">
         <View style={{aspectRatio: width / fullHeight}}>
           <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${fullHeight}`}>
             <Path
@@ -79,18 +74,16 @@ export default function DayStrip({strip, today}) {
           ))}
         </View>
       </View>
-      {types.length > 0 && (
-        <View className="flex-row flex-wrap gap-x-3 gap-y-1">
-          {types.map((type) => (
-            <View key={type} className="max-w-full flex-row items-center gap-1">
-              <Icon as={EVENT_STYLES[type].icon} color={hues[EVENT_STYLES[type].hue]} size={16} />
-              <Typography variant="caption" tone="secondary" className="shrink">
-                {t(`types.${type}`)}
-              </Typography>
-            </View>
-          ))}
-        </View>
-      )}
+      <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+        {types.map((type) => (
+          <View key={type} className="max-w-full flex-row items-center gap-1">
+            <Icon as={EVENT_STYLES[type].icon} color={hues[EVENT_STYLES[type].hue]} size={16} />
+            <Typography variant="caption" tone="secondary" className="shrink">
+              {t(`types.${type}`)}
+            </Typography>
+          </View>
+        ))}
+      </View>
     </Section>
   );
 }

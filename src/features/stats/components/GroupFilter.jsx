@@ -21,7 +21,7 @@ export default function GroupFilter({groups, value, onChange}) {
       <Touchable
         aria-label={`${t("filter.group")}: ${label}`}
         onPress={() => setOpen(true)}
-        className={`max-w-[45%] flex-row items-center gap-1 rounded-card border pl-3 pr-2 ${value ? "border-ink bg-ink" : "border-line bg-card"}`}
+        className={`max-w-36 flex-row items-center gap-1 rounded-card border pl-3 pr-2 ${value ? "border-ink bg-ink" : "border-line bg-card"}`}
       >
         <Typography
           variant="caption"

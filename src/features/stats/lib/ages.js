@@ -1,4 +1,4 @@
-import {dayOf, partsOf} from "../../../shared/domain/days";
+import {dayOf, partsOf, yearOf} from "../../../shared/domain/days";
 import {TRAITS} from "../../../shared/domain/eventTypes";
 import {byPerson} from "../../../shared/domain/lookups";
 import {completedYears, isRound} from "../../../shared/domain/occurrences";
@@ -21,15 +21,13 @@ export function birthdaysOf(occurrences) {
   return [...byOwner.values()];
 }
 
-/** `{event, age, born}` for each birthday whose age today is known. */
-export const agesOf = (birthdays, today) =>
-  birthdays
-    .map(({event}) => ({
-      event,
-      age: completedYears(event, today),
-      born: event.year && dayOf(event.year, event.month, event.day),
-    }))
+/** `{event, age}` for each birthday whose age today is known. */
+export function agesOf(birthdays, today) {
+  const thisYear = yearOf(today);
+  return birthdays
+    .map(({event}) => ({event, age: completedYears(event, today, thisYear)}))
     .filter(({age}) => age !== null);
+}
 
 /**
  * Whom the average leaves out for want of a date: `{event}` for a birthday with no year, and then
@@ -70,24 +68,31 @@ function countByDecade(ages) {
   return decades;
 }
 
+const byBirth = (a, b) => a.year - b.year || a.month - b.month || a.day - b.day;
+
+/** `{age, events}`: among those of that age, whoever comes first in `order`, with any twin. */
+function firstOfAge(known, age, order) {
+  const events = known
+    .filter((entry) => entry.age === age)
+    .map(({event}) => event)
+    .sort(order);
+  return {age, events: events.filter((event) => order(event, events[0]) === 0)};
+}
+
 /** The figures on ages. They are null when no birthday has a year. */
 export function ageFigures(birthdays, today) {
-  const known = agesOf(birthdays, today).sort((a, b) => b.born - a.born);
+  const known = agesOf(birthdays, today);
   const covered = known.length;
   if (covered === 0) {
     return {covered, average: null, median: null, oldest: null, youngest: null, byDecade: []};
   }
-  const ages = known.map(({age}) => age);
-  const withTwins = ({age, born}) => ({
-    age,
-    events: known.filter((other) => other.born === born).map(({event}) => event),
-  });
+  const ages = known.map(({age}) => age).sort((a, b) => a - b);
   return {
     covered,
     average: Math.round((ages.reduce((sum, age) => sum + age) * 10) / covered) / 10,
     median: (ages[Math.floor((covered - 1) / 2)] + ages[Math.floor(covered / 2)]) / 2,
-    oldest: withTwins(known.at(-1)),
-    youngest: withTwins(known[0]),
+    oldest: firstOfAge(known, ages.at(-1), byBirth),
+    youngest: firstOfAge(known, ages[0], (a, b) => byBirth(b, a)),
     byDecade: countByDecade(ages),
   };
 }

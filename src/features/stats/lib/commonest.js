@@ -1,4 +1,4 @@
-import {weekdayOf} from "../../../shared/domain/days";
+import {dayOf, weekdayOf} from "../../../shared/domain/days";
 import {groupBy} from "../../../shared/domain/lookups";
 import {agesOf, birthdaysOf} from "./ages";
 
@@ -32,10 +32,10 @@ function mostFrequent(numbers) {
 /** The commonest birth `weekday`, birth `decade` and star `sign`. The sign needs no year. */
 export function commonestOf(occurrences, today) {
   const birthdays = birthdaysOf(occurrences);
-  const known = agesOf(birthdays, today);
+  const born = agesOf(birthdays, today).map(({event}) => event);
   return {
-    weekday: mostFrequent(known.map(({born}) => weekdayOf(born))),
-    decade: mostFrequent(known.map(({event}) => Math.floor(event.year / 10))),
+    weekday: mostFrequent(born.map(({year, month, day}) => weekdayOf(dayOf(year, month, day)))),
+    decade: mostFrequent(born.map(({year}) => Math.floor(year / 10))),
     sign: mostFrequent(birthdays.map(({event}) => signOf(event))),
   };
 }

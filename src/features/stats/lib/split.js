@@ -1,6 +1,20 @@
-import {partsOf} from "../../../shared/domain/days";
+import {dayOf, daysInMonth, partsOf} from "../../../shared/domain/days";
 import {EVENT_TYPES} from "../../../shared/domain/eventTypes";
 import {isOwnEvent} from "../../../shared/domain/occurrences";
+
+/** The twelve months' counts. `occurrences` is in date order, so a date is read once a month. */
+function countByMonth(occurrences) {
+  const counts = new Array(12).fill(0);
+  let [index, lastDay] = [0, -Infinity];
+  for (const {day} of occurrences) {
+    if (day > lastDay) {
+      const {year, month} = partsOf(day);
+      [index, lastDay] = [month - 1, dayOf(year, month, daysInMonth(year, month))];
+    }
+    counts[index]++;
+  }
+  return counts;
+}
 
 /**
  * The user's own coming events: `byType` as `{type, count, share}`, largest first, and `byMonth`.
@@ -9,14 +23,10 @@ import {isOwnEvent} from "../../../shared/domain/occurrences";
 export function splitEvents(occurrences) {
   const own = occurrences.filter(({event}) => isOwnEvent(event));
   const counts = Object.fromEntries(EVENT_TYPES.map((type) => [type, 0]));
-  const byMonth = new Array(12).fill(0);
-  for (const {event, day} of own) {
-    counts[event.type]++;
-    byMonth[partsOf(day).month - 1]++;
-  }
+  for (const {event} of own) counts[event.type]++;
   const byType = Object.entries(counts)
     .filter(([, count]) => count > 0)
     .map(([type, count]) => ({type, count, share: Math.round((count * 100) / own.length)}))
     .sort((a, b) => b.count - a.count);
-  return {byType, byMonth};
+  return {byType, byMonth: countByMonth(own)};
 }

@@ -1,6 +1,6 @@
 import {dayOfIso} from "../../../shared/domain/days";
 import {TRAITS} from "../../../shared/domain/eventTypes";
-import {activeEvents, nextOccurrences} from "../../../shared/domain/occurrences";
+import {upcomingOccurrences} from "../../../shared/domain/occurrences";
 import {
   firstMissableDay,
   onTimeWishes,
@@ -12,8 +12,8 @@ import {wishLogOf} from "../../../shared/domain/wishLogs";
 
 /** Today's unwished celebrations: the `due` ones end the streak at midnight, `optional` ones cannot. */
 function openCelebrations(records, {today, tier}) {
-  const unwished = nextOccurrences(activeEvents(records), today, today)
-    .filter((occurrence) => !wishLogOf(records.wishLogs, occurrence))
+  const unwished = upcomingOccurrences(records, today)
+    .filter((occurrence) => occurrence.day === today && !wishLogOf(records.wishLogs, occurrence))
     .map(({event}) => event)
     .filter((event) => TRAITS[event.type].celebration);
   const isDue = (event) => firstMissableDay(event) <= today && isReminded(event, records, tier);

@@ -80,7 +80,7 @@ export default function StatsScreen({navigation}) {
         {!full && <LockedFigures onUnlock={openPaywall} />}
         {streak.recent.length > 0 && <RecentMarks marks={streak.recent} records={records} />}
         {hasOwnEvents && <MonthCard byMonth={byMonth} upcoming={occurrences} {...shared} />}
-        {hasEvents && <DayStrip strip={nearest.strip} {...shared} />}
+        {nearest.counts.month > 0 && <DayStrip strip={nearest.strip} {...shared} />}
         {nearest.following.length > 0 && <Following occurrences={nearest.following} {...shared} />}
         {hasOwnEvents && <RoundOnes upcoming={occurrences} {...shared} />}
       </SectionScroll>
