@@ -45,6 +45,7 @@ module.exports = defineConfig([
   },
   {
     files: ["src/shared/domain/**"],
+    ignores: ["**/*.test.*"],
     rules: {
       "no-restricted-imports": [
         "error",

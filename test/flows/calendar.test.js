@@ -144,7 +144,7 @@ describe("the calendar", () => {
     await openCalendar();
     await tap("Past events");
     await tap(/^Visa/);
-    shows("Edit event");
+    await tap("Edit event");
     expect(screen.getByDisplayValue("2026")).toBeOnTheScreen();
   });
 });
