@@ -7,7 +7,7 @@ import {describe} from "../src/notifications/lib/wording";
 import {COUNTRIES} from "../src/shared/domain/constants";
 import {isoOf} from "../src/shared/domain/days";
 import {upcomingOccurrences} from "../src/shared/domain/occurrences";
-import {dayAt} from "../src/shared/domain/zones";
+import {epochDayAt} from "../src/shared/domain/zones";
 import {errorText} from "../src/shared/i18n/errorText";
 import {setLocale} from "../src/shared/i18n/i18n";
 import {nameOf} from "../src/shared/i18n/phrases";
@@ -50,7 +50,7 @@ function readOptions() {
 
 async function inspect() {
   const {path, now, zone, tier, capacity, country, encoding, calendar} = readOptions();
-  const today = dayAt(now, zone);
+  const today = epochDayAt(now, zone);
   const {records, report} = await loadFile(
     {name: path, bytes: readFileSync(path)},
     {country, encoding, now, today},
@@ -60,17 +60,17 @@ async function inspect() {
   const {byType, byMonth, ages, streak} = figuresOf(records, {today, tier});
   return {
     import: report,
-    upcoming: upcomingOccurrences(records, today).map(({event, day, years}) => ({
+    upcoming: upcomingOccurrences(records, today).map(({event, epochDay, years}) => ({
       eventId: event.id,
       name: nameOf(event, records.people),
       type: event.type,
-      date: isoOf(day),
-      daysLeft: day - today,
+      date: isoOf(epochDay),
+      daysLeft: epochDay - today,
       years,
     })),
     notifications: plan.notifications.map((notification) => {
       const {id, fireAt, asksToOpen, overview, items} = notification;
-      const {title, body} = describe(notification, records.people, dayAt(fireAt, zone));
+      const {title, body} = describe(notification, records.people, epochDayAt(fireAt, zone));
       return {
         id,
         fireAt: new Date(fireAt),
@@ -78,9 +78,9 @@ async function inspect() {
         body,
         asksToOpen,
         overview: overview || undefined,
-        items: items.map(({event, day, leadDays, followUp}) => ({
+        items: items.map(({event, epochDay, leadDays, followUp}) => ({
           eventId: event.id,
-          date: isoOf(day),
+          date: isoOf(epochDay),
           leadDays,
           followUp: followUp || undefined,
         })),

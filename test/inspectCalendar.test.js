@@ -1,7 +1,7 @@
 import {calendarSection} from "../scripts/inspect/calendarSection";
-import {dayOfIso} from "../src/shared/domain/days";
+import {epochDayOfIso} from "../src/shared/domain/days";
 
-const today = dayOfIso("2027-03-05");
+const today = epochDayOfIso("2027-03-05");
 
 test("inspect --calendar gives 366 days with their names and all notable days", () => {
   const calendar = calendarSection("CZ", today);

@@ -1,7 +1,7 @@
 import {planReminders} from "../src/notifications/lib/plan";
 import {COUNTRIES} from "../src/shared/domain/constants";
 import {dayOfRule} from "../src/shared/domain/dateRules";
-import {dayOfIso, isoOf} from "../src/shared/domain/days";
+import {epochDayOfIso, isoOf} from "../src/shared/domain/days";
 import {namesOn} from "../src/shared/domain/nameDayCalendars";
 import {nameDaysFor} from "../src/shared/domain/nameDays";
 import {notableDaysOf} from "../src/shared/domain/notableDays";
@@ -10,17 +10,17 @@ import english from "../src/shared/i18n/locales/en-US";
 import {recordsOf} from "./support/records";
 import {NAME_DAY_DATES, NOTABLE_DATES} from "./support/tenYears";
 
-const START = dayOfIso("2027-01-01");
+const START = epochDayOfIso("2027-01-01");
 const kindOf = (rule) => rule.split(":")[0];
 
 /** The dates that Upcoming gives for the only event, each asked on the day after the one before. */
 function nextTenDates(records) {
   const dates = [];
   for (let from = START; dates.length < 10;) {
-    const [{day, years}] = upcomingOccurrences(records, from);
+    const [{epochDay, years}] = upcomingOccurrences(records, from);
     expect(years).toBeNull();
-    dates.push(isoOf(day));
-    from = day + 1;
+    dates.push(isoOf(epochDay));
+    from = epochDay + 1;
   }
   return dates;
 }
@@ -62,7 +62,7 @@ test.each(NAME_DAY_DATES)(
     const event = {id: "e", type: "nameday", month, day, year: 1990, nameDayKey};
     expectTenYears({events: [event]}, dates);
     for (const date of dates) {
-      expect(namesOn(country, dayOfIso(date)).map((entry) => entry.name)).toContain(name);
+      expect(namesOn(country, epochDayOfIso(date)).map((entry) => entry.name)).toContain(name);
     }
   },
 );

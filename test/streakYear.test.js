@@ -2,7 +2,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import {streakOf} from "../src/features/stats/lib/streak";
 import {planMerge} from "../src/features/transfer/lib/planMerge";
-import {dayOfIso} from "../src/shared/domain/days";
+import {epochDayOfIso} from "../src/shared/domain/days";
 import {planRemoval} from "../src/shared/domain/removal";
 import {refreshClock} from "../src/shared/lib/clock";
 import {currentTier, useDevice} from "../src/shared/stores/deviceStore";
@@ -52,7 +52,7 @@ function importFile(date, seed) {
     ({wishedAt}) => wishedAt < date,
   );
   const file = recordsOf({...data, wishLogs});
-  const when = {today: dayOfIso(date), now: Date.now()};
+  const when = {today: epochDayOfIso(date), now: Date.now()};
   return changeRecordsOrNothing((current) => planMerge(current, file, when).changes);
 }
 
@@ -97,19 +97,19 @@ test.each([1, 2, 3])("no settled day changes in a year of random use, seed %i", 
   let [current, best] = [0, 0];
   for (let date = START; date < "2028-06-01"; date = addDays(date, 1)) {
     jest.setSystemTime(new Date(`${date}T10:00:00Z`));
-    const today = dayOfIso(date);
+    const today = epochDayOfIso(date);
     const wished = new Set();
     // On a third of the days the app stays closed.
     if (date === START || random(3) > 0) {
       const change = () => date !== START && randomChange(random, date);
       await change();
       for (const event of celebrationsOn(date).filter(() => date === START || random(8) > 0)) {
-        await markWished({event, day: today});
+        await markWished({event, epochDay: today});
         wished.add(event.id);
       }
       for (const event of celebrationsOn(addDays(date, -1))) {
-        await undoWished({event, day: today - 1});
-        if (random(2)) await markWished({event, day: today - 1});
+        await undoWished({event, epochDay: today - 1});
+        if (random(2)) await markWished({event, epochDay: today - 1});
       }
       await change();
       expect(streakOf(records(), {today, tier: currentTier()})).toMatchObject({

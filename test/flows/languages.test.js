@@ -1,5 +1,5 @@
 import {screen} from "@testing-library/react-native";
-import {dayOf} from "../../src/shared/domain/days";
+import {epochDayOf} from "../../src/shared/domain/days";
 import {formatDay, formatMonth, formatTime} from "../../src/shared/i18n/format";
 import {setLocale} from "../../src/shared/i18n/i18n";
 import {countdownPhrase} from "../../src/shared/i18n/phrases";
@@ -29,7 +29,7 @@ test.each([
   ["uk", "10 січня", /^18:30$/, "через 22 дні"],
 ])("%s has its own date order, month form, clock and plurals", (locale, date, time, countdown) => {
   setLocale(locale);
-  expect([formatDay(dayOf(2027, 1, 10)), countdownPhrase(22)]).toEqual([date, countdown]);
+  expect([formatDay(epochDayOf(2027, 1, 10)), countdownPhrase(22)]).toEqual([date, countdown]);
   expect(formatTime(18 * 60 + 30)).toMatch(time);
 });
 

@@ -215,7 +215,7 @@ test("restoring an older backup keeps the days that the streak has settled", asy
   await signedIn();
   await returnAt("2027-03-20T10:00:00+01:00");
   const [event] = useRecords.getState().events;
-  await act(() => markWished({event, day: currentDay()}));
+  await act(() => markWished({event, epochDay: currentDay()}));
   await returnAt("2027-03-22T10:00:00+01:00");
   await tapOldestBackup();
   await tap("Restore");

@@ -1,7 +1,7 @@
 import {act, screen} from "@testing-library/react-native";
 import {openURL} from "expo-linking";
 import {useTap} from "../../src/notifications/stores/tapStore";
-import {dayOfIso} from "../../src/shared/domain/days";
+import {epochDayOfIso} from "../../src/shared/domain/days";
 import {useRecords} from "../../src/shared/stores/recordStore";
 import {hold, launch, returnAt, settle, tap, type} from "../support/app";
 import {eventOn, family} from "../support/records";
@@ -290,7 +290,7 @@ test("the days of a notification have Call and Wished on each row, Wished from t
     Tom: "03-12",
   });
   await launch({data});
-  const days = Array.from({length: 7}, (_, offset) => dayOfIso("2027-03-05") + offset).join();
+  const days = Array.from({length: 7}, (_, offset) => epochDayOfIso("2027-03-05") + offset).join();
   await act(async () => useTap.setState({tap: {data: {days}}}));
   await settle();
   shows(/^Thursday,? 11 March$/);

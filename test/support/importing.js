@@ -7,11 +7,11 @@ import {
 } from "../../src/features/transfer/lib/importer";
 import {openFile} from "../../src/features/transfer/lib/openFile";
 import {isoTextOf} from "../../src/features/transfer/lib/dateText";
-import {dayOfIso} from "../../src/shared/domain/days";
+import {epochDayOfIso} from "../../src/shared/domain/days";
 import {nameOf} from "../../src/shared/i18n/phrases";
 import {recordsOf} from "./records";
 
-export const TODAY = dayOfIso("2027-03-05");
+export const TODAY = epochDayOfIso("2027-03-05");
 
 export const fixture = (name) => ({
   name,

@@ -18,13 +18,13 @@ export default function HeldBackNotice({heldBack}) {
   const {t} = useTranslation();
   const records = useRecords();
   const lines = heldBack
-    .flatMap(({eventId, day}) => {
-      if (eventId === OVERVIEW.id) return {name: t("notification.channels.overview"), day};
+    .flatMap(({eventId, epochDay}) => {
+      if (eventId === OVERVIEW.id) return {name: t("notification.channels.overview"), epochDay};
       const event = byId(activeEvents(records)).get(eventId);
-      return event ? {name: celebrantOf(event, records.people), day} : [];
+      return event ? {name: celebrantOf(event, records.people), epochDay} : [];
     })
-    .sort((a, b) => b.day - a.day)
-    .map(({name, day}) => `${name} · ${formatDay(day)}`);
+    .sort((a, b) => b.epochDay - a.epochDay)
+    .map(({name, epochDay}) => `${name} · ${formatDay(epochDay)}`);
   if (lines.length === 0) return null;
   const more = lines.length > NAMED && t("notification.more", {number: lines.length - NAMED});
   return (

@@ -1,6 +1,6 @@
 // Brings the phone's pending notifications in line with the plan, one pass at a time. A pass reads
 // the phone, plans, records what it is about to do, does it, and records what came of it.
-import {dayAt} from "../../shared/domain/zones";
+import {epochDayAt} from "../../shared/domain/zones";
 import {createTaskQueue} from "../../shared/lib/taskQueue";
 import {parseNotificationId} from "./candidates";
 import {carryOver, reminderOfRow} from "./carry";
@@ -53,7 +53,7 @@ export function createReminderEngine({notifier, storage, readState, onResult, on
     const {records, zone, now, lastOpenedAt = now} = state;
     // Any other channel is likelier to be muted, also while the app is closed.
     const isOnMainChannel = (candidate) =>
-      channelOf(candidate, candidate.reminders, dayAt(candidate.fireAt, zone)) === "today" &&
+      channelOf(candidate, candidate.reminders, epochDayAt(candidate.fireAt, zone)) === "today" &&
       !status.blockedChannels.includes("today");
     const {notifications, coverEndsAt} = planReminders({
       ...state,
@@ -64,7 +64,11 @@ export function createReminderEngine({notifier, storage, readState, onResult, on
     });
     const complete = (notification) => {
       const {id, fireAt, reminders} = notification;
-      const content = describe(notification, records.people, dayAt(Math.max(fireAt, now), zone));
+      const content = describe(
+        notification,
+        records.people,
+        epochDayAt(Math.max(fireAt, now), zone),
+      );
       const signature = JSON.stringify([content, status.exact, zone]);
       return {...notification, content, signature, rows: reminders.map((item) => rowOf(item, id))};
     };

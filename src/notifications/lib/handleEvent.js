@@ -30,7 +30,7 @@ export async function handleEvent({id, action, data}) {
   if (action === "wished" && (await loadStores())) {
     refreshClock();
     const event = byId(useRecords.getState().events).get(data.eventId);
-    if (event) await markWished({event, day: Number(data.days)});
+    if (event) await markWished({event, epochDay: Number(data.days)});
   }
   const snooze = action === "later" || action === "tomorrow";
   if (!(await refill({shown: id && {id, data}, snooze}))) return;

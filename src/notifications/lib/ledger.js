@@ -2,7 +2,7 @@
 // none is dropped and none comes twice. Where it cannot tell, the reminder comes again.
 import {LATE_DAYS} from "../../shared/domain/constants";
 import {groupBy} from "../../shared/domain/lookups";
-import {dayAt} from "../../shared/domain/zones";
+import {epochDayAt} from "../../shared/domain/zones";
 import {parseNotificationId} from "./candidates";
 
 /**
@@ -11,7 +11,7 @@ import {parseNotificationId} from "./candidates";
  * @property {string} id The notification's.
  * @property {number} fireAt
  * @property {string} eventId
- * @property {number} day
+ * @property {number} epochDay
  * @property {number} leadDays
  * @property {boolean} [followUp]
  * @property {boolean} [snoozed]
@@ -26,18 +26,18 @@ const EARLY_MS = 1000;
 const HELD_BACK_MS = 2 * 3600000;
 
 /** The same for one reminder of one occurrence, whichever notification holds it. */
-export const reminderKey = ({eventId, day, leadDays, followUp, snoozed}) =>
-  `${eventId} ${day} ${leadDays}${followUp ? " follow-up" : ""}${snoozed ? " snoozed" : ""}`;
+export const reminderKey = ({eventId, epochDay, leadDays, followUp, snoozed}) =>
+  `${eventId} ${epochDay} ${leadDays}${followUp ? " follow-up" : ""}${snoozed ? " snoozed" : ""}`;
 
 const placeKey = (row) => `${row.id} ${reminderKey(row)}`;
 const isConfirmed = (row) => !row.unsent && !row.cancelling;
 const withoutFlags = ({unsent, cancelling, delivered, ...row}) => row;
 
-export const rowOf = ({event, day, leadDays, followUp, snoozed, fireAt}, id) => ({
+export const rowOf = ({event, epochDay, leadDays, followUp, snoozed, fireAt}, id) => ({
   id,
   fireAt,
   eventId: event.id,
-  day,
+  epochDay,
   leadDays,
   followUp: followUp || undefined,
   snoozed,
@@ -65,10 +65,10 @@ export function sortRows(rows, {pending, shown, now, zone}) {
     return isConfirmed(row) && !pending.has(row.id) && !isOutdated;
   }
 
-  const oldest = dayAt(now, zone) - LATE_DAYS;
+  const oldest = epochDayAt(now, zone) - LATE_DAYS;
   const [delivered, waiting] = [[], []];
   for (const row of rows) {
-    if (row.day < oldest && !(row.snoozed && dayAt(row.fireAt, zone) >= oldest)) continue;
+    if (row.epochDay < oldest && !(row.snoozed && epochDayAt(row.fireAt, zone) >= oldest)) continue;
     if (hasFired(row))
       delivered.push(row.delivered ? row : {...withoutFlags(row), delivered: true});
     else if (!isOutdated || row.unsent || pending.has(row.id)) waiting.push(row);
@@ -79,13 +79,16 @@ export function sortRows(rows, {pending, shown, now, zone}) {
 /** Whether a pass was cut off or failed, so that only what the phone shows can tell what fired. */
 export const hasDoubts = (rows, now) => rows.some((row) => !isConfirmed(row) && row.fireAt <= now);
 
-/** The `{eventId, day}` whose alarms the system has withheld, those known already included. */
+/** The `{eventId, epochDay}` whose alarms the system has withheld, those known already included. */
 export function findHeldBack({rows, heldBack}, {pending, shown, now}) {
   const overdue = rows
     .filter(({id, fireAt}) => fireAt < now - HELD_BACK_MS && pending.has(id) && !shown.has(id))
     .filter(({delivered}) => !delivered)
-    .map(({eventId, day}) => ({eventId, day}));
-  const keyed = [...heldBack, ...overdue].map((entry) => [`${entry.eventId} ${entry.day}`, entry]);
+    .map(({eventId, epochDay}) => ({eventId, epochDay}));
+  const keyed = [...heldBack, ...overdue].map((entry) => [
+    `${entry.eventId} ${entry.epochDay}`,
+    entry,
+  ]);
   return [...new Map(keyed).values()];
 }
 

@@ -1,4 +1,5 @@
-import {createShelf} from "../../shared/lib/storage/shelf";
+import {memoizeWeak} from "../../shared/domain/memoize";
+import {createPagedStorage} from "../../shared/lib/storage/pagedStorage";
 
 const isOccurrence = (entry) => typeof entry?.eventId === "string" && Number.isInteger(entry.day);
 const isRow = (row) =>
@@ -7,21 +8,28 @@ const isRow = (row) =>
   [row.fireAt, row.leadDays].every(Number.isFinite);
 const isSameList = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 
+// The epoch day is stored under the name `day`. An unchanged row keeps its stored page.
+const fromStored = ({day, ...entry}) => ({...entry, epochDay: day});
+const toStored = memoizeWeak(({epochDay, ...entry}) => ({...entry, day: epochDay}));
+
 /**
  * Keeps the ledger's `rows`, and the `heldBack` occurrences that the user has not yet been shown.
  * Reminders matter more than their ledger, so neither function rejects.
  */
 export function createLedgerStorage(storage, onError) {
-  const shelf = createShelf(storage, "ledger");
+  const pagedStorage = createPagedStorage(storage, "ledger");
   let saved = null;
 
   async function load() {
-    const {lists} = await shelf.read().catch((error) => {
+    const {lists} = await pagedStorage.read().catch((error) => {
       onError(error);
       return {lists: {}};
     });
     const {rows = [], heldBack = []} = lists;
-    saved = {rows: rows.filter(isRow), heldBack: heldBack.filter(isOccurrence)};
+    saved = {
+      rows: rows.filter(isRow).map(fromStored),
+      heldBack: heldBack.filter(isOccurrence).map(fromStored),
+    };
     return saved;
   }
 
@@ -29,7 +37,8 @@ export function createLedgerStorage(storage, onError) {
     const {rows, heldBack} = ledger;
     if (saved && isSameList(rows, saved.rows) && isSameList(heldBack, saved.heldBack)) return;
     saved = null;
-    await shelf.write(ledger).then(() => (saved = ledger), onError);
+    const lists = {rows: rows.map(toStored), heldBack: heldBack.map(toStored)};
+    await pagedStorage.write(lists).then(() => (saved = ledger), onError);
   }
 
   return {load, save};

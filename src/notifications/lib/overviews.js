@@ -4,7 +4,7 @@ import {TRAITS} from "../../shared/domain/eventTypes";
 import {activeEvents, nextDayOf, nextOccurrences} from "../../shared/domain/occurrences";
 import {fireAtOf} from "../../shared/domain/reminderTimes";
 import {isPaused} from "../../shared/domain/tiers";
-import {dayAt} from "../../shared/domain/zones";
+import {epochDayAt} from "../../shared/domain/zones";
 
 export const OVERVIEW = {id: "weekly-overview"};
 export const WEEK_DAYS = 7;
@@ -14,17 +14,19 @@ const listedEvents = ({records, tier}) =>
 
 /** What the overview that starts on `firstDay` lists. */
 export const overviewItems = (firstDay, state) =>
-  nextOccurrences(listedEvents(state), firstDay, firstDay + WEEK_DAYS - 1).map(({event, day}) => ({
-    event,
-    day,
-    leadDays: day - firstDay,
-  }));
+  nextOccurrences(listedEvents(state), firstDay, firstDay + WEEK_DAYS - 1).map(
+    ({event, epochDay}) => ({
+      event,
+      epochDay,
+      leadDays: epochDay - firstDay,
+    }),
+  );
 
 /** The overview's Reminder on a day, or null when it is off or belongs to another weekday. */
-export function overviewOn(day, {records, zone}) {
+export function overviewOn(epochDay, {records, zone}) {
   const rule = records.settings.weeklyOverview;
-  if (!rule || weekdayOf(day) !== rule.weekday % WEEK_DAYS) return null;
-  const reminder = {event: OVERVIEW, day, leadDays: 0};
+  if (!rule || weekdayOf(epochDay) !== rule.weekday % WEEK_DAYS) return null;
+  const reminder = {event: OVERVIEW, epochDay, leadDays: 0};
   return {...reminder, fireAt: fireAtOf(reminder, rule, zone)};
 }
 
@@ -36,15 +38,15 @@ export function findOverviews(state) {
   const {records, now, zone, isDone} = state;
   if (!records.settings.weeklyOverview) return {reminders: [], repeatsAt: Infinity};
   const isAhead = (reminder) => reminder?.fireAt > now && !isDone(reminder);
-  let firstDay = dayAt(now, zone) - 1;
+  let firstDay = epochDayAt(now, zone) - 1;
   while (!isAhead(overviewOn(firstDay, state))) firstDay++;
 
-  const weekOf = (day) => day - ((day - firstDay) % WEEK_DAYS);
+  const weekOf = (epochDay) => epochDay - ((epochDay - firstDay) % WEEK_DAYS);
   const next = nextOccurrences(listedEvents(state), firstDay);
-  const weeks = new Set(next.map(({day}) => weekOf(day)));
+  const weeks = new Set(next.map(({epochDay}) => weekOf(epochDay)));
   let firstRepeat = Infinity;
-  for (const {event, day} of next) {
-    const again = nextDayOf(event, day + 1);
+  for (const {event, epochDay} of next) {
+    const again = nextDayOf(event, epochDay + 1);
     if (again !== null && !weeks.has(weekOf(again))) firstRepeat = Math.min(firstRepeat, again);
   }
   return {

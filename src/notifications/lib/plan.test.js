@@ -4,7 +4,7 @@ import {eventOn, family, recordsOf, ruleOf} from "../../../test/support/records"
 import {sampleData} from "../../../test/support/sampleData";
 import {EVENT_TYPES} from "../../shared/domain/eventTypes";
 import {isoOf} from "../../shared/domain/days";
-import {dayAt} from "../../shared/domain/zones";
+import {epochDayAt} from "../../shared/domain/zones";
 import {setLocale} from "../../shared/i18n/i18n";
 import {planReminders} from "./plan";
 import {describe as wordingOf} from "./wording";
@@ -13,8 +13,8 @@ const zone = "Europe/Prague";
 const everyType = (time, leadDays) => EVENT_TYPES.map((type) => ruleOf(type, time, leadDays));
 const keysOf = ({items}) =>
   items.map(
-    ({event, day, leadDays, followUp}) =>
-      `${event.id} ${isoOf(day)} ${followUp ? "again" : leadDays}`,
+    ({event, epochDay, leadDays, followUp}) =>
+      `${event.id} ${isoOf(epochDay)} ${followUp ? "again" : leadDays}`,
   );
 
 function plan(
@@ -31,7 +31,7 @@ function plan(
     ...options,
   });
   const texts = result.notifications.map((entry) =>
-    wordingOf(entry, records.people, dayAt(entry.fireAt, zone)),
+    wordingOf(entry, records.people, epochDayAt(entry.fireAt, zone)),
   );
   const times = result.notifications.map(({fireAt}) => new Date(fireAt).toISOString().slice(0, 16));
   return {...result, records, texts, times};
@@ -149,7 +149,7 @@ test("up to the end of cover, the plan is exactly the independent count", () => 
       capacity,
       now,
     });
-    const due = remindersBetween(records, today, isoOf(dayAt(coverEndsAt, zone)), zone).filter(
+    const due = remindersBetween(records, today, isoOf(epochDayAt(coverEndsAt, zone)), zone).filter(
       ({fireAt}) => fireAt > Date.parse(now),
     );
     const planned = notifications.flatMap((entry) =>
@@ -189,7 +189,7 @@ test("a snoozed or late reminder gets a slot before all but the very next", () =
   const data = family({A: "03-06", B: "03-07", C: "03-20"});
   const [{event}] = plan(family({C: "03-20"})).notifications[0].items;
   const carried = [
-    {event, day: 20897, leadDays: 7, fireAt: Date.parse("2027-03-13T12:00Z"), carried: true},
+    {event, epochDay: 20897, leadDays: 7, fireAt: Date.parse("2027-03-13T12:00Z"), carried: true},
   ];
   expect(plan(data, {capacity: 2, carried}).times).toEqual([
     "2027-03-06T08:00",

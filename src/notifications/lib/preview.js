@@ -18,13 +18,13 @@ const EVAS_DAY = {month: 12, day: 24};
 function exampleEvents(type, country, today) {
   if (!TRAITS[type].own) return notableDaysOf(country).map((entry) => notableEventOf(entry));
   const event = {id: "example", type, title: t("reminders.exampleName")};
-  const day = today + EXAMPLE_DAYS_AHEAD;
+  const epochDay = today + EXAMPLE_DAYS_AHEAD;
   if (TRAITS[type].fromCalendar) {
-    const [entry] = namesOn(country, day);
+    const [entry] = namesOn(country, epochDay);
     return [{...event, ...(entry ? {...nameDayOf(entry, today), title: entry.name} : EVAS_DAY)}];
   }
   if (TRAITS[type].canBeOnce) event.title = t("reminders.exampleTitle");
-  const parts = partsOf(day);
+  const parts = partsOf(epochDay);
   return [{...event, ...parts, year: parts.year - EXAMPLE_YEARS}];
 }
 
@@ -42,13 +42,17 @@ function subjectOf(type, records, today) {
  * the earliest stands for all.
  */
 export function previewRule(rule, records, today) {
-  const {event, day} = subjectOf(rule.eventType, records, today);
+  const {event, epochDay} = subjectOf(rule.eventType, records, today);
   return stepsOf(rule, rule.eventType)
     .filter(({leadDays}) => leadDays === 0 || leadDays === rule.leadDays.at(-1))
     .sort((a, b) => b.leadDays - a.leadDays)
     .map((step) => ({
       ...step,
-      content: describe({items: [{event, day, ...step}]}, records.people, day - step.leadDays),
+      content: describe(
+        {items: [{event, epochDay, ...step}]},
+        records.people,
+        epochDay - step.leadDays,
+      ),
     }));
 }
 
@@ -58,9 +62,9 @@ export function previewOverview(weeklyOverview, {records, ...rest}) {
   const state = {...rest, records: {...records, settings}, isDone: () => false};
   const [first] = findOverviews(state).reminders;
   if (!first) return undefined;
-  const items = overviewItems(first.day, state);
+  const items = overviewItems(first.epochDay, state);
   return {
     fireAt: first.fireAt,
-    content: describe({overview: true, items}, records.people, first.day),
+    content: describe({overview: true, items}, records.people, first.epochDay),
   };
 }

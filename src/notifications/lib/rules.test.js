@@ -10,7 +10,7 @@ import {namedData, randomEdit} from "../../../test/support/randomEdits";
 import {family, recordsOf, ruleOf} from "../../../test/support/records";
 import {seededRandom} from "../../../test/support/sampleData";
 import {isoOf} from "../../shared/domain/days";
-import {dayAt} from "../../shared/domain/zones";
+import {epochDayAt} from "../../shared/domain/zones";
 import {setLocale} from "../../shared/i18n/i18n";
 import {planReminders} from "./plan";
 import {describe as wordingOf} from "./wording";
@@ -23,7 +23,7 @@ function plan(data, {now = "2027-03-01T06:00+01:00", ...options} = {}) {
   const records = recordsOf(data);
   const state = {records, tier: "pro", now: Date.parse(now), zone, capacity: 64, ...options};
   return planReminders(state).notifications.map((notification) => ({
-    ...wordingOf(notification, records.people, dayAt(notification.fireAt, zone)),
+    ...wordingOf(notification, records.people, epochDayAt(notification.fireAt, zone)),
     at: wallTime(notification.fireAt, zone),
   }));
 }
@@ -137,7 +137,7 @@ test("up to the end of cover, all four give exactly the independent count", () =
     const [records, now] = [recordsOf(data), Date.parse(`${today}T10:00Z`)];
     const {notifications, coverEndsAt} = planReminders({records, tier, now, zone, capacity: 64});
     const end = coverEndsAt ?? now + 4e10;
-    const span = [records, today, isoOf(dayAt(end, zone)), zone, tier];
+    const span = [records, today, isoOf(epochDayAt(end, zone)), zone, tier];
     const expected = [
       ...remindersBetween(...span).map(({event, date, fireAt}) => [fireAt, `${event.id} ${date}`]),
       ...overviewsBetween(...span).flatMap(({listed, fireAt}) =>
@@ -145,9 +145,9 @@ test("up to the end of cover, all four give exactly the independent count", () =
       ),
     ];
     const planned = notifications.flatMap(({fireAt, items, overview}) =>
-      items.map(({event, day}) => [
+      items.map(({event, epochDay}) => [
         fireAt,
-        `${event.id} ${isoOf(day)}${overview ? " overview" : ""}`,
+        `${event.id} ${isoOf(epochDay)}${overview ? " overview" : ""}`,
       ]),
     );
     const covered = (list) =>

@@ -2,7 +2,7 @@
 import {TRAITS} from "../../shared/domain/eventTypes";
 import {groupBy} from "../../shared/domain/lookups";
 import {isRound, occurrenceOn} from "../../shared/domain/occurrences";
-import {rememberEach} from "../../shared/domain/remember";
+import {memoizeWeak} from "../../shared/domain/memoize";
 import {formatDay} from "../../shared/i18n/format";
 import i18n, {t} from "../../shared/i18n/i18n";
 import {celebrantOf, countdownPhrase, personOf} from "../../shared/i18n/phrases";
@@ -27,37 +27,39 @@ function subjectOf(event, people) {
   return titled ? `${event.title} (${name})` : `${name} (${event.title})`;
 }
 
-function writeSentence(event, name, day, fireDay) {
-  const occurrence = occurrenceOn(event, day);
+function writeSentence(event, name, epochDay, fireDay) {
+  const occurrence = occurrenceOn(event, epochDay);
   const {type} = event;
-  const countdown = countdownPhrase(day - fireDay);
-  const date = formatDay(day, day > fireDay ? "weekdayDate" : "dayMonth");
+  const countdown = countdownPhrase(epochDay - fireDay);
+  const date = formatDay(epochDay, epochDay > fireDay ? "weekdayDate" : "dayMonth");
   const when = `${countdown[0].toLowerCase()}${countdown.slice(1)}, ${date}`;
   const values = {name, when};
   // The sentences below speak of what is to come.
-  if (day < fireDay) return t("notification.late", {...values, kind: t(`types.${type}`)});
+  if (epochDay < fireDay) return t("notification.late", {...values, kind: t(`types.${type}`)});
   if (!occurrence.years || !TRAITS[type].counts) return t(`notification.plain.${type}`, values);
   const sentence = t(`notification.counted.${type}`, {...values, count: occurrence.years});
   return isRound(occurrence) ? `🎉 ${sentence}` : sentence;
 }
 
 // Translating is most of a pass's work, and most sentences are those of the pass before.
-const sentencesOf = rememberEach(() => new Map());
+const sentencesOf = memoizeWeak(() => new Map());
 
-function sentenceOf({event, day}, people, fireDay) {
+function sentenceOf({event, epochDay}, people, fireDay) {
   const name = subjectOf(event, people);
   const sentences = sentencesOf(event);
-  const key = `${i18n.language} ${day} ${fireDay} ${name}`;
-  if (!sentences.has(key)) sentences.set(key, writeSentence(event, name, day, fireDay));
+  const key = `${i18n.language} ${epochDay} ${fireDay} ${name}`;
+  if (!sentences.has(key)) sentences.set(key, writeSentence(event, name, epochDay, fireDay));
   return sentences.get(key);
 }
 
-function adviceOf({event, day}, fireDay) {
+function adviceOf({event, epochDay}, fireDay) {
   const {quiet, celebration} = TRAITS[event.type];
   if (quiet) return t("notification.advice.memorial");
   if (!celebration) return null;
-  const advice = t(day > fireDay ? "notification.advice.ahead" : "notification.advice.today");
-  return isRound(occurrenceOn(event, day)) ? `${t("notification.advice.round")} ${advice}` : advice;
+  const advice = t(epochDay > fireDay ? "notification.advice.ahead" : "notification.advice.today");
+  return isRound(occurrenceOn(event, epochDay))
+    ? `${t("notification.advice.round")} ${advice}`
+    : advice;
 }
 
 function remindersText(items, people, fireDay) {
@@ -72,19 +74,19 @@ function remindersText(items, people, fireDay) {
 }
 
 function overviewText(items, people, firstDay) {
-  function entryOf({event, day}) {
+  function entryOf({event, epochDay}) {
     const {own, titled, titleCelebrates, counts} = TRAITS[event.type];
     const name = subjectOf(event, people);
     if (!own || (titled && !titleCelebrates)) return name;
-    const years = counts && occurrenceOn(event, day).years;
+    const years = counts && occurrenceOn(event, epochDay).years;
     return `${name} · ${t(`types.${event.type}`)}${years ? ` (${years})` : ""}`;
   }
-  const lines = [...groupBy(items, ({day}) => day)].map(([day, ofDay]) => {
+  const lines = [...groupBy(items, ({epochDay}) => epochDay)].map(([epochDay, ofDay]) => {
     const {shown, more} = shorten(ofDay, NAMED_A_DAY_IN_OVERVIEW);
     const names = shown.map(entryOf).join(", ");
-    return `${formatDay(day, "weekdayDate")}: ${more ? `${names} ${more}` : names}`;
+    return `${formatDay(epochDay, "weekdayDate")}: ${more ? `${names} ${more}` : names}`;
   });
-  const [first, last] = [firstDay, firstDay + WEEK_DAYS - 1].map((day) => formatDay(day));
+  const [first, last] = [firstDay, firstDay + WEEK_DAYS - 1].map((epochDay) => formatDay(epochDay));
   return {title: t("notification.overview", {first, last}), lines};
 }
 
@@ -92,7 +94,7 @@ function overviewText(items, people, firstDay) {
 export function channelOf({kind, quiet}, items, fireDay) {
   if (kind === "overview" || kind === "request") return kind;
   if (quiet) return "memorials";
-  return items.some(({day}) => day <= fireDay) ? "today" : "ahead";
+  return items.some(({epochDay}) => epochDay <= fireDay) ? "today" : "ahead";
 }
 
 function remindersContent({items, quiet}, people, fireDay) {
@@ -100,7 +102,7 @@ function remindersContent({items, quiet}, people, fireDay) {
   const person = first && personOf(first.event, people);
   const single =
     items.length === 1 || (person && items.every(({event}) => event.personId === person.id));
-  const isDue = first?.day <= fireDay;
+  const isDue = first?.epochDay <= fireDay;
   return {
     ...remindersText(items, people, fireDay),
     actions: [
@@ -110,13 +112,13 @@ function remindersContent({items, quiet}, people, fireDay) {
     ].filter(Boolean),
     data: {
       eventId: single ? first.event.id : "",
-      days: [...new Set(items.map(({day}) => day))].join(),
+      days: [...new Set(items.map(({epochDay}) => epochDay))].join(),
     },
   };
 }
 
 function overviewContent({items}, people) {
-  const firstDay = items[0].day - items[0].leadDays;
+  const firstDay = items[0].epochDay - items[0].leadDays;
   const days = Array.from({length: WEEK_DAYS}, (_, offset) => firstDay + offset);
   return {
     ...overviewText(items, people, firstDay),

@@ -7,7 +7,7 @@ import ListHeading from "./ListHeading";
 import {occurrenceProps} from "./occurrenceProps";
 import PlainOccurrenceRow from "./PlainOccurrenceRow";
 
-const keyOf = ({heading, event, day}) => heading ?? `${event.id} ${day}`;
+const keyOf = ({heading, event, epochDay}) => heading ?? `${event.id} ${epochDay}`;
 const kindOfItem = ({heading}) => (heading ? "heading" : "row");
 
 /** A long list of occurrences. An item `{heading, kind}` among them is drawn as a pill. */

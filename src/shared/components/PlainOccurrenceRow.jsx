@@ -41,14 +41,15 @@ function title(text, roundLabel, roundKind) {
 }
 
 /** "Birthday · 10 March (Wed)", or the date alone on a person's own page. */
-function dateLine({event, day}, today, byKind) {
-  const needsYear = Math.abs(day - today) > 365 || (day < today && yearOf(day) !== yearOf(today));
+function dateLine({event, epochDay}, today, byKind) {
+  const needsYear =
+    Math.abs(epochDay - today) > 365 || (epochDay < today && yearOf(epochDay) !== yearOf(today));
   const hasRoom = !hasLargeText() && !isNarrowScreen();
-  const date = formatDayUnbroken(day, needsYear ? "full" : "dayMonth");
+  const date = formatDayUnbroken(epochDay, needsYear ? "full" : "dayMonth");
   return (
     <Typography variant="caption" tone="caption">
       <Text>{byKind ? date : captionOf(event, date)}</Text>
-      {`${hasRoom ? NO_BREAK_SPACE : " "}(${formatDay(day, "weekdayShort")})`}
+      {`${hasRoom ? NO_BREAK_SPACE : " "}(${formatDay(epochDay, "weekdayShort")})`}
     </Typography>
   );
 }
@@ -68,7 +69,7 @@ function countdownColumn(occurrence, today, tone) {
   const counted = yearsPhrase(occurrence, today);
   return (
     <Typography variant="label" tone={tone} className="max-w-[42%] text-right">
-      {countdownPhrase(occurrence.day - today) + (counted ? ",\n" : "")}
+      {countdownPhrase(occurrence.epochDay - today) + (counted ? ",\n" : "")}
       {counted && (
         <Typography variant="caption" tone={tone}>
           {counted}
@@ -84,18 +85,20 @@ function countdownColumn(occurrence, today, tone) {
  * event, for a person's own page. `withCall` gives it Call and Wished in place of the date.
  */
 export default memo(function PlainOccurrenceRow(props) {
-  const {t, event, day, years, today, person, name, paused, byKind, withCall, selected} = props;
+  const {t, event, epochDay, years, today, person, name, paused, byKind, withCall, selected} =
+    props;
   const {onPress, onLongPress} = props;
-  const occurrence = {event, day, years};
+  const occurrence = {event, epochDay, years};
   const {quiet, celebration} = TRAITS[event.type];
   const face = byKind ? undefined : props.face;
   const selecting = selected !== undefined;
-  const wishable = day <= today && wishableOccurrenceOf(event, today)?.day === day;
+  const wishable = epochDay <= today && wishableOccurrenceOf(event, today)?.epochDay === epochDay;
   const hasCall = withCall && !quiet && person && !person.deceased;
   const hasWished = withCall ? celebration : wishable;
   const hasButtons = !selecting && (hasCall || hasWished);
   const hasColumn = !withCall && !hasButtons && !hasLargeText();
-  const tone = day >= today && day <= today + NEAR_DAYS && !quiet ? "accent" : "secondary";
+  const tone =
+    epochDay >= today && epochDay <= today + NEAR_DAYS && !quiet ? "accent" : "secondary";
 
   const row = (
     <Touchable
@@ -112,7 +115,7 @@ export default memo(function PlainOccurrenceRow(props) {
         {title(
           byKind ? kindOf(event) : name,
           isRound(occurrence) && t("years.round"),
-          day === today ? "accent" : "soft",
+          epochDay === today ? "accent" : "soft",
         )}
         {withCall ? occasionLine(occurrence, today, tone) : dateLine(occurrence, today, byKind)}
         {!withCall && !hasColumn && (

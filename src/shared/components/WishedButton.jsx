@@ -16,7 +16,7 @@ export default function WishedButton({occurrence, name, ...props}) {
   function tick() {
     markWished(occurrence);
     // A late one leaves "Not wished yet" at once, and takes its box along.
-    if (occurrence.day < currentDay())
+    if (occurrence.epochDay < currentDay())
       showToast(label, {label: t("upcoming.undo"), onPress: () => undoWished(occurrence)});
   }
 

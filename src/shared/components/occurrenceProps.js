@@ -6,16 +6,16 @@ import {celebrantOf, personOf} from "../i18n/phrases";
  * What a row or a card shows of an occurrence, as props that stay equal while none of it changes.
  * `face` is the person to picture: a pet's birthday is not its owner's.
  */
-export function occurrenceProps({event, day, years}, {people, today, tier}) {
+export function occurrenceProps({event, epochDay, years}, {people, today, tier}) {
   const person = personOf(event, people);
   return {
     event,
-    day,
+    epochDay,
     years,
     today,
     person,
     face: TRAITS[event.type].titleCelebrates ? undefined : person,
     name: celebrantOf(event, people),
-    paused: day >= today && isPaused(event, tier),
+    paused: epochDay >= today && isPaused(event, tier),
   };
 }

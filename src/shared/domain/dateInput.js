@@ -1,4 +1,4 @@
-import {dayOf, isRealDate, yearOf} from "./days";
+import {epochDayOf, isRealDate, yearOf} from "./days";
 import {TRAITS} from "./eventTypes";
 
 const LONGEST_LIFE = 120;
@@ -31,6 +31,7 @@ export function readDateInput(input, {latest = Infinity, yearRequired = false} =
   if ((year || yearRequired) && !/^[12]\d{3}$/.test(year)) return {error: "dateField.badYear"};
   const date = {month: input.month, day: Number(day), year: year ? Number(year) : null};
   if (!/^\d{1,2}$/.test(day) || !isRealDate(date)) return {error: "dateField.noSuchDate"};
-  if (year && dayOf(date.year, date.month, date.day) > latest) return {error: "dateField.future"};
+  if (year && epochDayOf(date.year, date.month, date.day) > latest)
+    return {error: "dateField.future"};
   return {date};
 }

@@ -1,6 +1,7 @@
 // Dates that move from year to year, written as short rules such as "nth:05:2:sun".
 import {gregorianEaster, orthodoxEaster} from "date-easter";
-import {dayOf, daysInMonth, weekdayOf} from "./days";
+import {epochDayOf, daysInMonth, weekdayOf} from "./days";
+import {memoize} from "./memoize";
 
 const WEEKDAYS = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];
 const MONTH = "(0[1-9]|1[0-2])";
@@ -8,15 +9,16 @@ const DATE = "((?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\\d|3[01]))";
 const WEEKDAY = `(${WEEKDAYS.join("|")})`;
 const OFFSET = "([+-]\\d{1,2})";
 
-const fixed = (year, monthDay) => dayOf(year, +monthDay.slice(0, 2), +monthDay.slice(3));
-const firstFrom = (day, weekday) => day + ((WEEKDAYS.indexOf(weekday) - weekdayOf(day) + 7) % 7);
-const sunday = ({year, month, day}) => dayOf(year, month, day);
+const fixed = (year, monthDay) => epochDayOf(year, +monthDay.slice(0, 2), +monthDay.slice(3));
+const firstFrom = (epochDay, weekday) =>
+  epochDay + ((WEEKDAYS.indexOf(weekday) - weekdayOf(epochDay) + 7) % 7);
+const sunday = ({year, month, day}) => epochDayOf(year, month, day);
 
 const KINDS = Object.entries({
   [`fixed:${DATE}`]: fixed,
   [`nth:${MONTH}:([1-4]|-1):${WEEKDAY}`]: (year, month, nth, weekday) => {
     const earliest = nth > 0 ? nth * 7 - 6 : daysInMonth(year, +month) - 6;
-    return firstFrom(dayOf(year, +month, earliest), weekday);
+    return firstFrom(epochDayOf(year, +month, earliest), weekday);
   },
   [`onOrAfter:${DATE}:${WEEKDAY}`]: (year, date, weekday) => firstFrom(fixed(year, date), weekday),
   [`easter:${OFFSET}`]: (year, offset) => sunday(gregorianEaster(year)) + Number(offset),
@@ -30,22 +32,15 @@ const KINDS = Object.entries({
   [`leapShift:${DATE}`]: (year, date) => fixed(year, date) + daysInMonth(year, 2) - 28,
 }).map(([pattern, resolve]) => ({pattern: new RegExp(`^${pattern}$`), resolve}));
 
-const resolvers = new Map();
-
-function compile(rule) {
+const resolverOf = memoize((rule) => {
   const kind = KINDS.find(({pattern}) => pattern.test(rule));
   if (!kind) return null;
   const values = rule.match(kind.pattern).slice(1);
-  const days = {};
-  return (year) => (days[year] ??= kind.resolve(year, ...values));
-}
+  return memoize((year) => kind.resolve(year, ...values));
+});
 
 /** The rule's day in a year, or null when the text is no rule. */
-export function dayOfRule(rule, year) {
-  let resolve = resolvers.get(rule);
-  if (resolve === undefined) resolvers.set(rule, (resolve = compile(rule)));
-  return resolve && resolve(year);
-}
+export const dayOfRule = (rule, year) => resolverOf(rule)?.(year) ?? null;
 
 // A name-day key carries its rule, so finding the date needs no calendar file.
 export const nameDayKeyOf = ({country, name, rule}) => `${country}/${name}/${rule}`;

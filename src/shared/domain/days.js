@@ -1,8 +1,10 @@
-// A "day" is a whole number of days since 1 January 1970. It has no time and no zone, so
-// subtracting two gives a countdown and travel cannot move one. dayjs, in UTC, does the calendar's
-// arithmetic. Lists ask about the same few hundred days again and again, so its answers are cached.
+// An epoch day is a whole number of days since 1 January 1970; a bare `day` is a day of the month.
+// It has no time and no zone, so subtracting two gives a countdown and travel cannot move one.
+// dayjs, in UTC, does the calendar's arithmetic. Lists ask about the same few hundred days again and
+// again, so its answers are cached.
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
+import {memoize} from "./memoize";
 
 dayjs.extend(utc);
 
@@ -11,11 +13,6 @@ export const LEAP_YEAR = 2000;
 
 const EPOCH = dayjs.utc(0);
 const SHORTEST_MONTH = 28;
-
-function memoize(compute) {
-  const results = new Map();
-  return (key) => results.get(key) ?? results.set(key, compute(key)).get(key);
-}
 
 const firstDayOfYear = memoize((year) => EPOCH.year(year).diff(EPOCH, "day"));
 
@@ -38,14 +35,14 @@ const monthsOf = memoize((year) => {
 export const daysInMonth = (year, month) => monthsOf(year)[month - 1].length;
 
 /** 29 February falls on the 28th in a common year. */
-export function dayOf(year, month, dayOfMonth) {
+export function epochDayOf(year, month, dayOfMonth) {
   const {first, length} = monthsOf(year)[month - 1];
   return first + Math.min(dayOfMonth, length) - 1;
 }
 
 /** `{year, month, day, weekday, iso}`: `day` is the day of the month, and Sunday is weekday 0. */
-export const partsOf = memoize((day) => {
-  const date = dayjs.utc(day * DAY_MS);
+export const partsOf = memoize((epochDay) => {
+  const date = dayjs.utc(epochDay * DAY_MS);
   return {
     year: date.year(),
     month: date.month() + 1,
@@ -55,13 +52,14 @@ export const partsOf = memoize((day) => {
   };
 });
 
-export const yearOf = (day) => partsOf(day).year;
+export const yearOf = (epochDay) => partsOf(epochDay).year;
 
-export const weekdayOf = (day) => (((EPOCH.day() + day) % 7) + 7) % 7;
+export const weekdayOf = (epochDay) => (((EPOCH.day() + epochDay) % 7) + 7) % 7;
 
-export const isoOf = (day) => partsOf(day).iso;
+export const isoOf = (epochDay) => partsOf(epochDay).iso;
 
-export const dayOfIso = (iso) => dayOf(+iso.slice(0, 4), +iso.slice(5, 7), +iso.slice(8, 10));
+export const epochDayOfIso = (iso) =>
+  epochDayOf(+iso.slice(0, 4), +iso.slice(5, 7), +iso.slice(8, 10));
 
 /** Without a year, 29 February counts as real. */
 export function isRealDate({year, month, day}) {

@@ -1,7 +1,7 @@
-import {rememberEach} from "./remember";
+import {memoizeWeak} from "./memoize";
 
 /** A collection as a Map by id, built once for each version of the collection. */
-export const byId = rememberEach((collection) => {
+export const byId = memoizeWeak((collection) => {
   const index = new Map();
   for (const record of collection) index.set(record.id, record);
   return index;
@@ -19,7 +19,7 @@ export function groupBy(items, keyOf) {
 }
 
 /** Events or gifts as a Map from person id to that person's records. */
-export const byPerson = rememberEach((collection) => groupBy(collection, (item) => item.personId));
+export const byPerson = memoizeWeak((collection) => groupBy(collection, (item) => item.personId));
 
 /** Replaces the record that has the same key, or adds it at the end. */
 export function upsert(collection, record, keyOf = (item) => item.id) {

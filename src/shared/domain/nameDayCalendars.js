@@ -2,7 +2,7 @@
 import {dayOfRule, isMovable, nameDayKeyOf, parseNameDayKey, writtenDateOf} from "./dateRules";
 import {partsOf} from "./days";
 import {nextDayOf} from "./occurrences";
-import {rememberEach} from "./remember";
+import {memoizeWeak} from "./memoize";
 
 // A file is evaluated when its country is first asked for.
 const FILES = {
@@ -22,7 +22,7 @@ const LEADING_NAMES = 2;
 /** `{names, main, aliases}`, all empty for a country that keeps no name days. */
 export const calendarOf = (country) => FILES[country]?.() ?? NO_CALENDAR;
 
-const shiftingRules = rememberEach(({names}) =>
+const shiftingRules = memoizeWeak(({names}) =>
   Object.keys(names).filter((rule) => isMovable(rule) || rule === LEAP_DAY),
 );
 
@@ -30,10 +30,10 @@ const shiftingRules = rememberEach(({names}) =>
  * A day's names as `{country, name, rule}`. Where feasts share the day, the leading names of each
  * come first, so that a long list does not hide a short one.
  */
-export function namesOn(country, day) {
+export function namesOn(country, epochDay) {
   const calendar = calendarOf(country);
-  const {year, iso} = partsOf(day);
-  const shifted = shiftingRules(calendar).filter((rule) => dayOfRule(rule, year) === day);
+  const {year, iso} = partsOf(epochDay);
+  const shifted = shiftingRules(calendar).filter((rule) => dayOfRule(rule, year) === epochDay);
   const feasts = [`fixed:${iso.slice(5)}`, ...shifted].map(
     (rule) => calendar.names[rule]?.split(",").map((name) => ({country, name, rule})) ?? [],
   );

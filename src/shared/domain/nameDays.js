@@ -2,14 +2,14 @@
 import {partsOf} from "./days";
 import {groupBy} from "./lookups";
 import {calendarOf, nameDayOf} from "./nameDayCalendars";
-import {rememberEach} from "./remember";
+import {memoizeWeak} from "./memoize";
 import {fold} from "./text";
 
 const FAMILY_NAME_FIRST = new Set(["HU"]);
 
 const keyOf = (text) => fold(text).replace(/-/g, " ");
 
-const indexOf = rememberEach(({names, aliases}) => {
+const indexOf = memoizeWeak(({names, aliases}) => {
   // A whole list is folded at once: normalising is a slow call on a phone.
   const withKeys = (list) => {
     const keys = keyOf(list).split(",");

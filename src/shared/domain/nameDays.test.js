@@ -1,16 +1,16 @@
 import {NAME_DAY_COUNTRIES} from "./constants";
 import {dayOfRule} from "./dateRules";
-import {dayOfIso, isoOf} from "./days";
+import {epochDayOfIso, isoOf} from "./days";
 import {calendarOf, nameDayOfKey, namesOn} from "./nameDayCalendars";
 import {nameDaysFor, searchNameDays, soleNameDayFor} from "./nameDays";
 
-const today = dayOfIso("2027-01-01");
+const today = epochDayOfIso("2027-01-01");
 
 const offered = (country, name, more) =>
   nameDaysFor({country, name, today, ...more}).map(
     (nameDay) => `${nameDay.name} ${isoOf(nameDay.nextDay).slice(5)}`,
   );
-const names = (country, iso) => namesOn(country, dayOfIso(iso)).map(({name}) => name);
+const names = (country, iso) => namesOn(country, epochDayOfIso(iso)).map(({name}) => name);
 
 describe("looking up a name", () => {
   test.each([
@@ -66,7 +66,7 @@ describe("looking up a name", () => {
 
   test("29 February is stored as such, though it falls on the 28th this year", () => {
     expect(nameDaysFor({country: "CZ", name: "Horymír", today})).toMatchObject([
-      {month: 2, day: 29, nextDay: dayOfIso("2027-02-28"), movable: false},
+      {month: 2, day: 29, nextDay: epochDayOfIso("2027-02-28"), movable: false},
     ]);
   });
 

@@ -1,10 +1,10 @@
 // "When does this fall, and how many years is that?", for events, name days, notable days and the
-// Christmas reminder alike. An occurrence is `{event, day, years}`.
+// Christmas reminder alike. An occurrence is `{event, epochDay, years}`.
 import {TRAITS} from "./eventTypes";
 import {dayOfRule} from "./dateRules";
-import {dayOf, dayOfIso, partsOf, yearOf} from "./days";
+import {epochDayOf, epochDayOfIso, partsOf, yearOf} from "./days";
 import {chosenNotableEvents} from "./notableDays";
-import {rememberLast} from "./remember";
+import {memoizeLast} from "./memoize";
 
 const startYearOf = (event) => (TRAITS[event.type].fromCalendar ? null : (event.year ?? null));
 
@@ -12,20 +12,20 @@ const startYearOf = (event) => (TRAITS[event.type].fromCalendar ? null : (event.
 export function usualDay(event, year) {
   const key = event.nameDayKey;
   const rule = key ? key.slice(key.lastIndexOf("/") + 1) : event.dateRule;
-  return (rule ? dayOfRule(rule, year) : null) ?? dayOf(year, event.month, event.day);
+  return (rule ? dayOfRule(rule, year) : null) ?? epochDayOf(year, event.month, event.day);
 }
 
 function yearlyDayFrom(event, from, year) {
-  const day = usualDay(event, year);
-  return day >= from ? day : usualDay(event, year + 1);
+  const epochDay = usualDay(event, year);
+  return epochDay >= from ? epochDay : usualDay(event, year + 1);
 }
 
 /** The event's first day on or after `from`, or null when it is over. */
 export function nextDayOf(event, from, fromYear = yearOf(from)) {
   if (event.repeat === "once" && (event.year || event.trackedSince)) {
-    const since = event.year ? dayOf(event.year, 1, 1) : dayOfIso(event.trackedSince);
-    const day = yearlyDayFrom(event, since, yearOf(since));
-    return day >= from ? day : null;
+    const since = event.year ? epochDayOf(event.year, 1, 1) : epochDayOfIso(event.trackedSince);
+    const epochDay = yearlyDayFrom(event, since, yearOf(since));
+    return epochDay >= from ? epochDay : null;
   }
   const notStarted = startYearOf(event) > fromYear;
   return yearlyDayFrom(event, from, notStarted ? event.year : fromYear);
@@ -34,22 +34,22 @@ export function nextDayOf(event, from, fromYear = yearOf(from)) {
 /** Every day of the event from `from` to `last`. */
 export function daysOfEvent(event, from, last) {
   const days = [];
-  let day = nextDayOf(event, from);
-  while (day !== null && day <= last) {
-    days.push(day);
-    day = nextDayOf(event, day + 1);
+  let epochDay = nextDayOf(event, from);
+  while (epochDay !== null && epochDay <= last) {
+    days.push(epochDay);
+    epochDay = nextDayOf(event, epochDay + 1);
   }
   return days;
 }
 
-export function occurrenceOn(event, day, year = yearOf(day)) {
+export function occurrenceOn(event, epochDay, year = yearOf(epochDay)) {
   const start = event.repeat === "once" ? null : startYearOf(event);
-  return {event, day, years: start === null ? null : year - start};
+  return {event, epochDay, years: start === null ? null : year - start};
 }
 
 export function nextOccurrenceOf(event, from) {
-  const day = nextDayOf(event, from);
-  return day === null ? null : occurrenceOn(event, day);
+  const epochDay = nextDayOf(event, from);
+  return epochDay === null ? null : occurrenceOn(event, epochDay);
 }
 
 /** Whole years since the event began, such as today's age. Null without a year, or before it. */
@@ -70,13 +70,13 @@ function christmasEvents(christmasSettings) {
   return christmasSettings
     .filter(({enabled, reminderDate}) => enabled && reminderDate)
     .map((entry) => {
-      const {year, month, day} = partsOf(dayOfIso(entry.reminderDate));
+      const {year, month, day} = partsOf(epochDayOfIso(entry.reminderDate));
       const id = `christmas.${entry.year}`;
       return {id, type: "christmas", repeat: "once", year, month, day, season: entry.year};
     });
 }
 
-const collectEvents = rememberLast((people, events, notableDays, christmasSettings) => {
+const collectEvents = memoizeLast((people, events, notableDays, christmasSettings) => {
   const departed = new Set();
   for (const person of people) if (person.deceased) departed.add(person.id);
   const own =
@@ -97,24 +97,23 @@ export const isOwnEvent = ({type}) => TRAITS[type].own;
 /** Each event's next occurrence on or after `from` and up to `last`, soonest first. */
 export function nextOccurrences(events, from, last = Infinity) {
   const year = yearOf(from);
-  const lastOfYear = dayOf(year, 12, 31);
+  const lastOfYear = epochDayOf(year, 12, 31);
   const byOffset = [];
   for (const event of events) {
-    const day = nextDayOf(event, from, year);
-    if (day === null || day > last) continue;
-    (byOffset[day - from] ??= []).push(
-      occurrenceOn(event, day, day > lastOfYear ? undefined : year),
+    const epochDay = nextDayOf(event, from, year);
+    if (epochDay === null || epochDay > last) continue;
+    (byOffset[epochDay - from] ??= []).push(
+      occurrenceOn(event, epochDay, epochDay > lastOfYear ? undefined : year),
     );
   }
   // The keys of a sparse array come in rising order, so no sort is needed.
   return Object.values(byOffset).flat();
 }
 
-const rememberedUpcoming = rememberLast(nextOccurrences);
+const cachedUpcoming = memoizeLast(nextOccurrences);
 
 /** The list behind Upcoming and Stats. */
-export const upcomingOccurrences = (records, today) =>
-  rememberedUpcoming(activeEvents(records), today);
+export const upcomingOccurrences = (records, today) => cachedUpcoming(activeEvents(records), today);
 
 export const occurrencesInYear = (events, year) =>
-  nextOccurrences(events, dayOf(year, 1, 1), dayOf(year, 12, 31));
+  nextOccurrences(events, epochDayOf(year, 1, 1), epochDayOf(year, 12, 31));

@@ -2,7 +2,7 @@
 import {compile} from "zod/mini";
 import {UserError} from "../lib/userError";
 import {MAX_EVENTS, MAX_PEOPLE} from "./constants";
-import {rememberEach} from "./remember";
+import {memoizeWeak} from "./memoize";
 import {
   budgetSchema,
   christmasSettingsSchema,
@@ -20,7 +20,7 @@ import {
 
 // A compiled schema is about ten times as fast, and compiling costs as much as this many records.
 const WORTH_COMPILING = 200;
-const compiled = rememberEach((schema) => compile(schema));
+const compiled = memoizeWeak((schema) => compile(schema));
 
 const idOf = (record) => record.id;
 

@@ -5,7 +5,7 @@ import {isRuleOn, ruleOf} from "./reminderRules";
 import {nextReminderOf} from "./reminderTimes";
 import {isPaused} from "./tiers";
 import {wishLogOf} from "./wishLogs";
-import {dayAt} from "./zones";
+import {epochDayAt} from "./zones";
 
 /**
  * Gives `ruleOf`'s fields, the event's next `reminder`, and the `reason` why its coming day has
@@ -22,8 +22,8 @@ export function reminderOutlookOf(event, state) {
   if (!event.month || !event.day) return ruling;
 
   const reminder = nextReminderOf(event, state);
-  const day = nextDayOf(event, dayAt(now, zone));
-  if (reminder && reminder.day <= (day ?? Infinity)) return {...ruling, reminder};
-  const wished = day !== null && wishLogOf(records.wishLogs, {event, day});
+  const epochDay = nextDayOf(event, epochDayAt(now, zone));
+  if (reminder && reminder.epochDay <= (epochDay ?? Infinity)) return {...ruling, reminder};
+  const wished = epochDay !== null && wishLogOf(records.wishLogs, {event, epochDay});
   return {...ruling, reminder, reason: wished ? "wished" : "passed"};
 }

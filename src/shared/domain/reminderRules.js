@@ -1,13 +1,13 @@
 // Which rule reminds of an event: its own, its person's group's, or its type's.
 import {RULE_TYPES, TRAITS} from "./eventTypes";
 import {byId} from "./lookups";
-import {rememberEach} from "./remember";
+import {memoizeWeak} from "./memoize";
 import {isPaused} from "./tiers";
 
 const DEFAULT_RULE = {enabled: true, timeOfDay: "09:00", leadDays: [0]};
 
 /** Every type's rule, with the default for those that the user has not changed. */
-export const rulesByType = rememberEach((reminderRules) => {
+export const rulesByType = memoizeWeak((reminderRules) => {
   const rules = {};
   for (const eventType of RULE_TYPES) rules[eventType] = {eventType, ...DEFAULT_RULE};
   for (const rule of reminderRules) rules[rule.eventType] = rule;

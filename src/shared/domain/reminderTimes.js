@@ -3,12 +3,12 @@ import {TRAITS} from "./eventTypes";
 import {nextDayOf} from "./occurrences";
 import {activeRuleOf} from "./reminderRules";
 import {wishLogOf} from "./wishLogs";
-import {dayAt, instantAt, minutesOf} from "./zones";
+import {epochDayAt, instantAt, minutesOf} from "./zones";
 
 /**
  * @typedef {object} Reminder One mention of one occurrence.
  * @property {object} event
- * @property {number} day The day of the occurrence.
+ * @property {number} epochDay The day of the occurrence.
  * @property {number} leadDays How many days before it the reminder fires.
  * @property {boolean} followUp The second reminder on the day.
  * @property {number} fireAt
@@ -33,7 +33,11 @@ export const timeOfDayOfStep = ({leadDays, followUp}, rule) =>
 
 /** The instant at which a reminder fires under a rule. */
 export const fireAtOf = (reminder, rule, zone) =>
-  instantAt(reminder.day - reminder.leadDays, minutesOf(timeOfDayOfStep(reminder, rule)), zone);
+  instantAt(
+    reminder.epochDay - reminder.leadDays,
+    minutesOf(timeOfDayOfStep(reminder, rule)),
+    zone,
+  );
 
 /**
  * The next Reminder of each step of the event's rule, in no order. It passes over occurrences that
@@ -43,13 +47,13 @@ export function nextRemindersOf(event, {records, tier, now, zone, isDone}) {
   const rule = activeRuleOf(event, records, tier);
   if (rule === null) return [];
   // Yesterday's time can still be ahead, when a gap in the clock pushed it past midnight.
-  const nearest = nextDayOf(event, dayAt(now, zone) - 1);
+  const nearest = nextDayOf(event, epochDayAt(now, zone) - 1);
   const reminders = [];
   for (const {leadDays, followUp} of stepsOf(rule, event.type)) {
     // Lead days are stored smallest first.
     const last = !followUp && leadDays === rule.leadDays[0];
-    for (let day = nearest; day !== null; day = nextDayOf(event, day + 1)) {
-      const reminder = {event, day, leadDays, followUp, last, fireAt: 0};
+    for (let epochDay = nearest; epochDay !== null; epochDay = nextDayOf(event, epochDay + 1)) {
+      const reminder = {event, epochDay, leadDays, followUp, last, fireAt: 0};
       reminder.fireAt = fireAtOf(reminder, rule, zone);
       if (reminder.fireAt <= now || wishLogOf(records.wishLogs, reminder) || isDone?.(reminder)) {
         continue;

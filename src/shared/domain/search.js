@@ -1,5 +1,5 @@
 import {wordsLike} from "./nearMisses";
-import {rememberEach} from "./remember";
+import {memoizeWeak} from "./memoize";
 import {fold, spaced, wordsOf} from "./text";
 
 const NO_GROUPS = [];
@@ -10,11 +10,11 @@ const wordsIn = ({name, nickname, title, labels = []}) =>
 
 // Each word has a space before it, so finding " ev" finds a word that starts so. A whole list is
 // folded at once, which is many times quicker than a record at a time.
-const searchTextsOf = rememberEach((records) =>
+const searchTextsOf = memoizeWeak((records) =>
   ` ${spaced(fold(records.map(wordsIn).join(` ${RECORD_END} `)))} `.split(RECORD_END),
 );
 
-const vocabularyOf = rememberEach((records) => [
+const vocabularyOf = memoizeWeak((records) => [
   ...new Set(searchTextsOf(records).join("").split(" ")),
 ]);
 

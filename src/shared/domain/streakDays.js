@@ -1,6 +1,6 @@
 // The streak's stored past: `streakDays` has an entry for each ended day with a wish or a miss, in
 // date order. Its last entry, even an empty one, is the last day that is settled.
-import {dayOfIso, isoOf} from "./days";
+import {epochDayOfIso, isoOf} from "./days";
 import {TRAITS} from "./eventTypes";
 import {byId, groupBy} from "./lookups";
 import {activeEvents, daysOfEvent, usualDay} from "./occurrences";
@@ -28,7 +28,7 @@ const remindedCelebrations = (records, tier) =>
 
 /** The day on which an event was added, or given its date, can only add. */
 export const firstMissableDay = ({trackedSince}) =>
-  trackedSince ? dayOfIso(trackedSince) + 1 : -Infinity;
+  trackedSince ? epochDayOfIso(trackedSince) + 1 : -Infinity;
 
 /** The on-time wishes from `from` to `last`, each once, as a Map of marks. */
 export function onTimeWishes(wishLogs, from, last) {
@@ -46,9 +46,9 @@ function judgeDays({events, wishLogs}, from, last) {
   const wishes = onTimeWishes(wishLogs, from, last);
   const misses = events
     .flatMap((event) =>
-      daysOfEvent(event, Math.max(from, firstMissableDay(event)), last).map((day) => ({
+      daysOfEvent(event, Math.max(from, firstMissableDay(event)), last).map((epochDay) => ({
         eventId: event.id,
-        date: isoOf(day),
+        date: isoOf(epochDay),
         wished: false,
       })),
     )
@@ -65,8 +65,8 @@ function judgeDays({events, wishLogs}, from, last) {
 function judgeUnsettledPast(records, {today, tier}) {
   const wishLogs = records.wishLogs.map((log) => {
     const event = log.date && byId(records.events).get(log.eventId);
-    const day = event ? usualDay(event, log.occurrenceYear) : today;
-    return day < today ? {...log, date: isoOf(day)} : log;
+    const epochDay = event ? usualDay(event, log.occurrenceYear) : today;
+    return epochDay < today ? {...log, date: isoOf(epochDay)} : log;
   });
   const dated = wishLogs.filter(({date}) => date).sort(byDate);
   const logsByEvent = groupBy(dated, (log) => log.eventId);
@@ -79,7 +79,7 @@ function judgeUnsettledPast(records, {today, tier}) {
     }))
     .filter((event) => event.trackedSince);
   // Misses before the first wish change no figure, so only a year of them is kept.
-  const from = Math.min(today - YEAR_DAYS, dated[0] ? dayOfIso(dated[0].date) : today);
+  const from = Math.min(today - YEAR_DAYS, dated[0] ? epochDayOfIso(dated[0].date) : today);
   return judgeDays({events, wishLogs}, Math.max(from, today - LONGEST_PAST_DAYS), today - 1);
 }
 
@@ -111,7 +111,7 @@ export function settleStreakDays(records, {today, tier}) {
     return closeOn(yesterday, judgeUnsettledPast(records, {today, tier}));
   }
   const days = [...records.streakDays].sort(byDate);
-  const settled = dayOfIso(days.at(-1).date);
+  const settled = epochDayOfIso(days.at(-1).date);
   if (settled === yesterday) return records.streakDays;
   if (settled < yesterday) {
     const from = Math.max(settled + 1, today - LONGEST_PAST_DAYS);
@@ -120,8 +120,9 @@ export function settleStreakDays(records, {today, tier}) {
   }
   // The clock went back, after a flight or because it was ahead. Days that have not ended reopen.
   const lastWish = days.findLast(({wished}) => wished > 0);
-  if (lastWish && dayOfIso(lastWish.date) > today + CLOCK_DOUBT_DAYS) return records.streakDays;
-  const ended = days.filter(({date}) => dayOfIso(date) < today);
+  if (lastWish && epochDayOfIso(lastWish.date) > today + CLOCK_DOUBT_DAYS)
+    return records.streakDays;
+  const ended = days.filter(({date}) => epochDayOfIso(date) < today);
   return closeOn(yesterday, ended);
 }
 
@@ -147,7 +148,7 @@ export function restoredStreakDays(records, backup, when) {
     }
   }
   const joined = [...days.values()].sort(byDate);
-  return closeOn(Math.max(when.today - 1, dayOfIso(joined.at(-1).date)), joined);
+  return closeOn(Math.max(when.today - 1, epochDayOfIso(joined.at(-1).date)), joined);
 }
 
 /** An import changes no settled day. Only an app that has counted nothing takes the file's past. */

@@ -3,12 +3,13 @@ import {CELEBRATION_TYPES} from "./eventTypes";
 import {isoOf} from "./days";
 import {groupBy} from "./lookups";
 import {nextDayOf, occurrenceOn} from "./occurrences";
-import {rememberEach} from "./remember";
+import {memoizeWeak} from "./memoize";
 
-const wishLogsByEvent = rememberEach((logs) => groupBy(logs, (log) => log.eventId));
+const wishLogsByEvent = memoizeWeak((logs) => groupBy(logs, (log) => log.eventId));
 
 /** A wish belongs to its date, so it stays behind when the event's date is corrected. */
-export const isLogOf = (log, {event, day}) => log.eventId === event.id && log.date === isoOf(day);
+export const isLogOf = (log, {event, epochDay}) =>
+  log.eventId === event.id && log.date === isoOf(epochDay);
 
 /** The log that shows the celebration as Wished, if any. */
 export const wishLogOf = (wishLogs, occurrence) =>
@@ -19,6 +20,6 @@ export const wishLogOf = (wishLogs, occurrence) =>
 /** The celebration that can be marked Wished now: today's, or one of the last three days. */
 export function wishableOccurrenceOf(event, today) {
   if (!CELEBRATION_TYPES.has(event.type)) return null;
-  const day = nextDayOf(event, today - LATE_DAYS);
-  return day !== null && day <= today ? occurrenceOn(event, day) : null;
+  const epochDay = nextDayOf(event, today - LATE_DAYS);
+  return epochDay !== null && epochDay <= today ? occurrenceOn(event, epochDay) : null;
 }

@@ -1,14 +1,13 @@
 // Converts between instants and wall-clock time in a named zone. `Date`'s own zone is never used,
 // because Hermes keeps the old one after the phone's zone changes.
 import {DAY_MS} from "./days";
+import {memoize} from "./memoize";
 
 const MINUTE_MS = 60000;
 // No zone changes its offset twice within this span.
 const SPAN_MS = 21 * DAY_MS;
 // Android can name its zone like "GMT+02:00", which Hermes's Intl refuses.
 const FIXED_OFFSET = /^(?:GMT|UTC)([+-])(\d\d?):?(\d\d)?$/;
-
-const zones = new Map();
 
 function createOffsetReader(timeZone) {
   const [, sign, hours, minutes = 0] = FIXED_OFFSET.exec(timeZone) ?? [];
@@ -49,24 +48,21 @@ function createOffsetReader(timeZone) {
   };
 }
 
-function offsetsOf(zone) {
-  if (!zones.has(zone)) zones.set(zone, createOffsetReader(zone));
-  return zones.get(zone);
-}
+const offsetsOf = memoize(createOffsetReader);
 
 /** The day, and the minutes since its midnight, that clocks in the zone show at an instant. */
 export function wallClockAt(instant, zone) {
   const local = instant + offsetsOf(zone)(instant);
-  const day = Math.floor(local / DAY_MS);
-  return {day, minutes: Math.floor((local - day * DAY_MS) / MINUTE_MS)};
+  const epochDay = Math.floor(local / DAY_MS);
+  return {epochDay, minutes: Math.floor((local - epochDay * DAY_MS) / MINUTE_MS)};
 }
 
-export const dayAt = (instant, zone) => wallClockAt(instant, zone).day;
+export const epochDayAt = (instant, zone) => wallClockAt(instant, zone).epochDay;
 
 /** A time that does not exist moves forward by the gap; one that comes twice is the first. */
-export function instantAt(day, minutes, zone) {
+export function instantAt(epochDay, minutes, zone) {
   const offsetAt = offsetsOf(zone);
-  const local = day * DAY_MS + minutes * MINUTE_MS;
+  const local = epochDay * DAY_MS + minutes * MINUTE_MS;
   const before = offsetAt(local - DAY_MS);
   if (offsetAt(local - before) === before) return local - before;
   const after = offsetAt(local + DAY_MS);

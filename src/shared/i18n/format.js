@@ -1,5 +1,5 @@
 // Dates, times and numbers in the app's language. Intl gives the local order and month cases.
-import {DAY_MS, dayOf, LEAP_YEAR} from "../domain/days";
+import {DAY_MS, epochDayOf, LEAP_YEAR} from "../domain/days";
 import i18n from "./i18n";
 
 const DAY_STYLES = {
@@ -32,26 +32,26 @@ function cachedFormatter(name, build) {
 const dateFormat = (name, options) =>
   cachedFormatter(name, (locale) => new Intl.DateTimeFormat(locale, {...options, timeZone: "UTC"}));
 
-export const formatDay = (day, style = "dayMonth") =>
-  dateFormat(style, DAY_STYLES[style]).format(day * DAY_MS);
+export const formatDay = (epochDay, style = "dayMonth") =>
+  dateFormat(style, DAY_STYLES[style]).format(epochDay * DAY_MS);
 
 /** `formatDay` for a screen: a line never breaks between the day and its month. */
-export function formatDayUnbroken(day, style = "dayMonth") {
-  const together = formatDay(day, DAY_STYLES[style].month === "short" ? "short" : "dayMonth");
-  return formatDay(day, style).replace(together, together.replace(/ /g, NO_BREAK_SPACE));
+export function formatDayUnbroken(epochDay, style = "dayMonth") {
+  const together = formatDay(epochDay, DAY_STYLES[style].month === "short" ? "short" : "dayMonth");
+  return formatDay(epochDay, style).replace(together, together.replace(/ /g, NO_BREAK_SPACE));
 }
 
 /** A stored date, with its year when it has one. */
 export const formatDate = ({year, month, day}) =>
-  formatDayUnbroken(dayOf(year ?? LEAP_YEAR, month, day), year ? "full" : "dayMonth");
+  formatDayUnbroken(epochDayOf(year ?? LEAP_YEAR, month, day), year ? "full" : "dayMonth");
 
 /** `month` runs from 1 to 12. */
 export function formatMonth(month, style = "month") {
-  const day = dayOf(LEAP_YEAR, month, 1);
+  const epochDay = epochDayOf(LEAP_YEAR, month, 1);
   // Intl gives a Greek month in the genitive unless a year follows it.
   if (style === "month" && i18n.language === "el")
-    return formatDay(day, "monthYear").replace(/\s*\d+/, "");
-  return formatDay(day, style);
+    return formatDay(epochDay, "monthYear").replace(/\s*\d+/, "");
+  return formatDay(epochDay, style);
 }
 
 /** Sunday is weekday 0. */

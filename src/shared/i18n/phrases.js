@@ -47,16 +47,16 @@ export function countdownPhrase(daysLeft) {
 }
 
 /** "turns 35", "10 years together" or "since 2019"; null when there is nothing to count. */
-export function yearsPhrase({event, day, years}, today) {
+export function yearsPhrase({event, epochDay, years}, today) {
   if (!years) return null;
   const {counts} = TRAITS[event.type];
   if (!counts) return t("years.from", {year: event.year});
-  if (counts === "age") return t(day < today ? "years.turned" : "years.turns", {count: years});
+  if (counts === "age") return t(epochDay < today ? "years.turned" : "years.turns", {count: years});
   return t(`years.of.${event.type}`, {count: years});
 }
 
 /** "in 5 days, turns 35". */
 export const statusPhrase = (occurrence, today) =>
-  [countdownPhrase(occurrence.day - today), yearsPhrase(occurrence, today)]
+  [countdownPhrase(occurrence.epochDay - today), yearsPhrase(occurrence, today)]
     .filter(Boolean)
     .join(", ");

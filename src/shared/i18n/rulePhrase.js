@@ -38,7 +38,7 @@ export const ruleSourcePhrase = ({source, group}, type) =>
 
 /** "Tue 2 March, 09:00", with the year when it is not this one. */
 export function reminderTimePhrase(fireAt, {today, zone}) {
-  const {day, minutes} = wallClockAt(fireAt, zone);
-  const style = yearOf(day) === yearOf(today) ? "reminderDate" : "reminderDateYear";
-  return `${formatDay(day, style)}, ${formatTime(minutes)}`;
+  const {epochDay, minutes} = wallClockAt(fireAt, zone);
+  const style = yearOf(epochDay) === yearOf(today) ? "reminderDate" : "reminderDateYear";
+  return `${formatDay(epochDay, style)}, ${formatTime(minutes)}`;
 }

@@ -2,21 +2,21 @@
 import {getCalendars} from "expo-localization";
 import {AppState} from "react-native";
 import {create} from "zustand";
-import {dayAt, instantAt} from "../domain/zones";
+import {epochDayAt, instantAt} from "../domain/zones";
 
 // Timers do not follow a change of the phone's clock or zone, so the watch looks every minute.
 const LONGEST_WAIT_MS = 60000;
 
 function readClock() {
   const zone = getCalendars()[0]?.timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone;
-  return {zone, today: dayAt(Date.now(), zone)};
+  return {zone, today: epochDayAt(Date.now(), zone)};
 }
 
 export const useClock = create(readClock);
 
 export const useToday = () => useClock((clock) => clock.today);
 
-export const currentDay = () => dayAt(Date.now(), useClock.getState().zone);
+export const currentDay = () => epochDayAt(Date.now(), useClock.getState().zone);
 
 export const timestamp = () => new Date().toISOString();
 

@@ -11,7 +11,7 @@ import {suggestRegion} from "../i18n/regions";
 import {currentDay} from "../lib/clock";
 import {reportError} from "../lib/crashReports";
 import {createRecordArchive} from "../lib/storage/recordArchive";
-import {NewerFormatError} from "../lib/storage/shelf";
+import {NewerFormatError} from "../lib/storage/pagedStorage";
 import {readSpareCopy, scheduleSpareCopy} from "../lib/storage/spareCopy";
 import {createTaskQueue} from "../lib/taskQueue";
 import {UserError} from "../lib/userError";

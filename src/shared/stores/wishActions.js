@@ -5,17 +5,18 @@ import {newId} from "../lib/newId";
 import {changeRecords, putRecord, useRecords} from "./recordStore";
 
 /** Counts once. `onTime` is fixed here, so neither travel nor a second tick can change it. */
-export async function markWished({event, day}) {
+export async function markWished({event, epochDay}) {
   const {wishLogs} = useRecords.getState();
-  if (wishLogOf(wishLogs, {event, day})) return;
-  const {undone: _undone, ...earlier} = wishLogs.find((log) => isLogOf(log, {event, day})) ?? {};
+  if (wishLogOf(wishLogs, {event, epochDay})) return;
+  const {undone: _undone, ...earlier} =
+    wishLogs.find((log) => isLogOf(log, {event, epochDay})) ?? {};
   await putRecord("wishLogs", {
     id: newId(),
     eventId: event.id,
-    occurrenceYear: yearOf(day),
-    date: isoOf(day),
+    occurrenceYear: yearOf(epochDay),
+    date: isoOf(epochDay),
     wishedAt: timestamp(),
-    onTime: currentDay() === day,
+    onTime: currentDay() === epochDay,
     ...earlier,
   });
 }
@@ -25,6 +26,6 @@ export const undoWished = (occurrence) =>
   changeRecords(({wishLogs}) => ({
     wishLogs: wishLogs.flatMap((log) => {
       if (!isLogOf(log, occurrence)) return log;
-      return log.onTime && occurrence.day < currentDay() ? {...log, undone: true} : [];
+      return log.onTime && occurrence.epochDay < currentDay() ? {...log, undone: true} : [];
     }),
   }));

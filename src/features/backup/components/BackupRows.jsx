@@ -2,7 +2,7 @@ import {useTranslation} from "react-i18next";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
 import {showError} from "../../../shared/lib/showError";
-import {formatDateTime, sourceOf} from "../lib/wording";
+import {formatDateTime, deviceAndSizeOf} from "../lib/wording";
 import {restoreFromDrive} from "../stores/backupActions";
 import {useSyncStatus} from "../stores/syncStatus";
 
@@ -16,7 +16,7 @@ export default function BackupRows() {
         <Row
           key={backup.fileId}
           label={formatDateTime(backup.createdAt)}
-          detail={sourceOf(backup)}
+          detail={deviceAndSizeOf(backup)}
           disabled={working || !online}
           onPress={() => restoreFromDrive(backup).catch(showError)}
         />

@@ -2,7 +2,7 @@
 // killed or a notification's button changes them in the background.
 import {digestStringAsync} from "expo-crypto";
 import {COLLECTIONS, readRecords} from "../../../shared/domain/records";
-import {rememberEach} from "../../../shared/domain/remember";
+import {memoizeWeak} from "../../../shared/domain/memoize";
 import {settingsSchema} from "../../../shared/domain/schemas";
 
 const NAMES = Object.keys(COLLECTIONS);
@@ -15,7 +15,7 @@ const withoutDate = ({date, ...log}) => log;
 
 const digest = (text) => digestStringAsync("SHA-256", text);
 const LIST_DIGESTS = NAMES.map((name) =>
-  rememberEach((list) =>
+  memoizeWeak((list) =>
     digest(JSON.stringify(normalised(name, name === "wishLogs" ? list.map(withoutDate) : list))),
   ),
 );

@@ -7,8 +7,8 @@ import {differencesOf} from "./differences";
 import {countsOf} from "./summary";
 
 export function formatDateTime(instant) {
-  const {day, minutes} = wallClockAt(Date.parse(instant), useClock.getState().zone);
-  return `${formatDay(day, "full")}, ${formatTime(minutes)}`;
+  const {epochDay, minutes} = wallClockAt(Date.parse(instant), useClock.getState().zone);
+  return `${formatDay(epochDay, "full")}, ${formatTime(minutes)}`;
 }
 
 function formatSize(bytes) {
@@ -17,7 +17,7 @@ function formatSize(bytes) {
     : t("backup.megabytes", {size: formatNumber(bytes / 1e6, {maximumFractionDigits: 1})});
 }
 
-export const sourceOf = ({deviceName, sizeBytes}) =>
+export const deviceAndSizeOf = ({deviceName, sizeBytes}) =>
   [deviceName, formatSize(sizeBytes)].filter(Boolean).join(" · ");
 
 export const formatCounts = ({people, events}) => ({

@@ -17,7 +17,7 @@ import {lossSettled, uploadRecords} from "../lib/syncPass";
 import {unseenHeads} from "../lib/syncRules";
 import {runExclusively, sync} from "../lib/syncRunner";
 import {mergeSeen, versionId} from "../lib/versions";
-import {comparison, formatDateTime, sourceOf} from "../lib/wording";
+import {comparison, formatDateTime, deviceAndSizeOf} from "../lib/wording";
 import {removeLocalCopy} from "./localCopies";
 import {useSyncMetadata} from "./syncMetadata";
 import {syncStatus} from "./syncStatus";
@@ -105,7 +105,9 @@ async function settleQuestion({kind, backup, backups, records, error}) {
     title: t(`backup.questions.${kind}`),
     message: [
       error ? errorText(error) : comparison(useRecords.getState(), records),
-      t("backup.madeAt", {source: `${formatDateTime(backup.createdAt)} · ${sourceOf(backup)}`}),
+      t("backup.madeAt", {
+        source: `${formatDateTime(backup.createdAt)} · ${deviceAndSizeOf(backup)}`,
+      }),
       t("backup.chooseHelp"),
     ].join("\n\n"),
     actions: [

@@ -18,8 +18,8 @@ export default function DayMarks({cells, rows, cellWidth, today, markedDay}) {
     return circlePath(x, row * ROW_HEIGHT + NUMBER_HEIGHT + DOT_RADIUS, DOT_RADIUS);
   }
 
-  function circleAround(day, look) {
-    const cell = cells.find((other) => other.day === day);
+  function circleAround(epochDay, look) {
+    const cell = cells.find((other) => other.epochDay === epochDay);
     if (!cell) return null;
     const cx = (cell.column + 0.5) * cellWidth;
     const cy = cell.row * ROW_HEIGHT + NUMBER_HEIGHT / 2;

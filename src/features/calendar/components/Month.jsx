@@ -55,8 +55,8 @@ export default memo(function Month({
   const labels = dayLabels(cells, today);
   const size = IS_WEB ? {width: cellWidth} : {width: cellWidth, fontSize: phoneFontSize()};
 
-  function colorOf({day, count}) {
-    if (day === today) return colors["on-solid"];
+  function colorOf({epochDay, count}) {
+    if (epochDay === today) return colors["on-solid"];
     return count > 0 ? colors.ink : colors.caption;
   }
 
@@ -73,16 +73,16 @@ export default memo(function Month({
         <View style={{width: allCells[0].column * cellWidth}} />
         {cells.map((cell, at) => (
           <Text
-            key={cell.day}
+            key={cell.epochDay}
             role="button"
             aria-label={labels[at]}
             allowFontScaling={false}
             suppressHighlighting
             // A browser's Text has no onPressIn.
             className={IS_WEB ? "active:opacity-60" : undefined}
-            onPressIn={() => setPressedDay(cell.day)}
+            onPressIn={() => setPressedDay(cell.epochDay)}
             onPressOut={() => setPressedDay(null)}
-            onPress={ignoringDoubleTap(() => onOpen(cell.day))}
+            onPress={ignoringDoubleTap(() => onOpen(cell.epochDay))}
             style={[styles.day, {...size, color: colorOf(cell)}]}
           >
             {cell.dayOfMonth}

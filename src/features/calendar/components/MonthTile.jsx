@@ -30,7 +30,7 @@ export default function MonthTile({month, cells, today, onOpen}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const count = cells.reduce((sum, cell) => sum + cell.count, 0);
-  const todayCell = cells.find(({day}) => day === today);
+  const todayCell = cells.find(({epochDay}) => epochDay === today);
   const emptyDays = cells.map((cell) => (cell.count > 0 ? "" : circleIn(cell, 1.2))).join("");
   return (
     <Touchable

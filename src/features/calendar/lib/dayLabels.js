@@ -13,10 +13,10 @@ export function dayLabels(cells, today) {
     cells.flatMap(({types}) => types),
     (type) => t(`types.${type}`),
   );
-  return cells.map(({day, count, types}) =>
+  return cells.map(({epochDay, count, types}) =>
     [
-      day === today && t("countdown.today"),
-      formatDay(day, "weekdayDate"),
+      epochDay === today && t("countdown.today"),
+      formatDay(epochDay, "weekdayDate"),
       countPhrases.get(count),
       ...types.map((type) => typeNames.get(type)),
     ]

@@ -1,4 +1,4 @@
-import {dayOf, daysInMonth, weekdayOf} from "../../../shared/domain/days";
+import {epochDayOf, daysInMonth, weekdayOf} from "../../../shared/domain/days";
 import {ALL_TYPES} from "../../../shared/domain/eventTypes";
 import {groupBy} from "../../../shared/domain/lookups";
 import {
@@ -7,9 +7,9 @@ import {
   occurrenceOn,
   occurrencesInYear,
 } from "../../../shared/domain/occurrences";
-import {rememberEach} from "../../../shared/domain/remember";
+import {memoizeWeak} from "../../../shared/domain/memoize";
 
-const BEFORE_ANY_EVENT = dayOf(1000, 1, 1);
+const BEFORE_ANY_EVENT = epochDayOf(1000, 1, 1);
 
 export const MONTHS = Array.from({length: 12}, (_, at) => at + 1);
 
@@ -21,7 +21,7 @@ const typesOf = (occurrences) =>
 export function yearOfEvents(events, year) {
   const occurrences = occurrencesInYear(events, year);
   return {
-    byDay: groupBy(occurrences, ({day}) => day),
+    byDay: groupBy(occurrences, ({epochDay}) => epochDay),
     count: occurrences.length,
     types: typesOf(occurrences),
   };
@@ -30,19 +30,21 @@ export function yearOfEvents(events, year) {
 const blanksBefore = (first, firstWeekday) => (weekdayOf(first) - firstWeekday + 7) % 7;
 
 export const rowCountOf = ({year, month, firstWeekday}) =>
-  Math.ceil((blanksBefore(dayOf(year, month, 1), firstWeekday) + daysInMonth(year, month)) / 7);
+  Math.ceil(
+    (blanksBefore(epochDayOf(year, month, 1), firstWeekday) + daysInMonth(year, month)) / 7,
+  );
 
 /**
  * A month's days in a grid of seven columns, each with how many events it has and of which types.
  * Sunday is weekday 0.
  */
 export function cellsOf({year, month, firstWeekday, byDay}) {
-  const first = dayOf(year, month, 1);
+  const first = epochDayOf(year, month, 1);
   const blanks = blanksBefore(first, firstWeekday);
   return Array.from({length: daysInMonth(year, month)}, (_, at) => {
     const occurrences = byDay.get(first + at) ?? [];
     return {
-      day: first + at,
+      epochDay: first + at,
       dayOfMonth: at + 1,
       column: (blanks + at) % 7,
       row: Math.floor((blanks + at) / 7),
@@ -52,7 +54,7 @@ export function cellsOf({year, month, firstWeekday, byDay}) {
   });
 }
 
-const oneOffOccurrences = rememberEach((events) =>
+const oneOffOccurrences = memoizeWeak((events) =>
   events
     .filter((event) => event.repeat === "once" && isOwnEvent(event))
     .map((event) => occurrenceOn(event, nextDayOf(event, BEFORE_ANY_EVENT))),
@@ -62,4 +64,4 @@ const oneOffOccurrences = rememberEach((events) =>
 export const pastOneOffs = (events, today) =>
   oneOffOccurrences(events)
     .filter(({event}) => nextDayOf(event, today) === null)
-    .sort((a, b) => b.day - a.day);
+    .sort((a, b) => b.epochDay - a.epochDay);

@@ -1,4 +1,4 @@
-import {dayOf, weekdayOf} from "../../../shared/domain/days";
+import {epochDayOf, weekdayOf} from "../../../shared/domain/days";
 import {cellsOf, MONTHS} from "./yearGrid";
 
 const cells = (year, month, firstWeekday) => cellsOf({year, month, firstWeekday, byDay: new Map()});
@@ -17,8 +17,8 @@ test("a month starts in the column of its first weekday", () => {
 
 test.each([1969, 1970, 2027, 2028])("%i has each of its days once, in its column", (year) => {
   const all = MONTHS.flatMap((month) => cells(year, month, 1));
-  const first = dayOf(year, 1, 1);
-  const everyDay = Array.from({length: dayOf(year + 1, 1, 1) - first}, (_, at) => first + at);
-  expect(all.map(({day}) => day)).toEqual(everyDay);
-  expect(all.filter(({day, column}) => weekdayOf(day) !== (column + 1) % 7)).toEqual([]);
+  const first = epochDayOf(year, 1, 1);
+  const everyDay = Array.from({length: epochDayOf(year + 1, 1, 1) - first}, (_, at) => first + at);
+  expect(all.map(({epochDay}) => epochDay)).toEqual(everyDay);
+  expect(all.filter(({epochDay, column}) => weekdayOf(epochDay) !== (column + 1) % 7)).toEqual([]);
 });

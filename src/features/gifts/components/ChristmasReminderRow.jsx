@@ -4,7 +4,7 @@ import {useTranslation} from "react-i18next";
 import Obstacles from "../../../notifications/components/Obstacles";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
-import {dayOfIso} from "../../../shared/domain/days";
+import {epochDayOfIso} from "../../../shared/domain/days";
 import {rulesByType} from "../../../shared/domain/reminderRules";
 import {minutesOf} from "../../../shared/domain/zones";
 import {useFeature} from "../../../shared/hooks/useFeature";
@@ -19,7 +19,7 @@ export default function ChristmasReminderRow({records: {christmasSettings, remin
   const isOn = Boolean(saved?.enabled && saved.reminderDate);
   const minutes = minutesOf(rulesByType(reminderRules).christmas.timeOfDay);
   const detail = isOn
-    ? `${formatDay(dayOfIso(saved.reminderDate), "full")} · ${formatTime(minutes)}`
+    ? `${formatDay(epochDayOfIso(saved.reminderDate), "full")} · ${formatTime(minutes)}`
     : t("rule.off");
   return (
     <>

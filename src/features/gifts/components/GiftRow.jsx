@@ -10,7 +10,7 @@ import Pill from "../../../shared/components/Pill";
 import Tick from "../../../shared/components/Tick";
 import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
-import {dayOfIso} from "../../../shared/domain/days";
+import {epochDayOfIso} from "../../../shared/domain/days";
 import {byId} from "../../../shared/domain/lookups";
 import {formatDay} from "../../../shared/i18n/format";
 import {kindOf} from "../../../shared/i18n/phrases";
@@ -31,7 +31,8 @@ function detailOf({status, price, currency, occasion, year, givenAt}, event, t) 
     t(`gifts.statuses.${status}`),
     typeof price === "number" && formatMoney(minorOf(price), currency),
     isChristmas ? t("gifts.christmasOf", {year}) : event && kindOf(event),
-    status === "given" && (givenAt ? formatDay(dayOfIso(givenAt), "full") : !isChristmas && year),
+    status === "given" &&
+      (givenAt ? formatDay(epochDayOfIso(givenAt), "full") : !isChristmas && year),
   ]
     .filter(Boolean)
     .join(" · ");

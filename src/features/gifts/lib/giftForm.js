@@ -1,16 +1,16 @@
 // What the gift sheet holds, and how it becomes a gift.
 import {dateInputOf, isBlankDate, readDateInput} from "../../../shared/domain/dateInput";
-import {dayOf, dayOfIso, isoOf, partsOf} from "../../../shared/domain/days";
+import {epochDayOf, epochDayOfIso, isoOf, partsOf} from "../../../shared/domain/days";
 import {byId} from "../../../shared/domain/lookups";
 import {amountInputOf, readAmount} from "./money";
 
 /** An ISO date, or none, as a DateField holds it. */
-export const isoDateInputOf = (iso) => dateInputOf(iso && partsOf(dayOfIso(iso)));
+export const isoDateInputOf = (iso) => dateInputOf(iso && partsOf(epochDayOfIso(iso)));
 
-/** Gives `{day}` or `{error}` for such a field. `year` stands in for a year left blank. */
+/** Gives `{epochDay}` or `{error}` for such a field. `year` stands in for a year left blank. */
 export function readDay(input, year, options) {
   const {date, error} = readDateInput({...input, year: input.year.trim() || `${year}`}, options);
-  return error ? {error} : {day: dayOf(date.year, date.month, date.day)};
+  return error ? {error} : {epochDay: epochDayOf(date.year, date.month, date.day)};
 }
 
 export const giftDraftOf = (gift) => ({
@@ -32,7 +32,7 @@ export function readGiftDraft({givenOn, ...draft}, {people, today}) {
   const year = /^[12]\d{3}$/.test(draft.year.trim()) ? Number(draft.year) : null;
   const isDated = year && draft.status === "given" && !isBlankDate(givenOn);
   const given = isDated ? readDay(givenOn, year, {latest: today}) : {};
-  const givenAt = given.day === undefined ? null : isoOf(given.day);
+  const givenAt = given.epochDay === undefined ? null : isoOf(given.epochDay);
   const errors = {
     personId: !byId(people).has(draft.personId) && "gifts.personMissing",
     title: !title && "gifts.titleMissing",

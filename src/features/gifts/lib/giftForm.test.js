@@ -1,4 +1,4 @@
-import {dayOf} from "../../../shared/domain/days";
+import {epochDayOf} from "../../../shared/domain/days";
 import {giftDraftOf, readGiftDraft} from "./giftForm";
 
 const stored = {
@@ -23,7 +23,7 @@ test.each([
   [{year: "26"}, {errors: {year: "dateField.badYear"}}],
 ])("the edit %j gives %j", (edit, expected) => {
   const draft = {...giftDraftOf(stored), ...edit};
-  expect(readGiftDraft(draft, {people: [{id: "Anna"}], today: dayOf(2027, 3, 5)})).toMatchObject(
-    expected,
-  );
+  expect(
+    readGiftDraft(draft, {people: [{id: "Anna"}], today: epochDayOf(2027, 3, 5)}),
+  ).toMatchObject(expected);
 });

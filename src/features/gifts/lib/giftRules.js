@@ -1,6 +1,6 @@
-import {dayOf, dayOfIso, isoOf, yearOf} from "../../../shared/domain/days";
+import {epochDayOf, epochDayOfIso, isoOf, yearOf} from "../../../shared/domain/days";
 import {byPerson} from "../../../shared/domain/lookups";
-import {rememberEach} from "../../../shared/domain/remember";
+import {memoizeWeak} from "../../../shared/domain/memoize";
 import {fold} from "../../../shared/domain/text";
 
 export const STATUSES = ["idea", "toBuy", "bought", "given"];
@@ -9,10 +9,10 @@ export const isSpent = ({status}) => status === "bought" || status === "given";
 
 export const isForChristmas = (gift, year) => gift.occasion === "christmas" && gift.year === year;
 
-const foldedTitleOf = rememberEach(({title}) => fold(title));
+const foldedTitleOf = memoizeWeak(({title}) => fold(title));
 
 /** A gift can be given in another year than the one whose budget it counts toward. */
-export const yearGivenOf = ({givenAt, year}) => (givenAt ? yearOf(dayOfIso(givenAt)) : year);
+export const yearGivenOf = ({givenAt, year}) => (givenAt ? yearOf(epochDayOfIso(givenAt)) : year);
 
 /** Within one year, a gift without a date may have come first. */
 const isGivenLater = (gift, other) =>
@@ -34,7 +34,7 @@ export function yearGivenBefore(gifts, gift) {
 /** Until 7 January, when the last Christmas gifts are given, Christmas is still the old year's. */
 function currentChristmas(today) {
   const year = yearOf(today);
-  return today <= dayOf(year, 1, 7) ? year - 1 : year;
+  return today <= epochDayOf(year, 1, 7) ? year - 1 : year;
 }
 
 /**

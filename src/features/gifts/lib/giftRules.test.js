@@ -1,7 +1,7 @@
-import {dayOf} from "../../../shared/domain/days";
+import {epochDayOf} from "../../../shared/domain/days";
 import {withStatus, yearGivenBefore} from "./giftRules";
 
-const TODAY = dayOf(2027, 1, 7);
+const TODAY = epochDayOf(2027, 1, 7);
 
 test.each([
   ["event", "idea", 2025, "bought", {year: 2027, givenAt: null}],
@@ -35,7 +35,7 @@ test.each(["toBuy", "bought", "given"])(
   "an idea left over from last Christmas that becomes %s counts for this one",
   (status) => {
     const idea = {occasion: "christmas", status: "idea", year: 2026};
-    expect(withStatus(idea, status, dayOf(2027, 1, 8)).year).toBe(2027);
+    expect(withStatus(idea, status, epochDayOf(2027, 1, 8)).year).toBe(2027);
   },
 );
 

@@ -16,7 +16,7 @@ export default function NotableRow({occurrence, abroad, chosen, paused, onChange
   ];
   const lines = [
     origin.filter(Boolean).join(" · "),
-    formatDay(occurrence.day, "full"),
+    formatDay(occurrence.epochDay, "full"),
     paused && t("common.paused"),
   ];
   return (

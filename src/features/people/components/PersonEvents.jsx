@@ -33,7 +33,7 @@ export default function PersonEvents({person, events}) {
   const type = likelyType(person, events, tier);
   const shown = events
     .map((event) => ({event, occurrence: shownOccurrenceOf(event, person, today)}))
-    .sort((a, b) => (a.occurrence?.day ?? LAST) - (b.occurrence?.day ?? LAST));
+    .sort((a, b) => (a.occurrence?.epochDay ?? LAST) - (b.occurrence?.epochDay ?? LAST));
   const add = () => navigation.navigate("EventEdit", {personId: person.id, type});
 
   return (

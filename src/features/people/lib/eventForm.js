@@ -5,7 +5,7 @@ import {
   latestStartOf,
   readDateInput,
 } from "../../../shared/domain/dateInput";
-import {dayOf} from "../../../shared/domain/days";
+import {epochDayOf} from "../../../shared/domain/days";
 import {TRAITS} from "../../../shared/domain/eventTypes";
 import {nameDayInputOf} from "./nameDayInput";
 
@@ -53,6 +53,6 @@ export function eventErrorsOf(draft, {today, hasPerson}) {
 export function dateWarningOf(draft, today) {
   const {date} = readDate(draft, {latest: latestStartOf(draft.type, today)});
   if (!date) return null;
-  if (isOnce(draft) && dayOf(date.year, date.month, date.day) < today) return "event.passed";
+  if (isOnce(draft) && epochDayOf(date.year, date.month, date.day) < today) return "event.passed";
   return isUnlikelyYear(date.year, draft.type, today) ? "dateField.unlikelyYear" : null;
 }

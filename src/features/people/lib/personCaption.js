@@ -14,9 +14,11 @@ export function personCaption(person, events, today) {
   );
   const nextDate =
     next &&
-    [kindOf(next.event), formatDayUnbroken(next.day), countdownPhrase(next.day - today)].join(
-      " · ",
-    );
+    [
+      kindOf(next.event),
+      formatDayUnbroken(next.epochDay),
+      countdownPhrase(next.epochDay - today),
+    ].join(" · ");
   const about = [person.deceased && t("person.inMemory"), person.nickname, ...person.labels];
   return [nextDate ?? (!person.deceased && t("person.noDate")), about.filter(Boolean).join(" · ")]
     .filter(Boolean)

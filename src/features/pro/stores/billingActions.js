@@ -11,12 +11,12 @@ import {tellOfLapse, useLapse} from "./lapseStore";
 
 const WAITING_CODES = ["pending", "deferred-payment"];
 
-const inTurn = createTaskQueue();
+const enqueue = createTaskQueue();
 let purchasesMade = 0;
 
 /** When the write fails, the tier holds for this run and the purchase stays open for the next. */
 const adopt = (entitlement) =>
-  inTurn(async () => {
+  enqueue(async () => {
     const lapsed = currentTier() === "pro" && entitlement.tier === "free";
     if (lapsed) await useLapse.update({untold: true}).catch(reportError);
     await useDevice.update({entitlement}).finally(() => {

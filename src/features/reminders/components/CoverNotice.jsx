@@ -3,7 +3,7 @@ import {useTranslation} from "react-i18next";
 import {notifier} from "../../../notifications/adapters/notifier";
 import {useReminders} from "../../../notifications/stores/reminderStore";
 import Notice from "../../../shared/components/Notice";
-import {dayAt} from "../../../shared/domain/zones";
+import {epochDayAt} from "../../../shared/domain/zones";
 import {formatDay} from "../../../shared/i18n/format";
 import {useClock} from "../../../shared/lib/clock";
 
@@ -13,7 +13,7 @@ export default function CoverNotice() {
   const {notifications, coverEndsAt, failed} = useReminders();
   if (notifications.length === 0 || failed > 0) return null;
   // The last day that is covered whole.
-  const date = coverEndsAt && formatDay(Math.max(today, dayAt(coverEndsAt, zone) - 1), "full");
+  const date = coverEndsAt && formatDay(Math.max(today, epochDayAt(coverEndsAt, zone) - 1), "full");
   const help = notifier.worksWhenClosed
     ? date && t("reminders.coverHelp")
     : t("reminders.browserOnly");

@@ -13,7 +13,7 @@ export default function Following({occurrences, openList}) {
   const shown =
     occurrences.length > MOST_ROWS ? occurrences.slice(0, ROWS_WHEN_CROWDED) : occurrences;
   const number = occurrences.length - shown.length;
-  const {day} = occurrences.at(-1);
+  const {epochDay} = occurrences.at(-1);
   return (
     <Section bare title={t("stats.following")}>
       {shown.map((occurrence) => (
@@ -23,8 +23,8 @@ export default function Following({occurrences, openList}) {
         <Button
           compact
           kind="quiet"
-          label={t("stats.moreThatDay", {date: formatDay(day), number})}
-          onPress={() => openList("day", day)}
+          label={t("stats.moreThatDay", {date: formatDay(epochDay), number})}
+          onPress={() => openList("day", epochDay)}
         />
       )}
     </Section>

@@ -15,7 +15,7 @@ const SHORT_NAMES = 40;
 export default function Headline({occurrences, people, today, openList}) {
   const {t} = useTranslation();
   const openEvent = useOpenEvent();
-  const [{event, day}] = occurrences;
+  const [{event, epochDay}] = occurrences;
   const single = occurrences.length === 1;
   const quiet = occurrences.every((next) => TRAITS[next.event.type].quiet);
   // Someone with two events on the day is named once, and two namesakes are both named.
@@ -27,10 +27,10 @@ export default function Headline({occurrences, people, today, openList}) {
   );
   const names = joinNames([...everyone.values()], MOST_NAMES);
   const variant = names.length <= SHORT_NAMES ? "title" : "heading";
-  const date = formatDayUnbroken(day);
+  const date = formatDayUnbroken(epochDay);
 
   return (
-    <Touchable onPress={() => (single ? openEvent(event) : openList("day", day))}>
+    <Touchable onPress={() => (single ? openEvent(event) : openList("day", epochDay))}>
       <Typography variant={variant} tone="secondary">
         {t("stats.nextUp")}{" "}
         <Typography variant={variant} tone={quiet ? "ink" : "accent"}>
@@ -40,7 +40,7 @@ export default function Headline({occurrences, people, today, openList}) {
       <Typography variant="detail" tone="secondary">
         {single
           ? `${statusPhrase(occurrences[0], today)} · ${captionOf(event, date)}`
-          : `${countdownPhrase(day - today)} · ${date}`}
+          : `${countdownPhrase(epochDay - today)} · ${date}`}
       </Typography>
     </Touchable>
   );

@@ -14,13 +14,13 @@ import Section from "./Section";
 export default function RecentMarks({marks, records}) {
   const {t} = useTranslation();
 
-  function markRow({eventId, day, wished}) {
+  function markRow({eventId, epochDay, wished}) {
     const event = byId(records.events).get(eventId);
     const name = event ? celebrantOf(event, records.people) : t("stats.streak.deleted");
-    const words = {name, date: formatDay(day)};
+    const words = {name, date: formatDay(epochDay)};
     return (
       <View
-        key={`${eventId} ${day}`}
+        key={`${eventId} ${epochDay}`}
         accessible
         role="group"
         aria-label={t(wished ? "stats.streak.hit" : "stats.streak.miss", words)}
@@ -33,7 +33,7 @@ export default function RecentMarks({marks, records}) {
           {name}
         </Typography>
         <Typography variant="detail" tone="caption">
-          {formatDayUnbroken(day, "short")}
+          {formatDayUnbroken(epochDay, "short")}
         </Typography>
       </View>
     );

@@ -1,4 +1,4 @@
-import {dayOf, partsOf, yearOf} from "../../../shared/domain/days";
+import {epochDayOf, partsOf, yearOf} from "../../../shared/domain/days";
 import {TRAITS} from "../../../shared/domain/eventTypes";
 import {byPerson} from "../../../shared/domain/lookups";
 import {completedYears, isRound} from "../../../shared/domain/occurrences";
@@ -35,14 +35,16 @@ export function agesOf(birthdays, today) {
  */
 export function leftOutOf({people, events}, birthdays) {
   const hasBirthday = new Set(birthdays.map(({event}) => event.personId));
-  const isRemembered = ({id}) =>
+  const hasOnlyMemorials = ({id}) =>
     byPerson(events)
       .get(id)
       ?.every(({type}) => TRAITS[type].quiet);
   return [
     ...birthdays.filter(({event}) => !event.year).map(({event}) => ({event})),
     ...people
-      .filter((person) => !hasBirthday.has(person.id) && !person.deceased && !isRemembered(person))
+      .filter(
+        (person) => !hasBirthday.has(person.id) && !person.deceased && !hasOnlyMemorials(person),
+      )
       .map((person) => ({person})),
   ];
 }
@@ -53,7 +55,7 @@ export const roundOnes = (occurrences) =>
 
 export function completedMonths({year, month, day}, today) {
   const now = partsOf(today);
-  const reached = dayOf(now.year, now.month, day) <= today;
+  const reached = epochDayOf(now.year, now.month, day) <= today;
   return (now.year - year) * 12 + now.month - month - (reached ? 0 : 1);
 }
 

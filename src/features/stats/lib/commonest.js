@@ -1,4 +1,4 @@
-import {dayOf, weekdayOf} from "../../../shared/domain/days";
+import {epochDayOf, weekdayOf} from "../../../shared/domain/days";
 import {groupBy} from "../../../shared/domain/lookups";
 import {agesOf, birthdaysOf} from "./ages";
 
@@ -34,7 +34,9 @@ export function commonestOf(occurrences, today) {
   const birthdays = birthdaysOf(occurrences);
   const born = agesOf(birthdays, today).map(({event}) => event);
   return {
-    weekday: mostFrequent(born.map(({year, month, day}) => weekdayOf(dayOf(year, month, day)))),
+    weekday: mostFrequent(
+      born.map(({year, month, day}) => weekdayOf(epochDayOf(year, month, day))),
+    ),
     decade: mostFrequent(born.map(({year}) => Math.floor(year / 10))),
     sign: mostFrequent(birthdays.map(({event}) => signOf(event))),
   };

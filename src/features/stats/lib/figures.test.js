@@ -2,15 +2,15 @@ import fc from "fast-check";
 import {addDays, daysBetween, fallsOn} from "../../../../test/support/plainCalendar";
 import {family, recordsOf} from "../../../../test/support/records";
 import {sampleData, seededRandom} from "../../../../test/support/sampleData";
-import {dayOfIso, isoOf} from "../../../shared/domain/days";
+import {epochDayOfIso, isoOf} from "../../../shared/domain/days";
 import {completedMonths, roundOnes} from "./ages";
 import {commonestOf, STAR_SIGNS} from "./commonest";
 import {figuresOf} from "./figures";
 
 const ENDED_BY_DEATH = ["birthday", "nameday", "anniversary", "work"];
 const figures = (data, today = "2027-03-05", options) =>
-  figuresOf(recordsOf(data), {today: dayOfIso(today), tier: "pro", ...options});
-const commonestIn = (data) => commonestOf(figures(data).occurrences, dayOfIso("2027-03-05"));
+  figuresOf(recordsOf(data), {today: epochDayOfIso(today), tier: "pro", ...options});
+const commonestIn = (data) => commonestOf(figures(data).occurrences, epochDayOfIso("2027-03-05"));
 const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 describe("ages", () => {
@@ -61,7 +61,8 @@ describe("ages", () => {
   });
 
   test("a baby's age is in completed months", () => {
-    const months = (today) => completedMonths({year: 2026, month: 8, day: 31}, dayOfIso(today));
+    const months = (today) =>
+      completedMonths({year: 2026, month: 8, day: 31}, epochDayOfIso(today));
     expect(["2026-09-29", "2026-09-30", "2027-02-28", "2027-03-30"].map(months)).toEqual([
       0, 1, 6, 6,
     ]);
@@ -152,7 +153,7 @@ test("every figure agrees with an independent day-by-day count", () => {
     const within = (days) => nextDates.filter((date) => daysBetween(today, date) <= days).length;
     expect(result.nearest.counts).toEqual({today: within(0), week: within(7), month: within(30)});
     const [soonest] = [...nextDates].sort();
-    expect(result.nearest.first.map(({day}) => isoOf(day))).toEqual(
+    expect(result.nearest.first.map(({epochDay}) => isoOf(epochDay))).toEqual(
       nextDates.filter((date) => date === soonest),
     );
     expect(result.byMonth).toEqual(

@@ -14,11 +14,11 @@ export const withinTitle = (days) =>
 export const LISTS = {
   within: {
     title: withinTitle,
-    pick: (all, days, today) => all.filter(({day}) => day <= today + days),
+    pick: (all, days, today) => all.filter(({epochDay}) => epochDay <= today + days),
   },
   day: {
-    title: (day) => formatDay(day, "weekdayDate"),
-    pick: (all, chosen) => all.filter(({day}) => day === chosen),
+    title: (epochDay) => formatDay(epochDay, "weekdayDate"),
+    pick: (all, chosen) => all.filter(({epochDay}) => epochDay === chosen),
   },
   type: {
     title: (type) => t(`types.${type}`),
@@ -27,7 +27,7 @@ export const LISTS = {
   month: {
     title: (month) => formatMonth(month),
     pick: (all, month) =>
-      all.filter(({event, day}) => isOwnEvent(event) && partsOf(day).month === month),
+      all.filter(({event, epochDay}) => isOwnEvent(event) && partsOf(epochDay).month === month),
   },
   decade: {
     title: (decade) => t("stats.aged", {range: decadeRange(decade)}),

@@ -7,18 +7,18 @@ const FOLLOWING = 5;
  */
 export function nearestEvents(occurrences, today) {
   const strip = Array.from({length: STRIP_DAYS + 1}, () => []);
-  for (const {event, day} of occurrences) {
-    if (day > today + STRIP_DAYS) break;
-    strip[day - today].push(event.type);
+  for (const {event, epochDay} of occurrences) {
+    if (epochDay > today + STRIP_DAYS) break;
+    strip[epochDay - today].push(event.type);
   }
   const within = (days) => strip.slice(0, days + 1).flat().length;
 
-  const first = occurrences.filter(({day}) => day === occurrences[0].day);
+  const first = occurrences.filter(({epochDay}) => epochDay === occurrences[0].epochDay);
   const later = occurrences.slice(first.length);
-  const lastDay = later[FOLLOWING - 1]?.day ?? Infinity;
+  const lastDay = later[FOLLOWING - 1]?.epochDay ?? Infinity;
   return {
     first,
-    following: later.filter(({day}) => day <= lastDay),
+    following: later.filter(({epochDay}) => epochDay <= lastDay),
     counts: {today: within(0), week: within(7), month: within(STRIP_DAYS)},
     strip,
   };

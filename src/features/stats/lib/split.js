@@ -1,4 +1,4 @@
-import {dayOf, daysInMonth, partsOf} from "../../../shared/domain/days";
+import {epochDayOf, daysInMonth, partsOf} from "../../../shared/domain/days";
 import {EVENT_TYPES} from "../../../shared/domain/eventTypes";
 import {isOwnEvent} from "../../../shared/domain/occurrences";
 
@@ -6,10 +6,10 @@ import {isOwnEvent} from "../../../shared/domain/occurrences";
 function countByMonth(occurrences) {
   const counts = new Array(12).fill(0);
   let [index, lastDay] = [0, -Infinity];
-  for (const {day} of occurrences) {
-    if (day > lastDay) {
-      const {year, month} = partsOf(day);
-      [index, lastDay] = [month - 1, dayOf(year, month, daysInMonth(year, month))];
+  for (const {epochDay} of occurrences) {
+    if (epochDay > lastDay) {
+      const {year, month} = partsOf(epochDay);
+      [index, lastDay] = [month - 1, epochDayOf(year, month, daysInMonth(year, month))];
     }
     counts[index]++;
   }

@@ -1,4 +1,4 @@
-import {dayOfIso} from "../../../shared/domain/days";
+import {epochDayOfIso} from "../../../shared/domain/days";
 import {TRAITS} from "../../../shared/domain/eventTypes";
 import {upcomingOccurrences} from "../../../shared/domain/occurrences";
 import {
@@ -13,7 +13,9 @@ import {wishLogOf} from "../../../shared/domain/wishLogs";
 /** Today's unwished celebrations: the `due` ones end the streak at midnight, `optional` ones cannot. */
 function openCelebrations(records, {today, tier}) {
   const unwished = upcomingOccurrences(records, today)
-    .filter((occurrence) => occurrence.day === today && !wishLogOf(records.wishLogs, occurrence))
+    .filter(
+      (occurrence) => occurrence.epochDay === today && !wishLogOf(records.wishLogs, occurrence),
+    )
     .map(({event}) => event)
     .filter((event) => TRAITS[event.type].celebration);
   const isDue = (event) => firstMissableDay(event) <= today && isReminded(event, records, tier);
@@ -22,7 +24,7 @@ function openCelebrations(records, {today, tier}) {
 
 /**
  * `{current, best, recent, today}`. `recent` holds the latest marks before today, oldest first, as
- * `{eventId, day, wished}`. `today` is `{wished, due, optional}`: a count and two lists of events.
+ * `{eventId, epochDay, wished}`. `today` is `{wished, due, optional}`: a count and two lists of events.
  */
 export function streakOf(records, {today, tier}) {
   const days = settleStreakDays(records, {today, tier});
@@ -36,7 +38,7 @@ export function streakOf(records, {today, tier}) {
     current: current + wished,
     best: Math.max(best, current + wished),
     recent: days.flatMap(({date, marks}) =>
-      (marks ?? []).map((mark) => ({...mark, day: dayOfIso(date)})),
+      (marks ?? []).map((mark) => ({...mark, epochDay: epochDayOfIso(date)})),
     ),
     today: {wished, ...openCelebrations(records, {today, tier})},
   };

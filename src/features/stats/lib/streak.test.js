@@ -1,7 +1,7 @@
 import {addDays, fallsOn} from "../../../../test/support/plainCalendar";
 import {family, recordsOf} from "../../../../test/support/records";
 import {sampleData, sampleWishLogs, seededRandom} from "../../../../test/support/sampleData";
-import {dayOfIso} from "../../../shared/domain/days";
+import {epochDayOfIso} from "../../../shared/domain/days";
 import {
   importedStreakDays,
   restoredStreakDays,
@@ -10,7 +10,7 @@ import {
 import {wishLogOf} from "../../../shared/domain/wishLogs";
 import {streakOf} from "./streak";
 
-const on = (date, tier = "pro") => ({today: dayOfIso(date), tier});
+const on = (date, tier = "pro") => ({today: epochDayOfIso(date), tier});
 const settled = (records, date) => ({...records, streakDays: settleStreakDays(records, on(date))});
 
 function counts(records, date = "2027-03-05", tier) {
@@ -124,7 +124,9 @@ describe("data of format 1", () => {
     const wishedAt = "2027-03-01T10:00:00Z";
     const wishLogs = [{id: "1", eventId: event.id, occurrenceYear: 2027, wishedAt, onTime: true}];
     const records = recordsOf({people, events: [event], wishLogs});
-    expect(wishLogOf(records.wishLogs, {event, day: dayOfIso("2027-03-12")})).toBeUndefined();
+    expect(
+      wishLogOf(records.wishLogs, {event, epochDay: epochDayOfIso("2027-03-12")}),
+    ).toBeUndefined();
     expect(counts(records)).toEqual([1, 1]);
     expect(counts(records, "2027-03-20")).toEqual([1, 1]);
   });

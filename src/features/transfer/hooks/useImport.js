@@ -26,8 +26,8 @@ export function useImport(run) {
     const sheets = draft.sheets ?? guessSheets(draft.source, currentCountry());
     const next = {...draft, sheets, step: "preview", plan: null, refusal: null};
     try {
-      const moment = {today: currentDay(), now: Date.now(), onProgress};
-      const planFor = await createPlanner(draft.source, sheets, moment);
+      const options = {today: currentDay(), now: Date.now(), onProgress};
+      const planFor = await createPlanner(draft.source, sheets, options);
       setState({...next, planFor, plan: planFor(useRecords.getState())});
     } catch (error) {
       if (!(error instanceof UserError)) throw error;

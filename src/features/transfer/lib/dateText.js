@@ -1,5 +1,5 @@
 // Dates as people write them. `scanDate` finds the numbers, and `dateFrom` gives them their meaning.
-import {dayOf, isRealDate, partsOf, yearOf} from "../../../shared/domain/days";
+import {epochDayOf, isRealDate, partsOf, yearOf} from "../../../shared/domain/days";
 import {TRAITS} from "../../../shared/domain/eventTypes";
 import {fold} from "../../../shared/domain/text";
 import {FILLER_WORDS, monthOfWord} from "./words/dateWords";
@@ -54,7 +54,7 @@ export function scanDate(written) {
   const folded = fold(written).replace(/'/g, "");
   const evening = EUROPEAN_MIDNIGHT.exec(folded)?.slice(1).map(Number);
   if (evening?.[0] > 1000 && isRealDate({year: evening[0], month: evening[1], day: evening[2]})) {
-    return scanDate(partsOf(dayOf(...evening) + 1).iso);
+    return scanDate(partsOf(epochDayOf(...evening) + 1).iso);
   }
 
   const text = folded.replace(TIME, "");
@@ -93,7 +93,7 @@ function fullYear(digits, {month, day}, type, today) {
   if (digits.length === 2) {
     const year = 2000 + Number(digits);
     const tooLate =
-      yearsAhead === 0 ? dayOf(year, month, day) > today : year > yearOf(today) + yearsAhead;
+      yearsAhead === 0 ? epochDayOf(year, month, day) > today : year > yearOf(today) + yearsAhead;
     return tooLate ? year - 100 : year;
   }
   const year = Number(digits);
@@ -118,6 +118,6 @@ export function dateFrom(scan, {order, type, today, spareYear, yearless}) {
   if (!/^(\d\d|[0-2]\d{3})$/.test(digits)) return {error: "noSuchDate"};
   date.year = fullYear(digits, date, type, today);
   if (!isRealDate(date)) return {error: "noSuchDate"};
-  const isAhead = date.year !== null && dayOf(date.year, date.month, date.day) > today;
+  const isAhead = date.year !== null && epochDayOf(date.year, date.month, date.day) > today;
   return isAhead && TRAITS[type].yearsAhead === 0 ? {error: "future"} : {date};
 }

@@ -1,5 +1,5 @@
 // From a source and the choices made for its columns to a plan.
-import {rememberLast} from "../../../shared/domain/remember";
+import {memoizeLast} from "../../../shared/domain/memoize";
 import {t} from "../../../shared/i18n/i18n";
 import {guessColumns} from "./columns";
 import {withOrders} from "./dateOrder";
@@ -28,8 +28,8 @@ export function withColumnChange(sheets, column, changes, country) {
 export async function createPlanner({dataFile}, sheets, {today, now, onProgress}) {
   const content = dataFile?.records ?? (await readEntries(sheets, {today, onProgress}));
   const plan = dataFile ? planMerge : planImport;
-  const planOn = rememberLast((records, day) => plan(records, content, {today: day, now}));
-  return (records, day = today) => planOn(records, day);
+  const planOn = memoizeLast((records, epochDay) => plan(records, content, {today: epochDay, now}));
+  return (records, epochDay = today) => planOn(records, epochDay);
 }
 
 export const faultText = ({reason, values}) => t(`transfer.failures.${reason}`, values);

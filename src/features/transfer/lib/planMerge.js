@@ -23,10 +23,10 @@ function entriesOf(file) {
 }
 
 /** As `planImport`, with `extras`: how many records besides people and events are new. */
-export function planMerge(records, file, moment) {
+export function planMerge(records, file, {today, now}) {
   const index = createRecordIndex(records);
   file.groups.forEach(index.groupIdFor);
-  const plan = planImport(records, entriesOf(file), moment, index);
+  const plan = planImport(records, entriesOf(file), {today, now}, index);
 
   const moved = (record, field, ids) =>
     ids.has(record[field]) ? {...record, [field]: ids.get(record[field])} : record;
@@ -41,7 +41,7 @@ export function planMerge(records, file, moment) {
       .filter((log) => !wished.has(wishKey(log))),
   };
 
-  const streakDays = importedStreakDays(records, file, {today: moment.today, tier: "pro"});
+  const streakDays = importedStreakDays(records, file, {today, tier: "pro"});
   const changes = {...plan.changes, streakDays};
   let extras = changes.groups.length - records.groups.length;
   for (const name of OTHER_COLLECTIONS) {

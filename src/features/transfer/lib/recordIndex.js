@@ -5,13 +5,13 @@ import {byId} from "../../../shared/domain/lookups";
 import {fold} from "../../../shared/domain/text";
 import {newId} from "../../../shared/lib/newId";
 import palette from "../../../shared/styles/palette.json";
-import {occasionOf} from "./rowKeys";
+import {occasionKeyOf} from "./rowKeys";
 
 const HUES = Object.keys(palette.hues.light);
 
 const isTitled = ({type}, personId) => !personId || TRAITS[type].titled;
 const occasionIn = (event, personId) =>
-  occasionOf(event, event.title && isTitled(event, personId) ? fold(event.title) : "");
+  occasionKeyOf(event, event.title && isTitled(event, personId) ? fold(event.title) : "");
 
 /** Events by holder and occasion. A date without a year matches that date in any year. */
 function eventIndex() {

@@ -13,7 +13,7 @@ function hash(text, seed) {
 }
 
 /** What makes two events of one person the same, the year aside. Two pets can share a birthday. */
-export const occasionOf = ({type, month, day, repeat}, foldedTitle) =>
+export const occasionKeyOf = ({type, month, day, repeat}, foldedTitle) =>
   `${type} ${month} ${day} ${repeat} ${foldedTitle}`;
 
 /** The same text always gives the same id, in the form of a UUID. */

@@ -14,8 +14,9 @@ import {textBasis} from "../../../shared/styles/textBasis";
 
 /** One of today's celebrations. It takes the props of `PlainOccurrenceRow`. */
 export default memo(function TodayCard(props) {
-  const {t, event, day, years, person, face, name, paused, selected, onPress, onLongPress} = props;
-  const occurrence = {event, day, years};
+  const {t, event, epochDay, years, person, face, name, paused, selected, onPress, onLongPress} =
+    props;
+  const occurrence = {event, epochDay, years};
   const selecting = selected !== undefined;
   return (
     <View className="mt-1.5 gap-3 rounded-card bg-accent-soft p-4">
@@ -32,12 +33,12 @@ export default memo(function TodayCard(props) {
           <Typography variant="title">{name}</Typography>
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Typography variant="heading" tone="accent" className="shrink">
-              {statusPhrase(occurrence, day)}
+              {statusPhrase(occurrence, epochDay)}
             </Typography>
             {isRound(occurrence) && <Pill small inline kind="accent" label={t("years.round")} />}
           </View>
           <Typography variant="detail" tone="secondary">
-            {captionOf(event, formatDayUnbroken(day))}
+            {captionOf(event, formatDayUnbroken(epochDay))}
           </Typography>
           {paused && <Pill small label={t("common.paused")} />}
         </View>

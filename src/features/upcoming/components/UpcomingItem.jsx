@@ -42,7 +42,7 @@ export default memo(function UpcomingItem({item, screen}) {
       return (
         <ListHeading
           label={capitalized(
-            item.withYear ? formatDay(item.day, "monthYear") : formatMonth(item.month),
+            item.withYear ? formatDay(item.epochDay, "monthYear") : formatMonth(item.month),
           )}
         />
       );

@@ -1,28 +1,28 @@
 import {LATE_DAYS} from "../../../shared/domain/constants";
-import {dayOfIso} from "../../../shared/domain/days";
+import {epochDayOfIso} from "../../../shared/domain/days";
 import {TRAITS} from "../../../shared/domain/eventTypes";
 import {byId} from "../../../shared/domain/lookups";
 import {activeEvents, nextOccurrences} from "../../../shared/domain/occurrences";
-import {rememberLast} from "../../../shared/domain/remember";
+import {memoizeLast} from "../../../shared/domain/memoize";
 import {wishLogOf} from "../../../shared/domain/wishLogs";
-import {dayAt} from "../../../shared/domain/zones";
+import {epochDayAt} from "../../../shared/domain/zones";
 
 // An imported event can bring an older `trackedSince` along, so its person's arrival counts too.
-function wasKnown({event, day}, people, zone) {
+function wasKnown({event, epochDay}, people, zone) {
   const createdAt = byId(people).get(event.personId)?.createdAt;
   return (
-    (!event.trackedSince || dayOfIso(event.trackedSince) <= day) &&
-    (!createdAt || dayAt(Date.parse(createdAt), zone) <= day)
+    (!event.trackedSince || epochDayOfIso(event.trackedSince) <= epochDay) &&
+    (!createdAt || epochDayAt(Date.parse(createdAt), zone) <= epochDay)
   );
 }
 
-const recentCelebrations = rememberLast((events, people, today, zone) =>
+const recentCelebrations = memoizeLast((events, people, today, zone) =>
   nextOccurrences(events, today - LATE_DAYS, today - 1)
     .filter(
       (occurrence) =>
         TRAITS[occurrence.event.type].celebration && wasKnown(occurrence, people, zone),
     )
-    .sort((a, b) => b.day - a.day),
+    .sort((a, b) => b.epochDay - a.epochDay),
 );
 
 /** The last days' celebrations that the app knew of and that are not wished yet, latest first. */

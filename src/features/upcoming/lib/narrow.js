@@ -7,7 +7,7 @@ import {
   occurrenceOn,
   upcomingOccurrences,
 } from "../../../shared/domain/occurrences";
-import {rememberLast} from "../../../shared/domain/remember";
+import {memoizeLast} from "../../../shared/domain/memoize";
 import {searchOrGuess} from "../../../shared/domain/search";
 import {wordsOf} from "../../../shared/domain/text";
 import {nameOf} from "../../../shared/i18n/phrases";
@@ -16,7 +16,7 @@ import {nameOf} from "../../../shared/i18n/phrases";
 const SHORTEST_NAME = 3;
 
 // People and named events are searched together, so a typo is assumed only when neither matches.
-const searchable = rememberLast((people, events, _locale) => {
+const searchable = memoizeLast((people, events, _locale) => {
   const named = events.filter((event) => event.title || !event.personId);
   return [
     ...people,
@@ -31,7 +31,7 @@ const pastOccurrences = (events, today) =>
       (event) => event.repeat === "once" && isOwnEvent(event) && nextDayOf(event, today) === null,
     )
     .map((event) => occurrenceOn(event, nextDayOf(event, -Infinity, 0)))
-    .sort((a, b) => b.day - a.day);
+    .sort((a, b) => b.epochDay - a.epochDay);
 
 /** The calendar's answer to "Ludm", to "Ludmila", or to "when is Ludmila's name day?". */
 function nameDaysAskedFor(query, country, today) {

@@ -1,6 +1,6 @@
 // The items of the Upcoming list. An occurrence stands for its own row. Any other item has a `kind`,
 // which UpcomingItem draws, and a `key`.
-import {dayOf, partsOf, yearOf} from "../../../shared/domain/days";
+import {epochDayOf, partsOf, yearOf} from "../../../shared/domain/days";
 import {TRAITS} from "../../../shared/domain/eventTypes";
 import {isOwnEvent, upcomingOccurrences} from "../../../shared/domain/occurrences";
 import {missedOccurrences} from "./missedOccurrences";
@@ -10,7 +10,7 @@ const WEEK_DAYS = 7;
 const MOST_CARDS = 2;
 const FOLDED_ROWS = 3;
 
-export const keyOfItem = ({key, event, day}) => key ?? `${event.id} ${day}`;
+export const keyOfItem = ({key, event, epochDay}) => key ?? `${event.id} ${epochDay}`;
 
 /** The Christmas reminder is switched off on its own screen, so it cannot be selected here. */
 export const isSelectable = ({event}) => Boolean(event) && event.type !== "christmas";
@@ -31,7 +31,7 @@ function foldedSection(name, items, unfolded) {
 }
 
 function firstFrom(occurrences, first) {
-  const index = occurrences.findIndex(({day}) => day >= first);
+  const index = occurrences.findIndex(({epochDay}) => epochDay >= first);
   return index < 0 ? occurrences.length : index;
 }
 
@@ -51,11 +51,17 @@ function underMonths(occurrences, today) {
   const items = [];
   let nextMonth = -Infinity;
   for (const occurrence of occurrences) {
-    if (occurrence.day >= nextMonth) {
-      const {year, month} = partsOf(occurrence.day);
+    if (occurrence.epochDay >= nextMonth) {
+      const {year, month} = partsOf(occurrence.epochDay);
       const withYear = year !== yearOf(today);
-      items.push({kind: "month", key: `${year}-${month}`, day: occurrence.day, month, withYear});
-      nextMonth = dayOf(year, month, 31) + 1;
+      items.push({
+        kind: "month",
+        key: `${year}-${month}`,
+        epochDay: occurrence.epochDay,
+        month,
+        withYear,
+      });
+      nextMonth = epochDayOf(year, month, 31) + 1;
     }
     items.push(occurrence);
   }

@@ -6,15 +6,18 @@ import {activeEvents, nextOccurrences} from "../../../shared/domain/occurrences"
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {formatDayUnbroken} from "../../../shared/i18n/format";
 
-const titleOf = (day) => formatDayUnbroken(day, "weekdayDate");
+const titleOf = (epochDay) => formatDayUnbroken(epochDay, "weekdayDate");
 
 function itemsOfDays(events, days, today) {
   return [...days]
     .sort((a, b) => a - b)
-    .flatMap((day) => {
-      const occurrences = nextOccurrences(events, day, day);
+    .flatMap((epochDay) => {
+      const occurrences = nextOccurrences(events, epochDay, epochDay);
       if (days.length === 1 || occurrences.length === 0) return occurrences;
-      return [{heading: titleOf(day), kind: day === today ? "accent" : "plain"}, ...occurrences];
+      return [
+        {heading: titleOf(epochDay), kind: epochDay === today ? "accent" : "plain"},
+        ...occurrences,
+      ];
     });
 }
 

@@ -13,7 +13,7 @@ export function occasionsOf(person, events, today) {
     if (wishableOccurrenceOf(event, today)) return 0;
     return TRAITS[event.type].celebration ? 1 : 2;
   };
-  const distance = ({day}) => Math.abs(day - today);
+  const distance = ({epochDay}) => Math.abs(epochDay - today);
   return events
     .filter((event) => !hasEnded(event, person))
     .map((event) => nextOccurrenceOf(event, today - HALF_A_YEAR))

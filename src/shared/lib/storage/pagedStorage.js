@@ -47,7 +47,7 @@ function paginate(items, oldPages) {
   return pages;
 }
 
-export function createShelf(storage, name) {
+export function createPagedStorage(storage, name) {
   const indexKey = `${name}/index`;
   const pagePrefix = `${name}/page/`;
   const listOf = (key) => key.split("/")[2];
@@ -125,7 +125,8 @@ export function createShelf(storage, name) {
         page.texts = null;
       }
     }
-    const keysOf = (shelf) => Object.values(shelf).flatMap(({pages}) => pages.map(({key}) => key));
+    const keysOf = (entries) =>
+      Object.values(entries).flatMap(({pages}) => pages.map(({key}) => key));
     const pages = keysOf(next);
     const addedKeys = additions.map(([key]) => key);
 

@@ -2,7 +2,7 @@
 import {FORMAT_VERSION} from "../../domain/constants";
 import {byId} from "../../domain/lookups";
 import {readRecords, STORED_LISTS} from "../../domain/records";
-import {createShelf, NewerFormatError} from "./shelf";
+import {createPagedStorage, NewerFormatError} from "./pagedStorage";
 
 const OWNED_BY_PEOPLE = ["events", "gifts"];
 
@@ -33,7 +33,7 @@ function takeOrphans(records) {
 
 /** `onRecovery` is awaited when the spare copy has filled in, before anything can be saved. */
 export function createRecordArchive(storage, readSpareCopy, onRecovery) {
-  const shelf = createShelf(storage, "records");
+  const pagedStorage = createPagedStorage(storage, "records");
   let setAside = [];
 
   async function loadSpareCopy() {
@@ -47,10 +47,10 @@ export function createRecordArchive(storage, readSpareCopy, onRecovery) {
    * failed validation; they stay stored beside the others.
    */
   async function load() {
-    const {lists, found, damagedKeys, incomplete} = await shelf.read({withoutIndex: true});
+    const {lists, found, damagedKeys, incomplete} = await pagedStorage.read({withoutIndex: true});
     const {records, rejected} = readRecords({...lists, settings: lists.settings?.[0]});
     setAside = [...(lists.setAside ?? []), ...rejected];
-    for (const name of Object.keys(STORED_LISTS)) shelf.adopt(name, records[name]);
+    for (const name of Object.keys(STORED_LISTS)) pagedStorage.adopt(name, records[name]);
 
     // Without an index, the pages may be only the first of a save that was cut off.
     const lost = found
@@ -71,7 +71,8 @@ export function createRecordArchive(storage, readSpareCopy, onRecovery) {
     return {records, isNew, recovered, setAside, damagedKeys};
   }
 
-  const save = (records) => shelf.write({...records, settings: [records.settings], setAside});
+  const save = (records) =>
+    pagedStorage.write({...records, settings: [records.settings], setAside});
 
   return {load, save};
 }

@@ -3,7 +3,7 @@ import {family, recordsOf} from "../../../../test/support/records";
 import {sampleData} from "../../../../test/support/sampleData";
 import {MAX_EVENTS, MAX_LENGTH, MAX_PEOPLE} from "../../domain/constants";
 import {createRecordArchive} from "./recordArchive";
-import {NewerFormatError} from "./shelf";
+import {NewerFormatError} from "./pagedStorage";
 
 const plain = (value) => JSON.parse(JSON.stringify(value));
 const keyOf = (storage, list) =>

@@ -12,7 +12,7 @@ const SCOPE = "https://www.googleapis.com/auth/drive.appdata";
 const KEY = "drive.refreshToken";
 // A phone set up from another's device backup must sign in, which gives it an identity of its own.
 const KEYCHAIN = {keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY};
-const PASSING_FAULTS = ["internal_failure", "server_error", "temporarily_unavailable"];
+const RETRYABLE_CODES = ["internal_failure", "server_error", "temporarily_unavailable"];
 
 /** `endpoints` is `{authorizationEndpoint, tokenEndpoint}`. */
 export function createGoogleAccount({clientId, redirectUri, endpoints, timeoutMs = 30000}) {
@@ -32,7 +32,7 @@ export function createGoogleAccount({clientId, redirectUri, endpoints, timeoutMs
     } catch (error) {
       const code = error?.params?.error;
       if (code === "invalid_grant") throw new DriveError("signIn");
-      const refused = typeof code === "string" && !PASSING_FAULTS.includes(code);
+      const refused = typeof code === "string" && !RETRYABLE_CODES.includes(code);
       throw refused ? new DriveError("refused", code) : new DriveError("busy");
     } finally {
       clearTimeout(timer);
