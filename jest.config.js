@@ -7,6 +7,7 @@ const untranspiled = [
   "expo",
   "@expo",
   "@react-navigation",
+  "@lucide",
   "@notifee",
   "@exodus",
   "@gorhom",
@@ -24,10 +25,9 @@ module.exports = {
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: readdirSync(mocks).map((file) => `${mocks}/${file}`),
   moduleNameMapper: {
-    "^lucide-react-native/icons/(.*)$":
-      "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
     "\\.svg$": "<rootDir>/test/support/Picture.jsx",
   },
+  transform: {"\\.mjs$": "babel-jest"},
   transformIgnorePatterns: [`/node_modules/(?!(${untranspiled.join("|")}))`],
   // With a cold cache, the first test of a file waits for its screens to be transpiled.
   testTimeout: 240000,

@@ -10,7 +10,7 @@ test("NOTICES.md has every notice that About shows", () => {
   expect(notices.filter((_, at) => !file.includes(texts[at]))).toEqual([]);
 });
 
-test.each(["pretendard-std/dist/LICENSE.txt", "lucide-react-native/LICENSE"])(
+test.each(["pretendard-std/dist/LICENSE.txt", "@lucide/icons/LICENSE"])(
   "About has the installed %s in full",
   (path) => expect(texts).toContain(read(`node_modules/${path}`)),
 );

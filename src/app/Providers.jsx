@@ -1,11 +1,10 @@
 import {StatusBar} from "expo-status-bar";
 import {setBackgroundColorAsync} from "expo-system-ui";
 import {useEffect} from "react";
-import {I18nextProvider} from "react-i18next";
 import {Appearance, Platform, useColorScheme, View} from "react-native";
 import {SafeAreaProvider} from "react-native-safe-area-context";
 import ThemeScope from "../shared/components/ThemeScope";
-import i18n from "../shared/i18n/i18n";
+import {LocaleContext} from "../shared/i18n/useTranslation";
 import {useSetting} from "../shared/stores/recordStore";
 import {THEME_BY_SCHEME, ThemeContext} from "../shared/styles/theme";
 
@@ -40,14 +39,14 @@ export default function Providers({children}) {
   return (
     <View style={COLUMN}>
       <SafeAreaProvider>
-        <I18nextProvider i18n={i18n}>
+        <LocaleContext value={locale}>
           <ThemeContext value={theme}>
             <ThemeScope>
               <StatusBar style={theme.scheme === "dark" ? "light" : "dark"} />
               {children}
             </ThemeScope>
           </ThemeContext>
-        </I18nextProvider>
+        </LocaleContext>
       </SafeAreaProvider>
     </View>
   );

@@ -1,8 +1,8 @@
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import BlankSlate from "../../shared/components/BlankSlate";
 import Button from "../../shared/components/Button";
 import ScrollArea from "../../shared/components/ScrollArea";
+import {useTranslation} from "../../shared/i18n/useTranslation";
 
 /** `reason` names a pair of texts under `failure`. */
 export default function FailureScreen({reason, onRetry}) {

@@ -1,8 +1,8 @@
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import {useTranslation} from "react-i18next";
+import TriangleAlert from "@lucide/icons/icons/triangle-exclamation-point";
 import {View} from "react-native";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
 import Notice from "../../shared/components/Notice";
+import {useTranslation} from "../../shared/i18n/useTranslation";
 import {saveRecords, useStorageStatus} from "../../shared/stores/recordStore";
 
 /** Stays under every screen until the changes are stored. */

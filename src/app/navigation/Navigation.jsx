@@ -5,8 +5,8 @@ import {
 } from "@react-navigation/native";
 import {createNativeStackNavigator} from "@react-navigation/native-stack";
 import {useMemo, useState} from "react";
-import {useTranslation} from "react-i18next";
 import SheetHost from "../../shared/components/SheetHost";
+import {useTranslation} from "../../shared/i18n/useTranslation";
 import {useDevice} from "../../shared/stores/deviceStore";
 import {useRecords} from "../../shared/stores/recordStore";
 import {useTheme} from "../../shared/styles/theme";

@@ -1,7 +1,7 @@
-import {useTranslation} from "react-i18next";
 import Field from "../../shared/components/Field";
 import {timeOfDayOfStep} from "../../shared/domain/reminderTimes";
 import {formatTimeOfDay, leadPhrase} from "../../shared/i18n/rulePhrase";
+import {useTranslation} from "../../shared/i18n/useTranslation";
 import {useToday} from "../../shared/lib/clock";
 import {useRecords} from "../../shared/stores/recordStore";
 import {previewRule} from "../lib/preview";

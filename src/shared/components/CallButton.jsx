@@ -1,5 +1,5 @@
-import Phone from "lucide-react-native/icons/phone";
-import {useTranslation} from "react-i18next";
+import Phone from "@lucide/icons/icons/phone";
+import {useTranslation} from "../i18n/useTranslation";
 import {dial} from "../lib/dial";
 import {showError} from "../lib/showError";
 import {UserError} from "../lib/userError";

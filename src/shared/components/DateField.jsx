@@ -1,9 +1,9 @@
-import X from "lucide-react-native/icons/x";
+import X from "@lucide/icons/icons/x";
 import {useImperativeHandle, useRef, useState} from "react";
-import {useTranslation} from "react-i18next";
 import {Keyboard, Platform, View} from "react-native";
 import {isBlankDate, isPartComplete} from "../domain/dateInput";
 import {formatMonth, isAmerican} from "../i18n/format";
+import {useTranslation} from "../i18n/useTranslation";
 import {textBasis} from "../styles/textBasis";
 import Button from "./Button";
 import Field from "./Field";
@@ -31,14 +31,14 @@ export default function DateField({
   withYear = true,
   ...notes
 }) {
-  const {t, i18n} = useTranslation();
+  const {t, locale} = useTranslation();
   const [started, setStarted] = useState(false);
   const [monthsOpened, setMonthsOpened] = useState(false);
   const monthsShown = monthsOpened || (started && !value.month);
   const dayRef = useRef(null);
   const monthRef = useRef(null);
   const yearRef = useRef(null);
-  const parts = orderOfParts(i18n.language).filter((part) => withYear || part !== "year");
+  const parts = orderOfParts(locale).filter((part) => withYear || part !== "year");
   const invalid = Boolean(notes.error);
 
   function focus(part) {

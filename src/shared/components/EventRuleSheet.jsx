@@ -1,7 +1,7 @@
-import {useTranslation} from "react-i18next";
 import {ruleOf} from "../domain/reminderRules";
 import {useReminderOutlook} from "../hooks/useReminderOutlook";
 import {rulePhrase, ruleSourcePhrase} from "../i18n/rulePhrase";
+import {useTranslation} from "../i18n/useTranslation";
 import {useRecords} from "../stores/recordStore";
 import Notice from "./Notice";
 import RuleSheet from "./RuleSheet";

@@ -1,4 +1,4 @@
-import {useTranslation} from "react-i18next";
+import {useTranslation} from "../i18n/useTranslation";
 import {useRecords} from "../stores/recordStore";
 import {useTheme} from "../styles/theme";
 import ChipGroup from "./ChipGroup";

@@ -1,8 +1,8 @@
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import {MAX_LENGTH} from "../domain/constants";
 import {sortByName} from "../i18n/format";
 import {leadsPhrase} from "../i18n/rulePhrase";
+import {useTranslation} from "../i18n/useTranslation";
 import {groupNamed, moveToGroup, newGroup} from "../stores/groupActions";
 import {useRecords} from "../stores/recordStore";
 import {showToast} from "../stores/toastStore";

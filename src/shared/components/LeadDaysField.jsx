@@ -1,7 +1,7 @@
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import {LEAD_DAYS} from "../domain/constants";
 import {leadPhrase} from "../i18n/rulePhrase";
+import {useTranslation} from "../i18n/useTranslation";
 import Field from "./Field";
 import RoundToggle from "./RoundToggle";
 

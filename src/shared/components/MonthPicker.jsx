@@ -1,6 +1,6 @@
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import {formatMonth} from "../i18n/format";
+import {useTranslation} from "../i18n/useTranslation";
 import {textBasis} from "../styles/textBasis";
 import Touchable from "./Touchable";
 import Typography from "./Typography";

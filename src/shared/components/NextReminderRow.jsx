@@ -1,10 +1,10 @@
-import Bell from "lucide-react-native/icons/bell";
-import BellOff from "lucide-react-native/icons/bell-off";
+import Bell from "@lucide/icons/icons/bell";
+import BellOff from "@lucide/icons/icons/bell-off";
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import {useFeature} from "../hooks/useFeature";
 import {useReminderOutlook} from "../hooks/useReminderOutlook";
 import {rulePhrase, ruleSourcePhrase} from "../i18n/rulePhrase";
+import {useTranslation} from "../i18n/useTranslation";
 import EventRuleSheet from "./EventRuleSheet";
 import Row from "./Row";
 

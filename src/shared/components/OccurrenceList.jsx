@@ -1,6 +1,6 @@
-import {useTranslation} from "react-i18next";
 import {useOpenEvent} from "../hooks/useOpenEvent";
 import {useVisibleRecords} from "../hooks/useVisibleRecords";
+import {useTranslation} from "../i18n/useTranslation";
 import BlankSlate from "./BlankSlate";
 import List from "./List";
 import ListHeading from "./ListHeading";

@@ -1,5 +1,5 @@
-import {useTranslation} from "react-i18next";
 import {useOpenEvent} from "../hooks/useOpenEvent";
+import {useTranslation} from "../i18n/useTranslation";
 import {useToday} from "../lib/clock";
 import {useTier} from "../stores/deviceStore";
 import {useRecords} from "../stores/recordStore";

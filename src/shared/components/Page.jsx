@@ -1,8 +1,8 @@
+import ChevronLeft from "@lucide/icons/icons/chevron-left";
 import {useNavigation} from "@react-navigation/native";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import {useTranslation} from "react-i18next";
 import {KeyboardAvoidingView, View} from "react-native";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
+import {useTranslation} from "../i18n/useTranslation";
 import IconButton from "./IconButton";
 import ScrollArea from "./ScrollArea";
 import Typography from "./Typography";

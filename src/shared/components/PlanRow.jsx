@@ -1,6 +1,6 @@
-import Sparkles from "lucide-react-native/icons/sparkles";
-import {useTranslation} from "react-i18next";
+import Sparkles from "@lucide/icons/icons/sparkles";
 import {PLAN_BY_PRODUCT} from "../domain/plans";
+import {useTranslation} from "../i18n/useTranslation";
 import {useDevice} from "../stores/deviceStore";
 import Row from "./Row";
 

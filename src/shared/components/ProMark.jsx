@@ -1,5 +1,5 @@
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
+import {useTranslation} from "../i18n/useTranslation";
 import Pill from "./Pill";
 
 // It sits on an icon's corner, so it cannot grow with the text size.

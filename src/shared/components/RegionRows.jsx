@@ -1,9 +1,9 @@
-import Globe from "lucide-react-native/icons/globe";
-import Languages from "lucide-react-native/icons/languages";
-import SunMoon from "lucide-react-native/icons/sun-moon";
-import {useTranslation} from "react-i18next";
+import Globe from "@lucide/icons/icons/globe";
+import Languages from "@lucide/icons/icons/languages";
+import SunMoon from "@lucide/icons/icons/sun-moon";
 import {COUNTRIES, LOCALES, THEMES} from "../domain/constants";
 import {LANGUAGES} from "../i18n/regions";
+import {useTranslation} from "../i18n/useTranslation";
 import {changeSettings, useRecords} from "../stores/recordStore";
 import ChoiceRow from "./ChoiceRow";
 

@@ -1,8 +1,8 @@
-import {useTranslation} from "react-i18next";
 import {TRAITS} from "../domain/eventTypes";
 import {ruleErrorsOf} from "../domain/ruleErrors";
 import {minutesOf, timeOfDayOf} from "../domain/zones";
 import {followUpPhrase} from "../i18n/rulePhrase";
+import {useTranslation} from "../i18n/useTranslation";
 import LeadDaysField from "./LeadDaysField";
 import RowGroup from "./RowGroup";
 import SwitchRow from "./SwitchRow";

@@ -3,10 +3,9 @@ import BottomSheet, {
   BottomSheetScrollView,
   BottomSheetTextInput,
 } from "@gorhom/bottom-sheet";
-import Check from "lucide-react-native/icons/check";
-import X from "lucide-react-native/icons/x";
+import Check from "@lucide/icons/icons/check";
+import X from "@lucide/icons/icons/x";
 import {memo, useCallback, useEffect, useLayoutEffect, useRef} from "react";
-import {useTranslation} from "react-i18next";
 import {
   BackHandler,
   Keyboard,
@@ -18,6 +17,7 @@ import {
 } from "react-native";
 import {GestureHandlerRootView} from "react-native-gesture-handler";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
+import {useTranslation} from "../i18n/useTranslation";
 import {ignoringDoubleTap} from "../lib/doubleTap";
 import {confirmDiscard} from "../stores/dialogStore";
 import {removeSheet} from "../stores/sheetStore";

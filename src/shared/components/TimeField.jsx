@@ -1,9 +1,9 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import {Platform} from "react-native";
 import {minutesOf, timeOfDayOf} from "../domain/zones";
 import {formatTime, isAmerican} from "../i18n/format";
+import {useTranslation} from "../i18n/useTranslation";
 import {useTheme} from "../styles/theme";
 import Button from "./Button";
 import InlineField from "./InlineField";
@@ -12,7 +12,7 @@ const NEW_YEAR_2000 = Date.UTC(2000, 0, 1);
 
 /** `value` is "HH:mm". The picker runs in UTC, since Date's own zone can be out of date. */
 export default function TimeField({label, value, error, onChange}) {
-  const {i18n} = useTranslation();
+  const {locale} = useTranslation();
   const {colors, scheme} = useTheme();
   const [open, setOpen] = useState(false);
   const minutes = minutesOf(value);
@@ -40,7 +40,7 @@ export default function TimeField({label, value, error, onChange}) {
           display={isDialog ? "default" : "compact"}
           accessibilityLabel={label}
           timeZoneName="UTC"
-          locale={i18n.language}
+          locale={locale}
           is24Hour={!isAmerican()}
           themeVariant={scheme}
           accentColor={colors["accent-ink"]}

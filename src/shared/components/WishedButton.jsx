@@ -1,5 +1,5 @@
-import {useTranslation} from "react-i18next";
 import {wishLogOf} from "../domain/wishLogs";
+import {useTranslation} from "../i18n/useTranslation";
 import {currentDay} from "../lib/clock";
 import {useRecords} from "../stores/recordStore";
 import {showToast} from "../stores/toastStore";

@@ -1,7 +1,7 @@
 import {useEffect, useState} from "react";
-import {useTranslation} from "react-i18next";
 import {reminderOutlookOf} from "../domain/reminderOutlook";
 import {reminderTimePhrase} from "../i18n/rulePhrase";
+import {useTranslation} from "../i18n/useTranslation";
 import {useClock} from "../lib/clock";
 import {useTier} from "../stores/deviceStore";
 import {useRecords} from "../stores/recordStore";

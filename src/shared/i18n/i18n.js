@@ -26,8 +26,6 @@ const i18n = createInstance({
   initAsync: false,
 });
 i18n.init();
-// The app's locale codes are canonical already, and i18next would ask Intl so for every string.
-i18n.services.languageUtils.formatLanguageCode = (code) => code;
 
 export default i18n;
 
@@ -48,9 +46,6 @@ export function t(key, values) {
     name in values ? (values[name] ?? "") : placeholder,
   );
 }
-
-// `useTranslation` asks for a new function after each change of language, and gets the same strings.
-i18n.getFixedT = () => (key, values) => t(key, values);
 
 export function setLocale(locale) {
   if (locale === i18n.language) return;

@@ -1,12 +1,12 @@
-import Bell from "lucide-react-native/icons/bell";
-import Briefcase from "lucide-react-native/icons/briefcase";
-import Cake from "lucide-react-native/icons/cake";
-import Flame from "lucide-react-native/icons/flame";
-import Flower from "lucide-react-native/icons/flower-2";
-import Gift from "lucide-react-native/icons/gift";
-import Heart from "lucide-react-native/icons/heart";
-import PawPrint from "lucide-react-native/icons/paw-print";
-import Star from "lucide-react-native/icons/star";
+import Bell from "@lucide/icons/icons/bell";
+import Briefcase from "@lucide/icons/icons/briefcase";
+import Cake from "@lucide/icons/icons/cake";
+import Flame from "@lucide/icons/icons/flame";
+import Flower from "@lucide/icons/icons/flower-2";
+import Gift from "@lucide/icons/icons/gift";
+import Heart from "@lucide/icons/icons/heart";
+import PawPrint from "@lucide/icons/icons/paw-print";
+import Star from "@lucide/icons/icons/star";
 import {ALL_TYPES, TRAITS} from "../domain/eventTypes";
 
 const ICONS = {

@@ -1,5 +1,5 @@
-// Lucide draws each stroke of an icon as a native view of its own: nine for the cake. One path is
-// the same picture.
+// Each SVG shape is a native view, and the cake alone has nine. One path is the same picture.
+import {memoizeWeak} from "../domain/memoize";
 
 const ellipse = ({cx, cy, r, rx = r, ry = r}) =>
   `M${cx - rx} ${cy}a${rx} ${ry} 0 1 0 ${2 * rx} 0a${rx} ${ry} 0 1 0 ${-2 * rx} 0z`;
@@ -24,13 +24,7 @@ const PATH_OF_SHAPE = {
   rect,
 };
 
-const paths = new Map();
-
-/** All the strokes of a lucide icon component, as the `d` of one path. */
-export function iconPath(icon) {
-  if (!paths.has(icon)) {
-    const shapes = icon.render({}).props.icon.node;
-    paths.set(icon, shapes.map(([name, shape]) => PATH_OF_SHAPE[name](shape)).join(""));
-  }
-  return paths.get(icon);
-}
+/** All the strokes of an icon from `@lucide/icons`, as the `d` of one path. */
+export const iconPath = memoizeWeak(({node}) =>
+  node.map(([name, shape]) => PATH_OF_SHAPE[name](shape)).join(""),
+);

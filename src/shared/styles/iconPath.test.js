@@ -1,6 +1,6 @@
+import CircleCheck from "@lucide/icons/icons/circle-check";
+import Square from "@lucide/icons/icons/square";
 import {readdirSync, readFileSync} from "node:fs";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import Square from "lucide-react-native/icons/square";
 import {iconPath} from "./iconPath";
 
 test("a rounded square keeps its size and corners", () => {
@@ -17,8 +17,7 @@ test("every icon that the app imports becomes a path", () => {
   const sources = readdirSync("src", {recursive: true}).filter((name) => /\.jsx?$/.test(name));
   const icons = new Set(
     sources.flatMap(
-      (name) =>
-        readFileSync(`src/${name}`, "utf8").match(/lucide-react-native\/icons\/[\w-]+/g) ?? [],
+      (name) => readFileSync(`src/${name}`, "utf8").match(/@lucide\/icons\/icons\/[\w-]+/g) ?? [],
     ),
   );
   expect(icons.size).toBeGreaterThan(30);

@@ -1,13 +1,13 @@
-import Cake from "lucide-react-native/icons/cake";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import ChartColumn from "lucide-react-native/icons/chart-no-axes-column";
-import Settings from "lucide-react-native/icons/settings";
+import Cake from "@lucide/icons/icons/cake";
+import CalendarDays from "@lucide/icons/icons/calendar-days";
+import ChartColumn from "@lucide/icons/icons/chart-no-axes-column";
+import Settings from "@lucide/icons/icons/settings";
 import {memo} from "react";
-import {useTranslation} from "react-i18next";
 import {Platform, View} from "react-native";
 import Icon from "../../../shared/components/Icon";
 import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 const ICONS = {Upcoming: Cake, Calendar: CalendarDays, Stats: ChartColumn, Settings};
 // Four labels share one line, so they do not grow with the text size, as in the system's tab bars.

@@ -1,6 +1,6 @@
-import {useTranslation} from "react-i18next";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {showError} from "../../../shared/lib/showError";
 import {formatDateTime, deviceAndSizeOf} from "../lib/wording";
 import {restoreFromDrive} from "../stores/backupActions";

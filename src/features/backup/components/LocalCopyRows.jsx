@@ -1,6 +1,6 @@
-import {useTranslation} from "react-i18next";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {formatCounts, formatDateTime} from "../lib/wording";
 import {restoreLocalCopy} from "../stores/backupActions";
 

@@ -1,8 +1,8 @@
 import {Fragment} from "react";
-import {useTranslation} from "react-i18next";
 import {ScrollView, Text} from "react-native";
 import Typography from "../../../shared/components/Typography";
 import {TRAITS} from "../../../shared/domain/eventTypes";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useTheme} from "../../../shared/styles/theme";
 
 const FRAME = {flexGrow: 0, flexShrink: 0, maxHeight: 64, borderTopWidth: 1};

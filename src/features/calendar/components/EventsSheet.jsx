@@ -1,10 +1,10 @@
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import OccurrenceRow from "../../../shared/components/OccurrenceRow";
 import Sheet from "../../../shared/components/Sheet";
 import ShowMore from "../../../shared/components/ShowMore";
 import Typography from "../../../shared/components/Typography";
 import {useOpenEvent} from "../../../shared/hooks/useOpenEvent";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 /** Occurrences in a sheet, which closes before one opens: it would cover the next screen. */
 export default function EventsSheet({title, note, occurrences = [], onClose}) {

@@ -1,8 +1,8 @@
 import {memo, useState} from "react";
-import {useTranslation} from "react-i18next";
 import {PixelRatio, Platform, StyleSheet, Text, View} from "react-native";
 import Typography from "../../../shared/components/Typography";
 import {firstWeekday} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {ignoringDoubleTap} from "../../../shared/lib/doubleTap";
 import {useTheme} from "../../../shared/styles/theme";
 import {dayLabels} from "../lib/dayLabels";

@@ -1,8 +1,8 @@
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Svg, {Path} from "react-native-svg";
 import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useTheme} from "../../../shared/styles/theme";
 import {circlePath} from "../lib/dotPaths";
 import {monthTitle} from "../lib/monthTitle";

@@ -1,7 +1,7 @@
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Button from "../../../shared/components/Button";
 import ChipGroup from "../../../shared/components/ChipGroup";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 const VIEWS = ["months", "year"];
 

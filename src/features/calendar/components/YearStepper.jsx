@@ -1,10 +1,10 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import {useTranslation} from "react-i18next";
+import ChevronLeft from "@lucide/icons/icons/chevron-left";
+import ChevronRight from "@lucide/icons/icons/chevron-right";
 import {View} from "react-native";
 import Button from "../../../shared/components/Button";
 import IconButton from "../../../shared/components/IconButton";
 import Typography from "../../../shared/components/Typography";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 const FIRST_YEAR = 1900;
 const LAST_YEAR = 2099;

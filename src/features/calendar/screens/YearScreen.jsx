@@ -1,5 +1,4 @@
 import {useMemo, useState} from "react";
-import {useTranslation} from "react-i18next";
 import TabPage from "../../../shared/components/TabPage";
 import {partsOf} from "../../../shared/domain/days";
 import {namesOn} from "../../../shared/domain/nameDayCalendars";
@@ -7,6 +6,7 @@ import {activeEvents} from "../../../shared/domain/occurrences";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {formatDay} from "../../../shared/i18n/format";
 import {namesPhrase} from "../../../shared/i18n/namesPhrase";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import DotLegend from "../components/DotLegend";
 import EventsSheet from "../components/EventsSheet";
 import MonthList from "../components/MonthList";

@@ -1,7 +1,7 @@
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Field from "../../../shared/components/Field";
 import Touchable from "../../../shared/components/Touchable";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {DESIGNS} from "../lib/designs";
 import GreetingCard from "./GreetingCard";
 

@@ -1,12 +1,12 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
+import ChevronLeft from "@lucide/icons/icons/chevron-left";
+import ChevronRight from "@lucide/icons/icons/chevron-right";
 import {useMemo, useState} from "react";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Button from "../../../shared/components/Button";
 import IconButton from "../../../shared/components/IconButton";
 import Typography from "../../../shared/components/Typography";
 import {useFeature} from "../../../shared/hooks/useFeature";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {budgetStanding} from "../lib/budgets";
 import {formatMoney, formatTotals} from "../lib/money";
 import BudgetSheet from "./BudgetSheet";

@@ -1,7 +1,7 @@
-import {useTranslation} from "react-i18next";
 import Sheet from "../../../shared/components/Sheet";
 import {useDraft} from "../../../shared/hooks/useDraft";
 import {useSubmit} from "../../../shared/hooks/useSubmit";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useRecords} from "../../../shared/stores/recordStore";
 import {budgetOf} from "../lib/budgets";
 import {amountInputOf, readAmount} from "../lib/money";

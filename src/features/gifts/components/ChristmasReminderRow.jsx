@@ -1,6 +1,5 @@
-import Bell from "lucide-react-native/icons/bell";
+import Bell from "@lucide/icons/icons/bell";
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import Obstacles from "../../../notifications/components/Obstacles";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
@@ -9,6 +8,7 @@ import {rulesByType} from "../../../shared/domain/reminderRules";
 import {minutesOf} from "../../../shared/domain/zones";
 import {useFeature} from "../../../shared/hooks/useFeature";
 import {formatDay, formatTime} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import ChristmasReminderSheet from "./ChristmasReminderSheet";
 
 export default function ChristmasReminderRow({records: {christmasSettings, reminderRules}, year}) {

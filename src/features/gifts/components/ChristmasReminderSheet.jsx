@@ -1,11 +1,11 @@
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import DateField from "../../../shared/components/DateField";
 import Sheet from "../../../shared/components/Sheet";
 import SwitchRow from "../../../shared/components/SwitchRow";
 import {useDraft} from "../../../shared/hooks/useDraft";
 import {useSubmit} from "../../../shared/hooks/useSubmit";
 import {formatTime} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useClock} from "../../../shared/lib/clock";
 import {putRecord} from "../../../shared/stores/recordStore";
 import {proposedDate, readReminderDate} from "../lib/christmasReminder";

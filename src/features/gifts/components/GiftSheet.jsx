@@ -1,6 +1,5 @@
-import Repeat from "lucide-react-native/icons/repeat";
-import Trash from "lucide-react-native/icons/trash-2";
-import {useTranslation} from "react-i18next";
+import Repeat from "@lucide/icons/icons/repeat";
+import Trash from "@lucide/icons/icons/trash";
 import Button from "../../../shared/components/Button";
 import ChipGroup from "../../../shared/components/ChipGroup";
 import DateField from "../../../shared/components/DateField";
@@ -9,6 +8,7 @@ import Notice from "../../../shared/components/Notice";
 import Sheet from "../../../shared/components/Sheet";
 import TextField from "../../../shared/components/TextField";
 import {MAX_LENGTH} from "../../../shared/domain/constants";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useGiftEditor} from "../hooks/useGiftEditor";
 import {STATUSES} from "../lib/giftRules";
 import MoneyField from "./MoneyField";

@@ -1,8 +1,8 @@
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Field from "../../../shared/components/Field";
 import Input from "../../../shared/components/Input";
 import Select from "../../../shared/components/Select";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {textBasis} from "../../../shared/styles/textBasis";
 import {CURRENCIES} from "../lib/money";
 

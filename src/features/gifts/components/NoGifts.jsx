@@ -1,6 +1,6 @@
-import {useTranslation} from "react-i18next";
 import BlankSlate from "../../../shared/components/BlankSlate";
 import Button from "../../../shared/components/Button";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 export default function NoGifts({title, onAdd}) {
   const {t} = useTranslation();

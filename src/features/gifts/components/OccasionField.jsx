@@ -1,9 +1,9 @@
-import {useTranslation} from "react-i18next";
 import ChipGroup from "../../../shared/components/ChipGroup";
 import Field from "../../../shared/components/Field";
 import {TRAITS} from "../../../shared/domain/eventTypes";
 import {byPerson} from "../../../shared/domain/lookups";
 import {kindOf} from "../../../shared/i18n/phrases";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useRecords} from "../../../shared/stores/recordStore";
 
 /** No occasion in particular, one of the person's celebrations, or Christmas. */

@@ -1,5 +1,4 @@
 import {useDeferredValue, useMemo, useState} from "react";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Button from "../../../shared/components/Button";
 import Field from "../../../shared/components/Field";
@@ -9,6 +8,7 @@ import SearchField from "../../../shared/components/SearchField";
 import Typography from "../../../shared/components/Typography";
 import {byId} from "../../../shared/domain/lookups";
 import {searchOrGuess} from "../../../shared/domain/search";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useRecords} from "../../../shared/stores/recordStore";
 
 const FIRST_SHOWN = 4;

@@ -1,10 +1,10 @@
+import Plus from "@lucide/icons/icons/plus";
 import {useNavigation} from "@react-navigation/native";
-import Plus from "lucide-react-native/icons/plus";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import DashedRule from "../../../shared/components/DashedRule";
 import IconButton from "../../../shared/components/IconButton";
 import PersonRow from "../../../shared/components/PersonRow";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 /** The heading over a person's gifts. A tap opens their history and ideas. */
 export default function RecipientRow({person, detail, onAdd}) {

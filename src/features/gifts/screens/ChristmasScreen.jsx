@@ -1,5 +1,4 @@
 import {useDeferredValue, useMemo, useState} from "react";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import BlankSlate from "../../../shared/components/BlankSlate";
 import Page from "../../../shared/components/Page";
@@ -9,6 +8,7 @@ import {yearOf} from "../../../shared/domain/days";
 import {searchOrGuess} from "../../../shared/domain/search";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {sortByName} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import BudgetCard from "../components/BudgetCard";
 import ChristmasReminderRow from "../components/ChristmasReminderRow";
 import GiftList from "../components/GiftList";

@@ -1,7 +1,6 @@
-import Plus from "lucide-react-native/icons/plus";
-import TreePine from "lucide-react-native/icons/tree-pine";
+import Plus from "@lucide/icons/icons/plus";
+import TreePine from "@lucide/icons/icons/tree-pine";
 import {useMemo, useState} from "react";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import ChipGroup from "../../../shared/components/ChipGroup";
 import IconButton from "../../../shared/components/IconButton";
@@ -10,6 +9,7 @@ import SwitchRow from "../../../shared/components/SwitchRow";
 import {yearOf} from "../../../shared/domain/days";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {sortByName} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import BudgetCard from "../components/BudgetCard";
 import GiftList from "../components/GiftList";
 import NoGifts from "../components/NoGifts";

@@ -1,12 +1,12 @@
-import Plus from "lucide-react-native/icons/plus";
+import Plus from "@lucide/icons/icons/plus";
 import {useMemo} from "react";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import IconButton from "../../../shared/components/IconButton";
 import Page from "../../../shared/components/Page";
 import Pill from "../../../shared/components/Pill";
 import Typography from "../../../shared/components/Typography";
 import {byId, byPerson} from "../../../shared/domain/lookups";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useRecords} from "../../../shared/stores/recordStore";
 import GiftList from "../components/GiftList";
 import NoGifts from "../components/NoGifts";

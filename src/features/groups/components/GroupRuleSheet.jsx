@@ -1,4 +1,3 @@
-import {useTranslation} from "react-i18next";
 import ChipGroup from "../../../shared/components/ChipGroup";
 import Field from "../../../shared/components/Field";
 import LeadDaysField from "../../../shared/components/LeadDaysField";
@@ -11,6 +10,7 @@ import {ruleErrorsOf} from "../../../shared/domain/ruleErrors";
 import {useDraft} from "../../../shared/hooks/useDraft";
 import {useSubmit} from "../../../shared/hooks/useSubmit";
 import {rulePhrase} from "../../../shared/i18n/rulePhrase";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useRecords} from "../../../shared/stores/recordStore";
 import {setGroupRule} from "../stores/groupActions";
 

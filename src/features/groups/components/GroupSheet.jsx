@@ -1,4 +1,3 @@
-import {useTranslation} from "react-i18next";
 import ChipGroup from "../../../shared/components/ChipGroup";
 import Field from "../../../shared/components/Field";
 import Sheet from "../../../shared/components/Sheet";
@@ -6,6 +5,7 @@ import TextField from "../../../shared/components/TextField";
 import {MAX_LENGTH} from "../../../shared/domain/constants";
 import {useDraft} from "../../../shared/hooks/useDraft";
 import {useSubmit} from "../../../shared/hooks/useSubmit";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {groupNamed, newGroup} from "../../../shared/stores/groupActions";
 import {putRecord, useRecords} from "../../../shared/stores/recordStore";
 import {HUES, useTheme} from "../../../shared/styles/theme";

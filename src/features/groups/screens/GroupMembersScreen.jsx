@@ -1,5 +1,4 @@
 import {useCallback, useDeferredValue, useMemo, useState} from "react";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import BlankSlate from "../../../shared/components/BlankSlate";
 import Button from "../../../shared/components/Button";
@@ -12,6 +11,7 @@ import {search} from "../../../shared/domain/search";
 import {useDiscardGuard} from "../../../shared/hooks/useDiscardGuard";
 import {useSubmit} from "../../../shared/hooks/useSubmit";
 import {sortByName} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useRecords} from "../../../shared/stores/recordStore";
 import {changeMembers} from "../stores/groupActions";
 

@@ -1,7 +1,6 @@
-import Pencil from "lucide-react-native/icons/pencil";
-import UserPlus from "lucide-react-native/icons/user-plus";
+import Pencil from "@lucide/icons/icons/pencil";
+import UserPlus from "@lucide/icons/icons/user-plus";
 import {useEffect, useMemo, useState} from "react";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Button from "../../../shared/components/Button";
 import Field from "../../../shared/components/Field";
@@ -13,6 +12,7 @@ import {byId} from "../../../shared/domain/lookups";
 import {useFeature} from "../../../shared/hooks/useFeature";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {sortByName} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import GroupRuleRow from "../components/GroupRuleRow";
 import GroupSheet from "../components/GroupSheet";
 import {confirmGroupRemoval} from "../stores/groupActions";

@@ -1,5 +1,4 @@
 import {useMemo} from "react";
-import {useTranslation} from "react-i18next";
 import EditableListPage from "../../../shared/components/EditableListPage";
 import GroupDot from "../../../shared/components/GroupDot";
 import RowText from "../../../shared/components/RowText";
@@ -7,6 +6,7 @@ import {groupBy} from "../../../shared/domain/lookups";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {sortByName} from "../../../shared/i18n/format";
 import {leadsPhrase} from "../../../shared/i18n/rulePhrase";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import GroupSheet from "../components/GroupSheet";
 import {confirmGroupRemoval} from "../stores/groupActions";
 

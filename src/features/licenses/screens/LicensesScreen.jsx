@@ -1,11 +1,11 @@
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import licenses from "../../../shared/assets/data/package-licenses.json";
 import List from "../../../shared/components/List";
 import Page from "../../../shared/components/Page";
 import Row from "../../../shared/components/Row";
 import Sheet from "../../../shared/components/Sheet";
 import Typography from "../../../shared/components/Typography";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 const PACKAGES = licenses
   .flatMap(({packages, paragraphs}) => packages.map((name) => ({name, paragraphs})))

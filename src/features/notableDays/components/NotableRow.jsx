@@ -1,7 +1,7 @@
-import {useTranslation} from "react-i18next";
 import SwitchRow from "../../../shared/components/SwitchRow";
 import {fold} from "../../../shared/domain/text";
 import {formatDay} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 const lettersOf = (text) => fold(text).replace(/[\s.']/g, "");
 

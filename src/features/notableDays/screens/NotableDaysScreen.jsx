@@ -1,7 +1,6 @@
+import Bell from "@lucide/icons/icons/bell";
 import {useFocusEffect} from "@react-navigation/native";
-import Bell from "lucide-react-native/icons/bell";
 import {useCallback, useRef, useState} from "react";
-import {useTranslation} from "react-i18next";
 import Page from "../../../shared/components/Page";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
@@ -17,6 +16,7 @@ import {rulesByType} from "../../../shared/domain/reminderRules";
 import {isPaused, notableDayLimit} from "../../../shared/domain/tiers";
 import {useFeature} from "../../../shared/hooks/useFeature";
 import {rulePhrase} from "../../../shared/i18n/rulePhrase";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useToday} from "../../../shared/lib/clock";
 import {currentTier, useTier} from "../../../shared/stores/deviceStore";
 import {useRecords, useSetting} from "../../../shared/stores/recordStore";

@@ -1,4 +1,3 @@
-import {useTranslation} from "react-i18next";
 import RulePreview from "../../../notifications/components/RulePreview";
 import {askForPermission} from "../../../notifications/lib/permission";
 import Button from "../../../shared/components/Button";
@@ -6,6 +5,7 @@ import RuleFields from "../../../shared/components/RuleFields";
 import {rulesByType} from "../../../shared/domain/reminderRules";
 import {ruleErrorsOf} from "../../../shared/domain/ruleErrors";
 import {useSubmit} from "../../../shared/hooks/useSubmit";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useRecords} from "../../../shared/stores/recordStore";
 import {finishOnboarding, setCelebrationRule} from "../stores/onboardingActions";
 import StepPage from "./StepPage";

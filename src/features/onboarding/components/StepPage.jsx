@@ -1,11 +1,11 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronLeft from "@lucide/icons/icons/chevron-left";
 import {useEffect} from "react";
-import {useTranslation} from "react-i18next";
 import {BackHandler, Platform, View} from "react-native";
 import {SafeAreaView} from "react-native-safe-area-context";
 import IconButton from "../../../shared/components/IconButton";
 import ScrollArea from "../../../shared/components/ScrollArea";
 import Typography from "../../../shared/components/Typography";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 /** The frame of a step: dots, two lines, its content, and its `buttons` pinned below. */
 export default function StepPage({step, steps, values, onBack, buttons, children}) {

@@ -1,9 +1,9 @@
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Button from "../../../shared/components/Button";
 import Mascot from "../../../shared/components/Mascot";
 import RegionRows from "../../../shared/components/RegionRows";
 import RowGroup from "../../../shared/components/RowGroup";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import StepPage from "./StepPage";
 
 export default function WelcomeStep({steps, onChangeSettings, onNext}) {

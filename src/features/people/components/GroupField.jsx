@@ -1,10 +1,10 @@
 import {useNavigation} from "@react-navigation/native";
-import {useTranslation} from "react-i18next";
 import Field from "../../../shared/components/Field";
 import GroupChips from "../../../shared/components/GroupChips";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
 import {useFeature} from "../../../shared/hooks/useFeature";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useRecords} from "../../../shared/stores/recordStore";
 
 export default function GroupField({value, onChange}) {

@@ -1,7 +1,7 @@
-import Repeat from "lucide-react-native/icons/repeat";
-import {useTranslation} from "react-i18next";
+import Repeat from "@lucide/icons/icons/repeat";
 import ChipGroup from "../../../shared/components/ChipGroup";
 import ShowMore from "../../../shared/components/ShowMore";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {nameDayLabel} from "../lib/nameDayLabel";
 
 const optionOf = (nameDay) => ({

@@ -1,7 +1,6 @@
-import Globe from "lucide-react-native/icons/globe";
-import Search from "lucide-react-native/icons/search";
+import Globe from "@lucide/icons/icons/globe";
+import Search from "@lucide/icons/icons/search";
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Button from "../../../shared/components/Button";
 import ChoiceSheet from "../../../shared/components/ChoiceSheet";
@@ -12,6 +11,7 @@ import {partsOf} from "../../../shared/domain/days";
 import {nameDayOfKey} from "../../../shared/domain/nameDayCalendars";
 import {nameDaysFor} from "../../../shared/domain/nameDays";
 import {formatDayUnbroken} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useToday} from "../../../shared/lib/clock";
 import {useNameDayCalendar} from "../hooks/useNameDayCalendar";
 import {nameDayInputOf} from "../lib/nameDayInput";

@@ -1,8 +1,8 @@
+import Plus from "@lucide/icons/icons/plus";
 import {useNavigation} from "@react-navigation/native";
-import Plus from "lucide-react-native/icons/plus";
-import {useTranslation} from "react-i18next";
 import Row from "../../../shared/components/Row";
 import {nameDaysFor, soleNameDayFor} from "../../../shared/domain/nameDays";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useToday} from "../../../shared/lib/clock";
 import {giveNameDay} from "../../../shared/stores/eventActions";
 import {useNameDayCalendar} from "../hooks/useNameDayCalendar";

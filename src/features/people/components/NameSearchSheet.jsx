@@ -1,9 +1,9 @@
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import Sheet from "../../../shared/components/Sheet";
 import TextField from "../../../shared/components/TextField";
 import {MAX_LENGTH} from "../../../shared/domain/constants";
 import {searchNameDays} from "../../../shared/domain/nameDays";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useToday} from "../../../shared/lib/clock";
 import NameDayChips from "./NameDayChips";
 

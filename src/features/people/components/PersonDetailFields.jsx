@@ -1,8 +1,8 @@
-import {useTranslation} from "react-i18next";
 import RowGroup from "../../../shared/components/RowGroup";
 import SwitchRow from "../../../shared/components/SwitchRow";
 import TextField from "../../../shared/components/TextField";
 import {MAX_LENGTH} from "../../../shared/domain/constants";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import GroupField from "./GroupField";
 import PhotoField from "./PhotoField";
 

@@ -1,4 +1,3 @@
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Avatar from "../../../shared/components/Avatar";
 import Pill from "../../../shared/components/Pill";
@@ -6,6 +5,7 @@ import Typography from "../../../shared/components/Typography";
 import {byId} from "../../../shared/domain/lookups";
 import {completedYears} from "../../../shared/domain/occurrences";
 import {formatDate} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useToday} from "../../../shared/lib/clock";
 import {photoSource} from "../../../shared/lib/photos/photoFiles";
 import {useRecords} from "../../../shared/stores/recordStore";

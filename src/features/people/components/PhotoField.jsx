@@ -1,9 +1,9 @@
-import Camera from "lucide-react-native/icons/camera";
-import {useTranslation} from "react-i18next";
+import Camera from "@lucide/icons/icons/camera";
 import {View} from "react-native";
 import Avatar from "../../../shared/components/Avatar";
 import Button from "../../../shared/components/Button";
 import Field from "../../../shared/components/Field";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {photoSource} from "../../../shared/lib/photos/photoFiles";
 import {pickPhoto, sourceOfBase64} from "../../../shared/lib/photos/pickPhoto";
 import {showError} from "../../../shared/lib/showError";

@@ -1,5 +1,5 @@
-import {useTranslation} from "react-i18next";
 import Button from "../../../shared/components/Button";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 /** The Save of a full-page form, from `useSubmit`. */
 export default function SaveButton({warned, submit}) {

@@ -1,12 +1,12 @@
 import {useNavigation} from "@react-navigation/native";
 import {useEffect, useState} from "react";
-import {useTranslation} from "react-i18next";
 import {byId, byPerson} from "../../../shared/domain/lookups";
 import {soleNameDayFor} from "../../../shared/domain/nameDays";
 import {isAtPeopleLimit, useAddPerson} from "../../../shared/hooks/useAddPerson";
 import {useDiscardGuard} from "../../../shared/hooks/useDiscardGuard";
 import {useDraft} from "../../../shared/hooks/useDraft";
 import {useSubmit} from "../../../shared/hooks/useSubmit";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useToday} from "../../../shared/lib/clock";
 import {newId} from "../../../shared/lib/newId";
 import {useRecords} from "../../../shared/stores/recordStore";

@@ -1,6 +1,5 @@
-import Lock from "lucide-react-native/icons/lock";
-import Trash from "lucide-react-native/icons/trash-2";
-import {useTranslation} from "react-i18next";
+import Lock from "@lucide/icons/icons/lock";
+import Trash from "@lucide/icons/icons/trash";
 import ChipGroup from "../../../shared/components/ChipGroup";
 import DateField from "../../../shared/components/DateField";
 import Field from "../../../shared/components/Field";
@@ -13,6 +12,7 @@ import TextField from "../../../shared/components/TextField";
 import Typography from "../../../shared/components/Typography";
 import {MAX_LENGTH} from "../../../shared/domain/constants";
 import {EVENT_TYPES, TRAITS} from "../../../shared/domain/eventTypes";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {EVENT_STYLES} from "../../../shared/styles/eventStyles";
 import {useTheme} from "../../../shared/styles/theme";
 import NameDayField from "../components/NameDayField";

@@ -1,6 +1,5 @@
-import Plus from "lucide-react-native/icons/plus";
+import Plus from "@lucide/icons/icons/plus";
 import {useDeferredValue, useMemo, useState} from "react";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import BlankSlate from "../../../shared/components/BlankSlate";
 import IconButton from "../../../shared/components/IconButton";
@@ -16,6 +15,7 @@ import {useAddPerson} from "../../../shared/hooks/useAddPerson";
 import {useSelection} from "../../../shared/hooks/useSelection";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {sortByName} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {confirmRemoval} from "../../../shared/stores/removalActions";
 import {personCaption} from "../lib/personCaption";
 

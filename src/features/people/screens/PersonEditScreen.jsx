@@ -1,12 +1,12 @@
-import Plus from "lucide-react-native/icons/plus";
+import Plus from "@lucide/icons/icons/plus";
 import {useRef, useState} from "react";
-import {useTranslation} from "react-i18next";
 import Button from "../../../shared/components/Button";
 import DateField from "../../../shared/components/DateField";
 import Page from "../../../shared/components/Page";
 import TextField from "../../../shared/components/TextField";
 import {MAX_LENGTH} from "../../../shared/domain/constants";
 import {BLANK_DATE} from "../../../shared/domain/dateInput";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import NameDayField from "../components/NameDayField";
 import PersonDetailFields from "../components/PersonDetailFields";
 import SaveButton from "../components/SaveButton";

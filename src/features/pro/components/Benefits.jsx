@@ -1,10 +1,10 @@
-import Check from "lucide-react-native/icons/check";
-import {useTranslation} from "react-i18next";
+import Check from "@lucide/icons/icons/check";
 import {View} from "react-native";
 import Icon from "../../../shared/components/Icon";
 import RowGroup from "../../../shared/components/RowGroup";
 import Typography from "../../../shared/components/Typography";
 import {PRO_FEATURES} from "../../../shared/domain/tiers";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 export default function Benefits() {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import Constants from "expo-constants";
 import {openURL} from "expo-linking";
-import {useTranslation} from "react-i18next";
 import Button from "../../../shared/components/Button";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {showError} from "../../../shared/lib/showError";
 
 /** The App Store asks for these beside a subscription. Each shows when the build has its address. */

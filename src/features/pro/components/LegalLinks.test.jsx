@@ -1,7 +1,5 @@
 import {fireEvent, render, screen} from "@testing-library/react-native";
 import {openURL} from "expo-linking";
-import {I18nextProvider} from "react-i18next";
-import i18n from "../../../shared/i18n/i18n";
 import LegalLinks from "./LegalLinks";
 
 jest.mock("expo-constants", () => ({
@@ -10,11 +8,7 @@ jest.mock("expo-constants", () => ({
 jest.mock("expo-linking", () => ({openURL: jest.fn(async () => {})}));
 
 test("only a link that the build has an address for is shown", () => {
-  render(
-    <I18nextProvider i18n={i18n}>
-      <LegalLinks />
-    </I18nextProvider>,
-  );
+  render(<LegalLinks />);
   expect(screen.queryByText("Terms of use")).toBeNull();
   fireEvent.press(screen.getByRole("link", {name: "Privacy policy"}));
   expect(openURL).toHaveBeenCalledWith("https://example.com/privacy");

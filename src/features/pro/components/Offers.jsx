@@ -1,11 +1,11 @@
-import CloudOff from "lucide-react-native/icons/cloud-off";
+import CloudOff from "@lucide/icons/icons/cloud-off";
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import {ActivityIndicator, View} from "react-native";
 import Button from "../../../shared/components/Button";
 import Notice from "../../../shared/components/Notice";
 import Typography from "../../../shared/components/Typography";
 import {isLifetime, PLAN_BY_PRODUCT, PRODUCT_IDS} from "../../../shared/domain/plans";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useTheme} from "../../../shared/styles/theme";
 import {usePrices} from "../hooks/usePrices";
 import PlanOption from "./PlanOption";

@@ -1,7 +1,7 @@
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 export default function PlanOption({plan, price, checked, ...props}) {
   const {t} = useTranslation();

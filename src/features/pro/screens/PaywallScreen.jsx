@@ -1,5 +1,4 @@
-import Info from "lucide-react-native/icons/info";
-import {useTranslation} from "react-i18next";
+import Info from "@lucide/icons/icons/info";
 import {View} from "react-native";
 import Button from "../../../shared/components/Button";
 import Mascot from "../../../shared/components/Mascot";
@@ -7,6 +6,7 @@ import Notice from "../../../shared/components/Notice";
 import Page from "../../../shared/components/Page";
 import Typography from "../../../shared/components/Typography";
 import {FREE_NOTABLE_DAYS, FREE_PEOPLE} from "../../../shared/domain/tiers";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useTier} from "../../../shared/stores/deviceStore";
 import Benefits from "../components/Benefits";
 import LegalLinks from "../components/LegalLinks";

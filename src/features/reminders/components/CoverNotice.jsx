@@ -1,10 +1,10 @@
-import ShieldCheck from "lucide-react-native/icons/shield-check";
-import {useTranslation} from "react-i18next";
+import ShieldCheck from "@lucide/icons/icons/shield-check";
 import {notifier} from "../../../notifications/adapters/notifier";
 import {useReminders} from "../../../notifications/stores/reminderStore";
 import Notice from "../../../shared/components/Notice";
 import {epochDayAt} from "../../../shared/domain/zones";
 import {formatDay} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useClock} from "../../../shared/lib/clock";
 
 export default function CoverNotice() {

@@ -1,5 +1,4 @@
 import {useMemo, useState} from "react";
-import {useTranslation} from "react-i18next";
 import EventRuleSheet from "../../../shared/components/EventRuleSheet";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
@@ -11,6 +10,7 @@ import {isPaused} from "../../../shared/domain/tiers";
 import {useFeature} from "../../../shared/hooks/useFeature";
 import {celebrantOf, kindOf} from "../../../shared/i18n/phrases";
 import {rulePhrase} from "../../../shared/i18n/rulePhrase";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {putRecord} from "../../../shared/stores/recordStore";
 
 const SHOWN_AT_FIRST = 5;

@@ -1,12 +1,12 @@
+import Tags from "@lucide/icons/icons/tags";
 import {useNavigation} from "@react-navigation/native";
-import Tags from "lucide-react-native/icons/tags";
-import {useTranslation} from "react-i18next";
 import FeatureRow from "../../../shared/components/FeatureRow";
 import GroupDot from "../../../shared/components/GroupDot";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
 import {sortByName} from "../../../shared/i18n/format";
 import {leadsPhrase} from "../../../shared/i18n/rulePhrase";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 /** The groups that have a rule of their own, and the way to give one to another. */
 export default function GroupRules({groups}) {

@@ -1,9 +1,9 @@
-import {useTranslation} from "react-i18next";
 import NotificationCard from "../../../notifications/components/NotificationCard";
 import {useReminders} from "../../../notifications/stores/reminderStore";
 import Field from "../../../shared/components/Field";
 import ShowMore from "../../../shared/components/ShowMore";
 import {reminderTimePhrase} from "../../../shared/i18n/rulePhrase";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useClock} from "../../../shared/lib/clock";
 
 const SHOWN_AT_FIRST = 4;

@@ -1,9 +1,9 @@
 import {useMemo, useState} from "react";
-import {useTranslation} from "react-i18next";
 import NotificationCard from "../../../notifications/components/NotificationCard";
 import {previewOverview} from "../../../notifications/lib/preview";
 import Field from "../../../shared/components/Field";
 import {reminderTimePhrase} from "../../../shared/i18n/rulePhrase";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useClock} from "../../../shared/lib/clock";
 import {useTier} from "../../../shared/stores/deviceStore";
 import {useRecords} from "../../../shared/stores/recordStore";

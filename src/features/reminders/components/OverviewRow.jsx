@@ -1,10 +1,10 @@
-import CalendarRange from "lucide-react-native/icons/calendar-range";
+import CalendarRange from "@lucide/icons/icons/calendar-range";
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
 import {formatWeekday} from "../../../shared/i18n/format";
 import {formatTimeOfDay} from "../../../shared/i18n/rulePhrase";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import OverviewSheet from "./OverviewSheet";
 
 export default function OverviewRow({overview}) {

@@ -1,4 +1,3 @@
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Field from "../../../shared/components/Field";
 import RoundToggle from "../../../shared/components/RoundToggle";
@@ -8,6 +7,7 @@ import SwitchRow from "../../../shared/components/SwitchRow";
 import TimeField from "../../../shared/components/TimeField";
 import {useDraft} from "../../../shared/hooks/useDraft";
 import {firstWeekday, formatWeekday} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {changeSettings} from "../../../shared/stores/recordStore";
 import OverviewPreview from "./OverviewPreview";
 

@@ -1,6 +1,5 @@
-import Shapes from "lucide-react-native/icons/shapes";
+import Shapes from "@lucide/icons/icons/shapes";
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import RulePreview from "../../../notifications/components/RulePreview";
 import Icon from "../../../shared/components/Icon";
@@ -13,6 +12,7 @@ import {rulesByType} from "../../../shared/domain/reminderRules";
 import {allowsType} from "../../../shared/domain/tiers";
 import {useFeature} from "../../../shared/hooks/useFeature";
 import {rulePhrase} from "../../../shared/i18n/rulePhrase";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {putRecord} from "../../../shared/stores/recordStore";
 
 function LockedTypesRow({types, events}) {

@@ -1,9 +1,9 @@
+import RotateCcw from "@lucide/icons/icons/rotate-ccw";
 import {useNavigation} from "@react-navigation/native";
-import RotateCcw from "lucide-react-native/icons/rotate-ccw";
-import {useTranslation} from "react-i18next";
 import PlanRow from "../../../shared/components/PlanRow";
 import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 export default function ProRows() {
   const {t} = useTranslation();

@@ -1,6 +1,5 @@
 import Constants from "expo-constants";
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import notices from "../../../shared/assets/data/notices.json";
 import BlankSlate from "../../../shared/components/BlankSlate";
 import Page from "../../../shared/components/Page";
@@ -8,6 +7,7 @@ import Row from "../../../shared/components/Row";
 import RowGroup from "../../../shared/components/RowGroup";
 import Sheet from "../../../shared/components/Sheet";
 import Typography from "../../../shared/components/Typography";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 const paragraphOf = (text, at) => (
   <Typography key={at} variant="detail" tone="secondary">

@@ -1,11 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import {useNavigation} from "@react-navigation/native";
-import {useTranslation} from "react-i18next";
 import Button from "../../../shared/components/Button";
 import List from "../../../shared/components/List";
 import Page from "../../../shared/components/Page";
 import Row from "../../../shared/components/Row";
 import Typography from "../../../shared/components/Typography";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {shareFile} from "../../../shared/lib/sharing";
 import {showError} from "../../../shared/lib/showError";
 import {useRecords, useStorageStatus} from "../../../shared/stores/recordStore";

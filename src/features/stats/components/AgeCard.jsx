@@ -1,10 +1,10 @@
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import {useWindowDimensions} from "react-native";
 import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
 import {formatNumber} from "../../../shared/i18n/format";
 import {nameOf} from "../../../shared/i18n/phrases";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {textBasis} from "../../../shared/styles/textBasis";
 import {decadeRange, LISTS} from "../lib/listsBehind";
 import {joinNames} from "../lib/wording";

@@ -1,9 +1,9 @@
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Row from "../../../shared/components/Row";
 import {useOpenEvent} from "../../../shared/hooks/useOpenEvent";
 import {formatNumber} from "../../../shared/i18n/format";
 import {nameOf} from "../../../shared/i18n/phrases";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {completedMonths} from "../lib/ages";
 import {joinNames} from "../lib/wording";
 

@@ -1,10 +1,10 @@
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import Sheet from "../../../shared/components/Sheet";
 import TextField from "../../../shared/components/TextField";
 import {dateInputOf, readDateInput} from "../../../shared/domain/dateInput";
 import {useSubmit} from "../../../shared/hooks/useSubmit";
 import {formatDate} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useToday} from "../../../shared/lib/clock";
 import {setBirthYear} from "../stores/statsActions";
 

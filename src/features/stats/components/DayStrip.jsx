@@ -1,9 +1,9 @@
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Svg, {Path} from "react-native-svg";
 import Icon from "../../../shared/components/Icon";
 import Typography from "../../../shared/components/Typography";
 import {formatDay} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {EVENT_STYLES} from "../../../shared/styles/eventStyles";
 import {useTheme} from "../../../shared/styles/theme";
 import Section from "./Section";

@@ -1,6 +1,6 @@
-import {useTranslation} from "react-i18next";
 import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 /** Opens and closes the details of the card named `title`. It reaches into the card's padding. */
 export default function DetailsToggle({title, open, onChange}) {

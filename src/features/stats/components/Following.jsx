@@ -1,7 +1,7 @@
-import {useTranslation} from "react-i18next";
 import Button from "../../../shared/components/Button";
 import OccurrenceRow from "../../../shared/components/OccurrenceRow";
 import {formatDay} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import Section from "./Section";
 
 const MOST_ROWS = 7;

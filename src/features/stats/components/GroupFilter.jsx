@@ -1,10 +1,10 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronDown from "@lucide/icons/icons/chevron-down";
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import ChoiceSheet from "../../../shared/components/ChoiceSheet";
 import Icon from "../../../shared/components/Icon";
 import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 /** Sits in the header, so that no number of groups pushes the figures down. */
 export default function GroupFilter({groups, value, onChange}) {

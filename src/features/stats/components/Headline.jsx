@@ -1,10 +1,10 @@
-import {useTranslation} from "react-i18next";
 import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
 import {TRAITS} from "../../../shared/domain/eventTypes";
 import {useOpenEvent} from "../../../shared/hooks/useOpenEvent";
 import {formatDayUnbroken} from "../../../shared/i18n/format";
 import {captionOf, celebrantOf, countdownPhrase, statusPhrase} from "../../../shared/i18n/phrases";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {joinNames} from "../lib/wording";
 
 const MOST_NAMES = 8;

@@ -1,12 +1,12 @@
 import {useNavigation} from "@react-navigation/native";
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import BlankSlate from "../../../shared/components/BlankSlate";
 import List from "../../../shared/components/List";
 import Row from "../../../shared/components/Row";
 import Typography from "../../../shared/components/Typography";
 import {formatDate} from "../../../shared/i18n/format";
 import {nameOf} from "../../../shared/i18n/phrases";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import BirthYearSheet from "./BirthYearSheet";
 
 const keyOf = ({event, person}) => (event ? `event ${event.id}` : person.id);

@@ -1,10 +1,10 @@
-import ChartColumn from "lucide-react-native/icons/chart-no-axes-column";
-import ChartPie from "lucide-react-native/icons/chart-pie";
-import Users from "lucide-react-native/icons/users";
-import {useTranslation} from "react-i18next";
+import ChartColumn from "@lucide/icons/icons/chart-no-axes-column";
+import ChartPie from "@lucide/icons/icons/chart-pie";
+import Users from "@lucide/icons/icons/users";
 import {View} from "react-native";
 import Button from "../../../shared/components/Button";
 import Row from "../../../shared/components/Row";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import Section from "./Section";
 
 export default function LockedFigures({onUnlock}) {

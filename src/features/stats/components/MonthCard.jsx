@@ -1,7 +1,7 @@
-import {useTranslation} from "react-i18next";
 import Row from "../../../shared/components/Row";
 import Typography from "../../../shared/components/Typography";
 import {formatMonth, formatWeekday} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {commonestOf, STAR_SIGNS} from "../lib/commonest";
 import Bars from "./Bars";
 import Section from "./Section";

@@ -1,12 +1,12 @@
-import Check from "lucide-react-native/icons/check";
-import X from "lucide-react-native/icons/x";
-import {useTranslation} from "react-i18next";
+import Check from "@lucide/icons/icons/check";
+import X from "@lucide/icons/icons/x";
 import {View} from "react-native";
 import Icon from "../../../shared/components/Icon";
 import Typography from "../../../shared/components/Typography";
 import {byId} from "../../../shared/domain/lookups";
 import {formatDay, formatDayUnbroken} from "../../../shared/i18n/format";
 import {celebrantOf} from "../../../shared/i18n/phrases";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {textBasis} from "../../../shared/styles/textBasis";
 import Section from "./Section";
 

@@ -1,7 +1,7 @@
-import {useTranslation} from "react-i18next";
 import Button from "../../../shared/components/Button";
 import OccurrenceRow from "../../../shared/components/OccurrenceRow";
 import Typography from "../../../shared/components/Typography";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {roundOnes} from "../lib/ages";
 import Section from "./Section";
 

@@ -1,9 +1,9 @@
-import {useTranslation} from "react-i18next";
 import OccurrenceList from "../../../shared/components/OccurrenceList";
 import Page from "../../../shared/components/Page";
 import {recordsOfGroup} from "../../../shared/domain/lookups";
 import {upcomingOccurrences} from "../../../shared/domain/occurrences";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import LeftOutList from "../components/LeftOutList";
 import {birthdaysOf, leftOutOf} from "../lib/ages";
 import {LISTS} from "../lib/listsBehind";

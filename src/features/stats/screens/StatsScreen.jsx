@@ -1,5 +1,4 @@
 import {useMemo, useState} from "react";
-import {useTranslation} from "react-i18next";
 import BlankSlate from "../../../shared/components/BlankSlate";
 import Button from "../../../shared/components/Button";
 import TabPage from "../../../shared/components/TabPage";
@@ -8,6 +7,7 @@ import {allows} from "../../../shared/domain/tiers";
 import {useAddPerson} from "../../../shared/hooks/useAddPerson";
 import {useFeature} from "../../../shared/hooks/useFeature";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import AgeCard from "../components/AgeCard";
 import CountStrip from "../components/CountStrip";
 import DayStrip from "../components/DayStrip";

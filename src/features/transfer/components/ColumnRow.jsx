@@ -1,5 +1,5 @@
-import {useTranslation} from "react-i18next";
 import ChoiceRow from "../../../shared/components/ChoiceRow";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {columnName, ROLE_LABELS} from "../lib/columnLabels";
 
 /** What a column is taken for. One that is open has nothing chosen, and shows its first value. */

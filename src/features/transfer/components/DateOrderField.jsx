@@ -1,6 +1,6 @@
-import {useTranslation} from "react-i18next";
 import ChipGroup from "../../../shared/components/ChipGroup";
 import Field from "../../../shared/components/Field";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {columnName} from "../lib/columnLabels";
 import {ORDERS} from "../lib/dateText";
 

@@ -1,6 +1,6 @@
-import {useTranslation} from "react-i18next";
 import ChoiceRow from "../../../shared/components/ChoiceRow";
 import RowGroup from "../../../shared/components/RowGroup";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 const ENCODINGS = [
   ["Windows-1250", "central"],

@@ -1,7 +1,7 @@
-import {useTranslation} from "react-i18next";
 import {ActivityIndicator, View} from "react-native";
 import Typography from "../../../shared/components/Typography";
 import {formatNumber} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useTheme} from "../../../shared/styles/theme";
 
 /** The spinner is native, so it keeps turning through the steps that cannot report a share. */

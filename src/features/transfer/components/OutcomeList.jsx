@@ -1,9 +1,9 @@
 import {useMemo} from "react";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import List from "../../../shared/components/List";
 import Typography from "../../../shared/components/Typography";
 import {groupBy} from "../../../shared/domain/lookups";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import OutcomeRow from "./OutcomeRow";
 
 const SUMMARY_ORDER = ["added", "skipped", "failed"];

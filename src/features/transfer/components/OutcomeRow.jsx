@@ -1,11 +1,11 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import User from "lucide-react-native/icons/user";
-import {useTranslation} from "react-i18next";
+import CircleAlert from "@lucide/icons/icons/circle-exclamation-point";
+import User from "@lucide/icons/icons/user";
 import {View} from "react-native";
 import Icon from "../../../shared/components/Icon";
 import Row from "../../../shared/components/Row";
 import TypeBadge from "../../../shared/components/TypeBadge";
 import {formatDate} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {faultText, placeText} from "../lib/importer";
 
 /** A row as it was understood. Its months are spelled out, so a wrong date order shows. */

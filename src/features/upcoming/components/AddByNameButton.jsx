@@ -1,6 +1,5 @@
-import Plus from "lucide-react-native/icons/plus";
+import Plus from "@lucide/icons/icons/plus";
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Chip from "../../../shared/components/Chip";
 import Icon from "../../../shared/components/Icon";
@@ -10,6 +9,7 @@ import ShowMore from "../../../shared/components/ShowMore";
 import {nameDayOf} from "../../../shared/domain/nameDayCalendars";
 import {useAddPerson} from "../../../shared/hooks/useAddPerson";
 import {namesPhrase} from "../../../shared/i18n/namesPhrase";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {currentDay} from "../../../shared/lib/clock";
 
 /** Starts a new person with one of the calendar's `entries` as their name and name day. */

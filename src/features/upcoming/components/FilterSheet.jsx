@@ -1,9 +1,9 @@
-import {useTranslation} from "react-i18next";
 import ChipGroup from "../../../shared/components/ChipGroup";
 import Field from "../../../shared/components/Field";
 import GroupChips from "../../../shared/components/GroupChips";
 import Sheet from "../../../shared/components/Sheet";
 import {RULE_TYPES} from "../../../shared/domain/eventTypes";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {EVENT_STYLES} from "../../../shared/styles/eventStyles";
 import {useTheme} from "../../../shared/styles/theme";
 

@@ -1,7 +1,6 @@
+import Gift from "@lucide/icons/icons/gift";
 import {useNavigation} from "@react-navigation/native";
-import Gift from "lucide-react-native/icons/gift";
 import {memo} from "react";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Button from "../../../shared/components/Button";
 import DashedRule from "../../../shared/components/DashedRule";
@@ -9,6 +8,7 @@ import Mascot from "../../../shared/components/Mascot";
 import Typography from "../../../shared/components/Typography";
 import {NAME_DAY_COUNTRIES} from "../../../shared/domain/constants";
 import {useFeature} from "../../../shared/hooks/useFeature";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {isNarrowScreen} from "../../../shared/styles/room";
 import NoOneYet from "./NoOneYet";
 import TodayNames from "./TodayNames";

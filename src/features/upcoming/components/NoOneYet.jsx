@@ -1,9 +1,9 @@
 import {useNavigation} from "@react-navigation/native";
-import {useTranslation} from "react-i18next";
 import BlankSlate from "../../../shared/components/BlankSlate";
 import Button from "../../../shared/components/Button";
 import {useAddPerson} from "../../../shared/hooks/useAddPerson";
 import {useFeature} from "../../../shared/hooks/useFeature";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {loadSampleFamily} from "../lib/loadSampleFamily";
 
 export default function NoOneYet() {

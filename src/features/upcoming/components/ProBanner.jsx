@@ -1,9 +1,9 @@
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import {useTranslation} from "react-i18next";
+import ChevronRight from "@lucide/icons/icons/chevron-right";
 import Icon from "../../../shared/components/Icon";
 import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
 import {useFeature} from "../../../shared/hooks/useFeature";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 /** The only ad. It is the app's own, so it needs no network. */
 export default function ProBanner() {

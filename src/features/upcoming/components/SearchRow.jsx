@@ -1,12 +1,12 @@
+import ListFilter from "@lucide/icons/icons/list-filter";
+import Users from "@lucide/icons/icons/users";
+import X from "@lucide/icons/icons/x";
 import {useNavigation} from "@react-navigation/native";
-import ListFilter from "lucide-react-native/icons/list-filter";
-import Users from "lucide-react-native/icons/users";
-import X from "lucide-react-native/icons/x";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Button from "../../../shared/components/Button";
 import IconButton from "../../../shared/components/IconButton";
 import SearchField from "../../../shared/components/SearchField";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import FilterSheet from "./FilterSheet";
 
 export default function SearchRow({query, onQuery, filter}) {

@@ -1,8 +1,8 @@
 import {useMemo} from "react";
-import {useTranslation} from "react-i18next";
 import Typography from "../../../shared/components/Typography";
 import {namesOn} from "../../../shared/domain/nameDayCalendars";
 import {namesPhrase} from "../../../shared/i18n/namesPhrase";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import CalendarNames from "./CalendarNames";
 
 /** Today's and tomorrow's names in the calendar, tracked or not. */

@@ -1,14 +1,14 @@
+import BellRing from "@lucide/icons/icons/bell-ring";
+import CalendarPlus from "@lucide/icons/icons/calendar-plus";
+import Plus from "@lucide/icons/icons/plus";
 import {useNavigation} from "@react-navigation/native";
-import BellRing from "lucide-react-native/icons/bell-ring";
-import CalendarPlus from "lucide-react-native/icons/calendar-plus";
-import Plus from "lucide-react-native/icons/plus";
 import {memo} from "react";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import IconButton from "../../../shared/components/IconButton";
 import ProMark from "../../../shared/components/ProMark";
 import {useAddPerson} from "../../../shared/hooks/useAddPerson";
 import {useFeature} from "../../../shared/hooks/useFeature";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 export default memo(function UpcomingActions() {
   const {t} = useTranslation();

@@ -1,6 +1,5 @@
 import {useScrollToTop} from "@react-navigation/native";
 import {memo, useEffect, useMemo, useRef, useState} from "react";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Obstacles from "../../../notifications/components/Obstacles";
 import BlankSlate from "../../../shared/components/BlankSlate";
@@ -8,6 +7,7 @@ import RowList from "../../../shared/components/RowList";
 import SelectionBar from "../../../shared/components/SelectionBar";
 import {useOpenEvent} from "../../../shared/hooks/useOpenEvent";
 import {useSelection} from "../../../shared/hooks/useSelection";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useClock} from "../../../shared/lib/clock";
 import {confirmRemoval} from "../../../shared/stores/removalActions";
 import {hasNoOne, isSelectable, keyOfItem, upcomingItems} from "../lib/upcomingItems";

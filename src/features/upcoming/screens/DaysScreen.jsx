@@ -1,10 +1,10 @@
 import {useMemo} from "react";
-import {useTranslation} from "react-i18next";
 import OccurrenceList from "../../../shared/components/OccurrenceList";
 import Page from "../../../shared/components/Page";
 import {activeEvents, nextOccurrences} from "../../../shared/domain/occurrences";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {formatDayUnbroken} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 const titleOf = (epochDay) => formatDayUnbroken(epochDay, "weekdayDate");
 

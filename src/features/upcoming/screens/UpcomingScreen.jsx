@@ -1,8 +1,8 @@
 import {useDeferredValue, useState} from "react";
-import {useTranslation} from "react-i18next";
 import TabPage from "../../../shared/components/TabPage";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {formatDayUnbroken} from "../../../shared/i18n/format";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import SearchRow from "../components/SearchRow";
 import UpcomingActions from "../components/UpcomingActions";
 import UpcomingList from "../components/UpcomingList";

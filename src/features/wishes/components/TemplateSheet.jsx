@@ -1,4 +1,3 @@
-import {useTranslation} from "react-i18next";
 import Button from "../../../shared/components/Button";
 import ChipGroup from "../../../shared/components/ChipGroup";
 import Field from "../../../shared/components/Field";
@@ -9,6 +8,7 @@ import {EVENT_TYPES} from "../../../shared/domain/eventTypes";
 import {byId} from "../../../shared/domain/lookups";
 import {useDraft} from "../../../shared/hooks/useDraft";
 import {useSubmit} from "../../../shared/hooks/useSubmit";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {newId} from "../../../shared/lib/newId";
 import {putRecord, useRecords} from "../../../shared/stores/recordStore";
 import {allTemplates} from "../lib/templates";

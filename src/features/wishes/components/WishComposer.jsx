@@ -1,6 +1,5 @@
+import Share from "@lucide/icons/icons/share-2";
 import {useNavigation} from "@react-navigation/native";
-import Share from "lucide-react-native/icons/share-2";
-import {useTranslation} from "react-i18next";
 import {View} from "react-native";
 import Button from "../../../shared/components/Button";
 import ChipGroup from "../../../shared/components/ChipGroup";
@@ -13,6 +12,7 @@ import Typography from "../../../shared/components/Typography";
 import {MAX_LENGTH} from "../../../shared/domain/constants";
 import {useFeature} from "../../../shared/hooks/useFeature";
 import {kindOf} from "../../../shared/i18n/phrases";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useWishEditor} from "../hooks/useWishEditor";
 
 export default function WishComposer({person}) {

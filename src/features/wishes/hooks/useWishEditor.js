@@ -1,10 +1,10 @@
 import {useState} from "react";
-import {useTranslation} from "react-i18next";
 import {greetingNameOf} from "../../../shared/domain/greetingName";
 import {byPerson} from "../../../shared/domain/lookups";
 import {wishableOccurrenceOf, wishLogOf} from "../../../shared/domain/wishLogs";
 import {useDiscardGuard} from "../../../shared/hooks/useDiscardGuard";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {currentDay} from "../../../shared/lib/clock";
 import {shareText} from "../../../shared/lib/sharing";
 import {showError} from "../../../shared/lib/showError";

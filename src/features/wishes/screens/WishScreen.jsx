@@ -1,7 +1,7 @@
-import {useTranslation} from "react-i18next";
 import BlankSlate from "../../../shared/components/BlankSlate";
 import Page from "../../../shared/components/Page";
 import {byId} from "../../../shared/domain/lookups";
+import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useRecords} from "../../../shared/stores/recordStore";
 import WishComposer from "../components/WishComposer";
 
