@@ -3,6 +3,7 @@ import Notice from "../../shared/components/Notice";
 import {byId} from "../../shared/domain/lookups";
 import {activeEvents} from "../../shared/domain/occurrences";
 import {formatDay} from "../../shared/i18n/format";
+import {shorten} from "../../shared/i18n/namesPhrase";
 import {celebrantOf} from "../../shared/i18n/phrases";
 import {useTranslation} from "../../shared/i18n/useTranslation";
 import {showError} from "../../shared/lib/showError";
@@ -26,14 +27,12 @@ export default function HeldBackNotice({heldBack}) {
     .sort((a, b) => b.epochDay - a.epochDay)
     .map(({name, epochDay}) => `${name} · ${formatDay(epochDay)}`);
   if (lines.length === 0) return null;
-  const more = lines.length > NAMED && t("notification.more", {number: lines.length - NAMED});
+  const {shown, more} = shorten(lines, NAMED);
   return (
     <Notice
       icon={BellOff}
       title={t("obstacles.heldBack.title")}
-      message={[...lines.slice(0, NAMED), more, t("obstacles.heldBack.message")]
-        .filter(Boolean)
-        .join("\n")}
+      message={[...shown, more, t("obstacles.heldBack.message")].filter(Boolean).join("\n")}
       actionLabel={t("obstacles.openSettings")}
       onAction={() => notifier.openSettings("background").then(forgetHeldBack, showError)}
       onDismiss={forgetHeldBack}

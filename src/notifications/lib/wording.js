@@ -5,20 +5,12 @@ import {isRound, occurrenceOn} from "../../shared/domain/occurrences";
 import {memoizeWeak} from "../../shared/domain/memoize";
 import {formatDay} from "../../shared/i18n/format";
 import i18n, {t} from "../../shared/i18n/i18n";
+import {namesPhrase, shorten} from "../../shared/i18n/namesPhrase";
 import {celebrantOf, countdownPhrase, personOf} from "../../shared/i18n/phrases";
 import {WEEK_DAYS} from "./overviews";
 
 const NAMED = 3;
 const NAMED_A_DAY_IN_OVERVIEW = 10;
-
-/** The first `limit` items, and words for how many more. One more than `limit` is just shown. */
-function shorten(items, limit) {
-  if (items.length <= limit + 1) return {shown: items, more: null};
-  return {
-    shown: items.slice(0, limit),
-    more: t("notification.more", {number: items.length - limit}),
-  };
-}
 
 function subjectOf(event, people) {
   const {titled, titleCelebrates} = TRAITS[event.type];
@@ -82,9 +74,8 @@ function overviewText(items, people, firstDay) {
     return `${name} · ${t(`types.${event.type}`)}${years ? ` (${years})` : ""}`;
   }
   const lines = [...groupBy(items, ({epochDay}) => epochDay)].map(([epochDay, ofDay]) => {
-    const {shown, more} = shorten(ofDay, NAMED_A_DAY_IN_OVERVIEW);
-    const names = shown.map(entryOf).join(", ");
-    return `${formatDay(epochDay, "weekdayDate")}: ${more ? `${names} ${more}` : names}`;
+    const names = namesPhrase(ofDay, {limit: NAMED_A_DAY_IN_OVERVIEW, nameOf: entryOf});
+    return `${formatDay(epochDay, "weekdayDate")}: ${names}`;
   });
   const [first, last] = [firstDay, firstDay + WEEK_DAYS - 1].map((epochDay) => formatDay(epochDay));
   return {title: t("notification.overview", {first, last}), lines};

@@ -6,17 +6,10 @@ import BottomSheet, {
 import Check from "@lucide/icons/icons/check";
 import X from "@lucide/icons/icons/x";
 import {memo, useCallback, useEffect, useLayoutEffect, useRef} from "react";
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  StyleSheet,
-  TextInput,
-  View,
-} from "react-native";
+import {Keyboard, Platform, Pressable, StyleSheet, TextInput, View} from "react-native";
 import {GestureHandlerRootView} from "react-native-gesture-handler";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
+import {useBackButton} from "../hooks/useBackButton";
 import {useTranslation} from "../i18n/useTranslation";
 import {ignoringDoubleTap} from "../lib/doubleTap";
 import {confirmDiscard} from "../stores/dialogStore";
@@ -97,11 +90,7 @@ export default memo(function SheetFrame(props) {
     Keyboard.dismiss();
   }, []);
 
-  useEffect(() => {
-    if (closing || Platform.OS !== "android") return undefined;
-    const back = BackHandler.addEventListener("hardwareBackPress", () => Boolean(requestClose()));
-    return () => back.remove();
-  }, [closing, requestClose]);
+  useBackButton(closing ? null : requestClose);
 
   useEffect(() => {
     if (!closing) return undefined;

@@ -4,7 +4,7 @@ import {TRAITS} from "./eventTypes";
 import {dayOfRule} from "./dateRules";
 import {epochDayOf, epochDayOfIso, partsOf, yearOf} from "./days";
 import {chosenNotableEvents} from "./notableDays";
-import {memoizeLast} from "./memoize";
+import {memoizeLast, memoizeWeak} from "./memoize";
 
 const startYearOf = (event) => (TRAITS[event.type].fromCalendar ? null : (event.year ?? null));
 
@@ -20,11 +20,17 @@ function yearlyDayFrom(event, from, year) {
   return epochDay >= from ? epochDay : usualDay(event, year + 1);
 }
 
+const isOneOff = (event) => event.repeat === "once" && Boolean(event.year || event.trackedSince);
+
+function dayOfOneOff(event) {
+  const since = event.year ? epochDayOf(event.year, 1, 1) : epochDayOfIso(event.trackedSince);
+  return yearlyDayFrom(event, since, yearOf(since));
+}
+
 /** The event's first day on or after `from`, or null when it is over. */
 export function nextDayOf(event, from, fromYear = yearOf(from)) {
-  if (event.repeat === "once" && (event.year || event.trackedSince)) {
-    const since = event.year ? epochDayOf(event.year, 1, 1) : epochDayOfIso(event.trackedSince);
-    const epochDay = yearlyDayFrom(event, since, yearOf(since));
+  if (isOneOff(event)) {
+    const epochDay = dayOfOneOff(event);
     return epochDay >= from ? epochDay : null;
   }
   const notStarted = startYearOf(event) > fromYear;
@@ -117,3 +123,14 @@ export const upcomingOccurrences = (records, today) => cachedUpcoming(activeEven
 
 export const occurrencesInYear = (events, year) =>
   nextOccurrences(events, epochDayOf(year, 1, 1), epochDayOf(year, 12, 31));
+
+const oneOffOccurrences = memoizeWeak((events) =>
+  events
+    .filter((event) => isOneOff(event) && isOwnEvent(event))
+    .map((event) => occurrenceOn(event, dayOfOneOff(event)))
+    .sort((a, b) => b.epochDay - a.epochDay),
+);
+
+/** The events that are over and so have left Upcoming, latest first. */
+export const pastOneOffs = (events, today) =>
+  oneOffOccurrences(events).filter(({epochDay}) => epochDay < today);

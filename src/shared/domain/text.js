@@ -24,3 +24,5 @@ export function initialsOf(name) {
   const letters = outside.length > 0 ? outside : lettersOf(name);
   return (letters.slice(0, 2).join("") || (Array.from(name.trim())[0] ?? "")).toUpperCase();
 }
+
+export const capitalize = (text) => text[0].toUpperCase() + text.slice(1);

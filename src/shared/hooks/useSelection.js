@@ -1,6 +1,6 @@
-import {useFocusEffect} from "@react-navigation/native";
+import {useIsFocused} from "@react-navigation/native";
 import {useCallback, useState} from "react";
-import {BackHandler, Platform} from "react-native";
+import {useBackButton} from "./useBackButton";
 
 /** Multi-select. `chosen` is a Set of ids, or null until a long press starts it through `toggle`. */
 export function useSelection() {
@@ -15,16 +15,7 @@ export function useSelection() {
     });
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!active || Platform.OS !== "android") return undefined;
-      const back = BackHandler.addEventListener("hardwareBackPress", () => {
-        stop();
-        return true;
-      });
-      return () => back.remove();
-    }, [active, stop]),
-  );
+  useBackButton(useIsFocused() && active ? stop : null);
 
   return {chosen, active, toggle, stop, choose: (ids) => setChosen(new Set(ids))};
 }

@@ -3,10 +3,16 @@ import {t} from "./i18n";
 
 const NAMES_SHOWN = 4;
 
-/** A day's calendar entries in words: "Adam, Eva", or the first few and how many more. */
-export function namesPhrase(entries) {
-  const shown = entries.length > NAMES_SHOWN + 1 ? entries.slice(0, NAMES_SHOWN) : entries;
-  const names = shown.map(({name}) => name).join(", ");
-  const more = entries.length - shown.length;
-  return more > 0 ? t("nameDays.andMore", {names, number: formatNumber(more)}) : names;
+/** The first `limit` items, and words for how many more. One more than `limit` is just shown. */
+export function shorten(items, limit) {
+  if (items.length <= limit + 1) return {shown: items, more: null};
+  const more = t("common.andMore", {number: formatNumber(items.length - limit)});
+  return {shown: items.slice(0, limit), more};
+}
+
+/** "Adam, Eva", or the first few and how many more. */
+export function namesPhrase(items, {limit = NAMES_SHOWN, nameOf = ({name}) => name} = {}) {
+  const {shown, more} = shorten(items, limit);
+  const names = shown.map((item) => nameOf(item)).join(", ");
+  return more ? `${names} ${more}` : names;
 }

@@ -30,7 +30,7 @@ export function comparison(onPhone, inBackup) {
   const differences = Object.entries(differencesOf(onPhone, inBackup))
     .filter(([, names]) => names.length > 0)
     .map(([kind, names]) =>
-      t(`backup.differences.${kind}`, {names: namesPhrase(names.map((name) => ({name})))}),
+      t(`backup.differences.${kind}`, {names: namesPhrase(names, {nameOf: String})}),
     );
   return [
     differences.join("\n") || t("backup.samePeople"),

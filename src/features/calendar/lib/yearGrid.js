@@ -1,15 +1,7 @@
 import {epochDayOf, daysInMonth, weekdayOf} from "../../../shared/domain/days";
 import {ALL_TYPES} from "../../../shared/domain/eventTypes";
 import {groupBy} from "../../../shared/domain/lookups";
-import {
-  isOwnEvent,
-  nextDayOf,
-  occurrenceOn,
-  occurrencesInYear,
-} from "../../../shared/domain/occurrences";
-import {memoizeWeak} from "../../../shared/domain/memoize";
-
-const BEFORE_ANY_EVENT = epochDayOf(1000, 1, 1);
+import {occurrencesInYear} from "../../../shared/domain/occurrences";
 
 export const MONTHS = Array.from({length: 12}, (_, at) => at + 1);
 
@@ -53,15 +45,3 @@ export function cellsOf({year, month, firstWeekday, byDay}) {
     };
   });
 }
-
-const oneOffOccurrences = memoizeWeak((events) =>
-  events
-    .filter((event) => event.repeat === "once" && isOwnEvent(event))
-    .map((event) => occurrenceOn(event, nextDayOf(event, BEFORE_ANY_EVENT))),
-);
-
-/** The events that are over and so have left Upcoming, latest first. */
-export const pastOneOffs = (events, today) =>
-  oneOffOccurrences(events)
-    .filter(({event}) => nextDayOf(event, today) === null)
-    .sort((a, b) => b.epochDay - a.epochDay);

@@ -2,7 +2,7 @@ import {useMemo, useState} from "react";
 import TabPage from "../../../shared/components/TabPage";
 import {partsOf} from "../../../shared/domain/days";
 import {namesOn} from "../../../shared/domain/nameDayCalendars";
-import {activeEvents} from "../../../shared/domain/occurrences";
+import {activeEvents, pastOneOffs} from "../../../shared/domain/occurrences";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {formatDay} from "../../../shared/i18n/format";
 import {namesPhrase} from "../../../shared/i18n/namesPhrase";
@@ -13,7 +13,7 @@ import MonthList from "../components/MonthList";
 import ViewSwitch from "../components/ViewSwitch";
 import YearOverview from "../components/YearOverview";
 import YearStepper from "../components/YearStepper";
-import {pastOneOffs, yearOfEvents} from "../lib/yearGrid";
+import {yearOfEvents} from "../lib/yearGrid";
 
 export default function YearScreen() {
   const {t} = useTranslation();

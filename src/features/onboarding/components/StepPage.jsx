@@ -1,23 +1,16 @@
 import ChevronLeft from "@lucide/icons/icons/chevron-left";
-import {useEffect} from "react";
-import {BackHandler, Platform, View} from "react-native";
+import {View} from "react-native";
 import {SafeAreaView} from "react-native-safe-area-context";
 import IconButton from "../../../shared/components/IconButton";
 import ScrollArea from "../../../shared/components/ScrollArea";
 import Typography from "../../../shared/components/Typography";
+import {useBackButton} from "../../../shared/hooks/useBackButton";
 import {useTranslation} from "../../../shared/i18n/useTranslation";
 
 /** The frame of a step: dots, two lines, its content, and its `buttons` pinned below. */
 export default function StepPage({step, steps, values, onBack, buttons, children}) {
   const {t} = useTranslation();
-  useEffect(() => {
-    if (!onBack || Platform.OS !== "android") return undefined;
-    const back = BackHandler.addEventListener("hardwareBackPress", () => {
-      onBack();
-      return true;
-    });
-    return () => back.remove();
-  }, [onBack]);
+  useBackButton(onBack);
 
   return (
     <View className="flex-1 bg-page">

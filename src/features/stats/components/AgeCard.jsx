@@ -3,11 +3,11 @@ import {useWindowDimensions} from "react-native";
 import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
 import {formatNumber} from "../../../shared/i18n/format";
+import {namesPhrase} from "../../../shared/i18n/namesPhrase";
 import {nameOf} from "../../../shared/i18n/phrases";
 import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {textBasis} from "../../../shared/styles/textBasis";
 import {decadeRange, LISTS} from "../lib/listsBehind";
-import {joinNames} from "../lib/wording";
 import AgeDetails from "./AgeDetails";
 import Bars from "./Bars";
 import DetailsToggle from "./DetailsToggle";
@@ -63,7 +63,7 @@ export default function AgeCard({ages, people, today, openList}) {
             style={textBasis(10)}
             className="shrink grow"
           >
-            {t("stats.leftOut", {names: joinNames(leftOut, 1, nameOfLeftOut)})}
+            {t("stats.leftOut", {names: namesPhrase(leftOut, {limit: 1, nameOf: nameOfLeftOut})})}
           </Typography>
           <Typography variant="label" tone="accent">
             {t("stats.fillIn")}

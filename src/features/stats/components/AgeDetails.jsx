@@ -2,22 +2,17 @@ import {View} from "react-native";
 import Row from "../../../shared/components/Row";
 import {useOpenEvent} from "../../../shared/hooks/useOpenEvent";
 import {formatNumber} from "../../../shared/i18n/format";
+import {namesPhrase} from "../../../shared/i18n/namesPhrase";
 import {nameOf} from "../../../shared/i18n/phrases";
 import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {completedMonths} from "../lib/ages";
-import {joinNames} from "../lib/wording";
-
-const MOST_TWINS = 4;
 
 export default function AgeDetails({ages, people, today}) {
   const {t} = useTranslation();
   const openEvent = useOpenEvent();
 
   function extremeRow(label, {age, events}) {
-    const names = joinNames(
-      events.map((event) => nameOf(event, people)),
-      MOST_TWINS,
-    );
+    const names = namesPhrase(events, {nameOf: (event) => nameOf(event, people)});
     const span =
       age > 0
         ? t("years.count", {count: age})

@@ -3,9 +3,9 @@ import Typography from "../../../shared/components/Typography";
 import {TRAITS} from "../../../shared/domain/eventTypes";
 import {useOpenEvent} from "../../../shared/hooks/useOpenEvent";
 import {formatDayUnbroken} from "../../../shared/i18n/format";
+import {namesPhrase} from "../../../shared/i18n/namesPhrase";
 import {captionOf, celebrantOf, countdownPhrase, statusPhrase} from "../../../shared/i18n/phrases";
 import {useTranslation} from "../../../shared/i18n/useTranslation";
-import {joinNames} from "../lib/wording";
 
 const MOST_NAMES = 8;
 // Longer than this, the names get smaller type, so the figures stay in view.
@@ -25,7 +25,7 @@ export default function Headline({occurrences, people, today, openList}) {
       return [`${next.event.personId} ${name}`, name];
     }),
   );
-  const names = joinNames([...everyone.values()], MOST_NAMES);
+  const names = namesPhrase([...everyone.values()], {limit: MOST_NAMES, nameOf: String});
   const variant = names.length <= SHORT_NAMES ? "title" : "heading";
   const date = formatDayUnbroken(epochDay);
 

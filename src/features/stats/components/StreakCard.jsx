@@ -2,9 +2,9 @@ import Pill from "../../../shared/components/Pill";
 import Row from "../../../shared/components/Row";
 import Typography from "../../../shared/components/Typography";
 import {formatNumber} from "../../../shared/i18n/format";
+import {namesPhrase} from "../../../shared/i18n/namesPhrase";
 import {celebrantOf} from "../../../shared/i18n/phrases";
 import {useTranslation} from "../../../shared/i18n/useTranslation";
-import {joinNames} from "../lib/wording";
 import Figure from "./Figure";
 import Section from "./Section";
 
@@ -16,10 +16,7 @@ export default function StreakCard({streak, people, inGroup, onOpenToday}) {
   const {wished, due, optional} = streak.today;
   const total = wished + due.length;
   const namesOf = (events) => ({
-    names: joinNames(
-      events.map((event) => celebrantOf(event, people)),
-      MOST_NAMES,
-    ),
+    names: namesPhrase(events, {limit: MOST_NAMES, nameOf: (event) => celebrantOf(event, people)}),
   });
   const open = [
     due.length > 0 && t("stats.streak.due", namesOf(due)),

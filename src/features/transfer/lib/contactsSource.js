@@ -1,4 +1,5 @@
 // The phone's contacts as a table, so that they go the way of a file's rows.
+import {capitalize} from "../../../shared/domain/text";
 import {isoTextOf} from "./dateText";
 import {createLineReader} from "./lines";
 import {sourceOf} from "./openFile";
@@ -38,7 +39,7 @@ export function contactsSource(contacts) {
   });
   const roles = [...FIXED_ROLES];
   for (const {cells} of rows) while (roles.length < cells.length) roles.push("type", "date");
-  const header = roles.map((role) => role[0].toUpperCase() + role.slice(1));
+  const header = roles.map(capitalize);
   const tables = rows.length > 0 ? sourceOf([tableOf({header, rows, roles})]).tables : [];
   return {tables, undated: contacts.length - rows.length};
 }

@@ -6,6 +6,7 @@ import {occurrenceProps} from "../../../shared/components/occurrenceProps";
 import PersonRow from "../../../shared/components/PersonRow";
 import PlainOccurrenceRow from "../../../shared/components/PlainOccurrenceRow";
 import Typography from "../../../shared/components/Typography";
+import {capitalize} from "../../../shared/domain/text";
 import {formatDay, formatMonth} from "../../../shared/i18n/format";
 import {isSelectable} from "../lib/upcomingItems";
 import MascotCorner from "./MascotCorner";
@@ -13,8 +14,6 @@ import NameDayAnswer from "./NameDayAnswer";
 import TodayCard from "./TodayCard";
 
 const PILL_KINDS = {today: "accent", week: "ink", missed: "soft"};
-
-const capitalized = (text) => text[0].toUpperCase() + text.slice(1);
 
 function rowProps(item, {t, records, today, tier, chosen, toggle, openEvent}) {
   const selectable = isSelectable(item);
@@ -41,7 +40,7 @@ export default memo(function UpcomingItem({item, screen}) {
     case "month":
       return (
         <ListHeading
-          label={capitalized(
+          label={capitalize(
             item.withYear ? formatDay(item.epochDay, "monthYear") : formatMonth(item.month),
           )}
         />

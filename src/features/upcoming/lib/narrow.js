@@ -1,12 +1,6 @@
 import {byId} from "../../../shared/domain/lookups";
 import {nameDaysFor, searchNameDays} from "../../../shared/domain/nameDays";
-import {
-  activeEvents,
-  isOwnEvent,
-  nextDayOf,
-  occurrenceOn,
-  upcomingOccurrences,
-} from "../../../shared/domain/occurrences";
+import {activeEvents, pastOneOffs, upcomingOccurrences} from "../../../shared/domain/occurrences";
 import {memoizeLast} from "../../../shared/domain/memoize";
 import {searchOrGuess} from "../../../shared/domain/search";
 import {wordsOf} from "../../../shared/domain/text";
@@ -23,15 +17,6 @@ const searchable = memoizeLast((people, events, _locale) => {
     ...named.map((event) => (event.title ? event : {id: event.id, title: nameOf(event, people)})),
   ];
 });
-
-/** One-offs whose day has passed, latest first. */
-const pastOccurrences = (events, today) =>
-  events
-    .filter(
-      (event) => event.repeat === "once" && isOwnEvent(event) && nextDayOf(event, today) === null,
-    )
-    .map((event) => occurrenceOn(event, nextDayOf(event, -Infinity, 0)))
-    .sort((a, b) => b.epochDay - a.epochDay);
 
 /** The calendar's answer to "Ludm", to "Ludmila", or to "when is Ludmila's name day?". */
 function nameDaysAskedFor(query, country, today) {
@@ -63,7 +48,7 @@ export function narrow(records, today, {query, groupId, type}) {
   return {
     keeps,
     guessed,
-    past: pastOccurrences(events, today).filter(keeps),
+    past: pastOneOffs(events, today).filter(keeps),
     undated: [...undated.values()].filter(({id, name}) => name && inGroup(id)),
     nameDays: nameDaysAskedFor(query, settings.country, today),
   };
