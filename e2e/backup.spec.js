@@ -92,6 +92,7 @@ for (const {name: look, colorScheme, textScale, viewport} of LOOKS) {
 test("a file that is no picture is called so", async ({page}) => {
   await launch(page, {data});
   await tap(page, "Add person");
+  await tap(page, "Nickname, labels, group, photo, note");
   for (const mimeType of ["image/jpeg", "application/pdf"]) {
     const chooser = page.waitForEvent("filechooser");
     await tap(page, "Choose a photo");
