@@ -12,6 +12,9 @@ function checker(page, household) {
   };
 }
 
+/** Settings' row, whose name goes on with the rule. */
+const remindersRow = (words) => new RegExp(`^${words.settings.rows.Reminders}.*9:00`);
+
 async function onboard(page, words) {
   await tap(page, words.onboarding.next);
   await tap(page, words.onboarding.allow);
@@ -48,7 +51,7 @@ test.describe("a Czech family of 24 on Free, with 200% text", () => {
 
     await openTab(page, "Settings");
     await check("settings");
-    await tap(page, cs.settings.rows.Reminders);
+    await tap(page, remindersRow(cs));
     await expect(page.getByText("Jiří Dvořák slaví 37. narozeniny dnes, 10. března")).toBeVisible();
     await expect(page.getByText("Jiří Dvořák má svátek dnes, 24. dubna")).toBeVisible();
     await check("reminders");
@@ -106,7 +109,7 @@ test.describe("a Greek family in the dark theme", () => {
     await page.clock.setSystemTime(new Date("2027-06-01T12:00:00+03:00"));
     await page.clock.fastForward("01:00");
     await openTab(page, "Settings");
-    await tap(page, el.settings.rows.Reminders);
+    await tap(page, remindersRow(el));
     await expect(page.getByText("Γιώργος Νικολάου: γιορτάζει σήμερα, 23 Απριλίου")).toBeVisible();
     await check("reminders");
   });
@@ -148,13 +151,15 @@ test("an office of 400 buys Pro and imports its spreadsheet", async ({page}) => 
   await check("upcoming");
   await openTab(page, "Stats");
   await expect(page.getByText("from 400 people with a birth year")).toBeVisible();
+  await tap(page, "Group: Everyone");
   await tap(page, "Sales", "radio");
   await expect(page.getByText("from 134 people with a birth year")).toBeVisible();
   await check("stats");
-  await openTab(page, "Settings");
+  await openTab(page, "Upcoming");
   await tap(page, "Reminders");
   await expect(page.getByText(/^Covered until \d+ (May|June|July) 2027/)).toBeVisible();
-  await tap(page, "Show 60 more");
+  await tap(page, "Show 30 more");
+  await tap(page, "Show 30 more");
   await expect(page.getByText(/^Please open the app/)).toHaveCount(1);
   await check("reminders");
 });

@@ -35,7 +35,7 @@ for (const colorScheme of ["light", "dark"]) {
     await expect(page.getByRole("heading", {name: /Friday,? 5 March/})).toBeVisible();
     await check("day-list");
 
-    await page.evaluate(() => localStorage.setItem("records/index", '{"formatVersion":2}'));
+    await page.evaluate(() => localStorage.setItem("records/index", '{"formatVersion":99}'));
     await page.reload();
     await expect(page.getByText("Please update the app")).toBeVisible();
     await check("newer-format");

@@ -59,6 +59,14 @@ describe("after saving", () => {
     expect(records().people).toMatchObject([{name: "Eva"}, {name: "Jan"}]);
   });
 
+  test("its button does not follow the user to another screen", async () => {
+    await launch();
+    await addPerson("Eva", MARCH_10);
+    shows("Add another");
+    await tap("Reminders");
+    expect(screen.queryByText("Add another")).toBeNull();
+  });
+
   test("it promises none when the rule is off", async () => {
     const off = {...ruleOf("birthday", "09:00", [0]), enabled: false};
     await launch({data: {reminderRules: [off]}});

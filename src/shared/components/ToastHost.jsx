@@ -2,6 +2,7 @@ import {useEffect} from "react";
 import {AccessibilityInfo, StyleSheet, View} from "react-native";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
 import {hideToast, useToast} from "../stores/toastStore";
+import {textBasis} from "../styles/textBasis";
 import Touchable from "./Touchable";
 import Typography from "./Typography";
 
@@ -23,11 +24,6 @@ export default function ToastHost() {
 
   if (!toast) return null;
   const {message, action} = toast;
-  function act() {
-    hideToast();
-    action.onPress();
-  }
-
   return (
     <View
       role="status"
@@ -35,21 +31,22 @@ export default function ToastHost() {
       style={[styles.passTaps, {bottom: bottom + 96}]}
     >
       <View
-        className="max-w-full items-center rounded-dialog bg-ink px-5 py-2.5"
+        className={`max-w-full flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 rounded-dialog bg-ink py-2.5 pl-5 ${action ? "w-full pr-2.5" : "pr-5"}`}
         style={action ? null : NO_TAPS}
       >
         <Typography
           variant="label"
           tone="onSolid"
-          className="max-w-full text-center"
+          className={action ? "shrink grow" : "shrink text-center"}
+          style={action && textBasis(8)}
           onPress={action && hideToast}
         >
           {message}
         </Typography>
         {action && (
           <Touchable
-            onPress={act}
-            className="mb-1 mt-2 max-w-full justify-center rounded-full bg-page px-5"
+            onPress={() => action.onPress()}
+            className="max-w-full justify-center rounded-full bg-page px-4"
           >
             <Typography variant="label" className="text-center">
               {action.label}

@@ -1,5 +1,6 @@
 import {Pressable} from "react-native";
 import {ignoringDoubleTap} from "../lib/doubleTap";
+import {hideToastWithAction} from "../stores/toastStore";
 
 /**
  * Every tappable thing: at least 44 points high, with a role, and dimmed while pressed. A double tap
@@ -13,11 +14,15 @@ export default function Touchable({
   className = "",
   ...props
 }) {
+  function press(event) {
+    hideToastWithAction();
+    onPress?.(event);
+  }
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={ignoringDoubleTap(onPress, repeatable)}
+      onPress={ignoringDoubleTap(press, repeatable)}
       className={`min-h-11 active:opacity-60 ${disabled ? "opacity-40" : "opacity-100"} ${className}`}
       {...props}
     />

@@ -6,3 +6,8 @@ export const useToast = create(() => ({toast: null}));
 export const showToast = (message, action) => useToast.setState({toast: {message, action}});
 
 export const hideToast = () => useToast.setState({toast: null});
+
+/** A toast with a button takes taps, so it must not follow the user onto whatever they open next. */
+export function hideToastWithAction() {
+  if (useToast.getState().toast?.action) hideToast();
+}

@@ -1,5 +1,5 @@
 import {useNavigation} from "@react-navigation/native";
-import {useEffect, useState} from "react";
+import {useState} from "react";
 import {byId, byPerson} from "../../../shared/domain/lookups";
 import {soleNameDayFor} from "../../../shared/domain/nameDays";
 import {isAtPeopleLimit, useAddPerson} from "../../../shared/hooks/useAddPerson";
@@ -10,7 +10,7 @@ import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useToday} from "../../../shared/lib/clock";
 import {newId} from "../../../shared/lib/newId";
 import {useRecords} from "../../../shared/stores/recordStore";
-import {hideToast, showToast} from "../../../shared/stores/toastStore";
+import {showToast} from "../../../shared/stores/toastStore";
 import {nameDayInputOf} from "../lib/nameDayInput";
 import {birthdayWarningOf, personDraftOf, personErrorsOf, personFieldsOf} from "../lib/personForm";
 import {savedMessage} from "../lib/savedMessage";
@@ -30,8 +30,6 @@ export function usePersonEditor({personId, ...prefill} = {}) {
     return personDraftOf(byId(people).get(id), byPerson(events).get(id) ?? [], prefill);
   });
   const release = useDiscardGuard(form.changed);
-  // The last person's toast would lie over this form.
-  useEffect(hideToast, []);
 
   const {name, nickname, birthday} = form.draft;
   const filledIn = form.draft.nameDay ? null : soleNameDayFor({country, name, nickname, today});
