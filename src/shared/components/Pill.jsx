@@ -1,4 +1,3 @@
-import {View} from "react-native";
 import Typography from "./Typography";
 
 const KINDS = {
@@ -9,16 +8,17 @@ const KINDS = {
 };
 
 /** A coloured label: the heading of a list's section, or a small tag. `inline` is for beside text. */
-export default function Pill({label, kind = "plain", small, inline, boxClassName = "", ...props}) {
+export default function Pill({label, kind = "plain", small, inline, className = "", ...props}) {
   const [ground, tone] = KINDS[kind];
   const place = inline ? "self-center" : "self-start";
   return (
-    <View
-      className={`max-w-full rounded-full py-0.5 ${small ? "px-2" : "px-3"} ${place} ${ground} ${boxClassName}`}
+    <Typography
+      variant={small ? "caption" : "label"}
+      tone={tone}
+      className={`max-w-full overflow-hidden rounded-card py-0.5 ${small ? "px-2" : "px-3"} ${place} ${ground} ${className}`}
+      {...props}
     >
-      <Typography variant={small ? "caption" : "label"} tone={tone} {...props}>
-        {label}
-      </Typography>
-    </View>
+      {label}
+    </Typography>
   );
 }

@@ -1,5 +1,6 @@
 // Dates, times and numbers in the app's language. Intl gives the local order and month cases.
 import {DAY_MS, epochDayOf, LEAP_YEAR} from "../domain/days";
+import {memoize} from "../domain/memoize";
 import i18n from "./i18n";
 
 const DAY_STYLES = {
@@ -29,11 +30,15 @@ function cachedFormatter(name, build) {
   return formatters.get(key);
 }
 
+// Intl is slow on phones, and rows and reminders ask for the same days, so each text is kept.
 const dateFormat = (name, options) =>
-  cachedFormatter(name, (locale) => new Intl.DateTimeFormat(locale, {...options, timeZone: "UTC"}));
+  cachedFormatter(name, (locale) => {
+    const formatter = new Intl.DateTimeFormat(locale, {...options, timeZone: "UTC"});
+    return memoize((instant) => formatter.format(instant));
+  });
 
 export const formatDay = (epochDay, style = "dayMonth") =>
-  dateFormat(style, DAY_STYLES[style]).format(epochDay * DAY_MS);
+  dateFormat(style, DAY_STYLES[style])(epochDay * DAY_MS);
 
 /** `formatDay` for a screen: a line never breaks between the day and its month. */
 export function formatDayUnbroken(epochDay, style = "dayMonth") {
@@ -65,7 +70,7 @@ export function formatTime(minutes) {
   const hours = isAmerican()
     ? {hour: "numeric", hourCycle: "h12"}
     : {hour: "2-digit", hourCycle: "h23"};
-  return dateFormat("time", {...hours, minute: "2-digit"}).format(minutes * 60000);
+  return dateFormat("time", {...hours, minute: "2-digit"})(minutes * 60000);
 }
 
 export const formatNumber = (value, options = {}) =>

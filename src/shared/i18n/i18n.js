@@ -1,5 +1,6 @@
 import "intl-pluralrules";
 import {createInstance} from "i18next";
+import {memoize} from "../domain/memoize";
 
 const LOADERS = {
   "en-US": () => require("./locales/en-US"),
@@ -31,9 +32,10 @@ export default i18n;
 
 // i18next finds a string and its plural form afresh at each call, which was most of a reminder pass.
 const templates = new Map();
+const pluralRulesOf = memoize((locale) => new Intl.PluralRules(locale));
 
 function templateOf(key, count) {
-  const id = `${key} ${count}`;
+  const id = `${key} ${count && pluralRulesOf(i18n.language).select(count)}`;
   if (!templates.has(id)) templates.set(id, i18n.t(key, {count, skipInterpolation: true}));
   return templates.get(id);
 }

@@ -10,7 +10,7 @@ import {useSelection} from "../../../shared/hooks/useSelection";
 import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useClock} from "../../../shared/lib/clock";
 import {confirmRemoval} from "../../../shared/stores/removalActions";
-import {hasNoOne, isSelectable, keyOfItem, upcomingItems} from "../lib/upcomingItems";
+import {hasNoOne, isSelectable, upcomingItems} from "../lib/upcomingItems";
 import ProBanner from "./ProBanner";
 import StorageNotice from "./StorageNotice";
 import UpcomingItem from "./UpcomingItem";
@@ -70,7 +70,6 @@ export default memo(function UpcomingList({records, today, tier, query, groupId,
       <RowList
         ref={list}
         data={items}
-        keyExtractor={keyOfItem}
         getItemType={kindOfItem}
         renderItem={renderItem}
         ListHeaderComponent={narrowed ? null : NOTICES}

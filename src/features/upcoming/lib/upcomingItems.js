@@ -1,5 +1,5 @@
 // The items of the Upcoming list. An occurrence stands for its own row. Any other item has a `kind`,
-// which UpcomingItem draws, and a `key`.
+// which UpcomingItem draws.
 import {epochDayOf, partsOf, yearOf} from "../../../shared/domain/days";
 import {TRAITS} from "../../../shared/domain/eventTypes";
 import {isOwnEvent, upcomingOccurrences} from "../../../shared/domain/occurrences";
@@ -10,8 +10,6 @@ const WEEK_DAYS = 7;
 const MOST_CARDS = 2;
 const FOLDED_ROWS = 3;
 
-export const keyOfItem = ({key, event, epochDay}) => key ?? `${event.id} ${epochDay}`;
-
 /** The Christmas reminder is switched off on its own screen, so it cannot be selected here. */
 export const isSelectable = ({event}) => Boolean(event) && event.type !== "christmas";
 
@@ -21,12 +19,12 @@ export const hasNoOne = (records, today) =>
   !upcomingOccurrences(records, today).some(({event}) => isOwnEvent(event));
 
 const section = (name, items, quiet) =>
-  items.length > 0 ? [{kind: "section", key: name, name, quiet}, ...items] : [];
+  items.length > 0 ? [{kind: "section", name, quiet}, ...items] : [];
 
 /** The first few items and a button for the rest, until the section is among the `unfolded`. */
 function foldedSection(name, items, unfolded) {
   if (unfolded.includes(name) || items.length <= FOLDED_ROWS + 1) return section(name, items);
-  const more = {kind: "more", key: `more ${name}`, name, hidden: items.length - FOLDED_ROWS};
+  const more = {kind: "more", name, hidden: items.length - FOLDED_ROWS};
   return section(name, [...items.slice(0, FOLDED_ROWS), more]);
 }
 
@@ -54,13 +52,7 @@ function underMonths(occurrences, today) {
     if (occurrence.epochDay >= nextMonth) {
       const {year, month} = partsOf(occurrence.epochDay);
       const withYear = year !== yearOf(today);
-      items.push({
-        kind: "month",
-        key: `${year}-${month}`,
-        epochDay: occurrence.epochDay,
-        month,
-        withYear,
-      });
+      items.push({kind: "month", epochDay: occurrence.epochDay, month, withYear});
       nextMonth = epochDayOf(year, month, 31) + 1;
     }
     items.push(occurrence);
@@ -88,7 +80,7 @@ export function upcomingItems(records, {today, zone, filter, unfolded}) {
   if (!found) {
     // No grinning mascot beside a memorial of this week, or over one that heads the list.
     const quiet = coming.slice(0, Math.max(later, tomorrow + 1)).some(isQuiet);
-    return first.concat({kind: "corner", key: "corner", quiet, isFirst: first.length === 0}, rest);
+    return first.concat({kind: "corner", quiet, isFirst: first.length === 0}, rest);
   }
 
   const own = first.concat(
@@ -96,15 +88,15 @@ export function upcomingItems(records, {today, zone, filter, unfolded}) {
     section("past", found.past),
     section(
       "undated",
-      found.undated.map((person) => ({kind: "person", key: person.id, person})),
+      found.undated.map((person) => ({kind: "person", person})),
     ),
   );
   const calendar = foldedSection(
     "calendar",
-    found.nameDays.map((nameDay) => ({kind: "nameDay", key: nameDay.nameDayKey, nameDay})),
+    found.nameDays.map((nameDay) => ({kind: "nameDay", nameDay})),
     unfolded,
   );
   return found.guessed && own.length > 0
-    ? calendar.concat({kind: "guesses", key: "guesses"}, own)
+    ? calendar.concat({kind: "guesses"}, own)
     : own.concat(calendar);
 }
