@@ -31,4 +31,6 @@ module.exports = {
   transformIgnorePatterns: [`/node_modules/(?!(${untranspiled.join("|")}))`],
   // With a cold cache, the first test of a file waits for its screens to be transpiled.
   testTimeout: 240000,
+  // A worker keeps each file's copy of React Native. At 2 GB it exits too slowly, and Jest kills it.
+  workerIdleMemoryLimit: "400MB",
 };
