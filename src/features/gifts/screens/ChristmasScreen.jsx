@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from "react";
+import {useMemo, useState} from "react";
 import {View} from "react-native";
 import BlankSlate from "../../../shared/components/BlankSlate";
 import Page from "../../../shared/components/Page";
@@ -23,8 +23,7 @@ export default function ChristmasScreen({route, navigation}) {
   // Kept in the route, so that a tapped reminder brings an open screen to its own year.
   const year = route.params?.year ?? yearOf(today);
   const sheet = useGiftSheet("christmas");
-  const [typed, setTyped] = useState("");
-  const query = useDeferredValue(typed);
+  const [query, setQuery] = useState("");
   const people = useMemo(() => sortByName(records.people), [records.people]);
   const gifts = useMemo(() => giftsOfList(records.gifts, "christmas", year), [records.gifts, year]);
   const {matches, guessed} = useMemo(
@@ -49,7 +48,7 @@ export default function ChristmasScreen({route, navigation}) {
   return (
     <Page title={t("settings.rows.Christmas")} ground="bg-page" scroll={false}>
       <View className="gap-2 px-5 pb-2">
-        <SearchField value={typed} onChangeText={setTyped} />
+        <SearchField value={query} onChangeText={setQuery} />
         {guessed && (
           <Typography variant="detail" tone="caption">
             {t("search.guesses")}

@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useMemo, useState} from "react";
+import {useCallback, useMemo, useState} from "react";
 import {View} from "react-native";
 import BlankSlate from "../../../shared/components/BlankSlate";
 import Button from "../../../shared/components/Button";
@@ -23,8 +23,7 @@ export default function GroupMembersScreen({navigation, route}) {
   const groups = useRecords((records) => records.groups);
   const groupsById = byId(groups);
   const [changes, setChanges] = useState(() => new Map());
-  const [typed, setTyped] = useState("");
-  const query = useDeferredValue(typed);
+  const [query, setQuery] = useState("");
   const sorted = useMemo(() => sortByName(people), [people]);
   const shown = useMemo(
     () => (query ? search(sorted, query, groups) : sorted),
@@ -57,7 +56,7 @@ export default function GroupMembersScreen({navigation, route}) {
       footer={<Button label={t("common.save")} onPress={submit} />}
     >
       <View className="px-5 pb-2">
-        <SearchField value={typed} onChangeText={setTyped} />
+        <SearchField value={query} onChangeText={setQuery} />
       </View>
       <List
         data={shown}

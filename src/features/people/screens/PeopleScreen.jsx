@@ -1,5 +1,5 @@
 import Plus from "@lucide/icons/icons/plus";
-import {useDeferredValue, useMemo, useState} from "react";
+import {useMemo, useState} from "react";
 import {View} from "react-native";
 import BlankSlate from "../../../shared/components/BlankSlate";
 import IconButton from "../../../shared/components/IconButton";
@@ -27,8 +27,7 @@ export default function PeopleScreen() {
   const limit = peopleLimit(tier);
   const addPerson = useAddPerson();
   const selection = useSelection();
-  const [typed, setTyped] = useState("");
-  const query = useDeferredValue(typed);
+  const [query, setQuery] = useState("");
   const sorted = useMemo(() => sortByName(people), [people]);
   const {matches: shown, guessed} = useMemo(
     () => (query ? searchOrGuess(sorted, query, groups) : {matches: sorted}),
@@ -49,7 +48,7 @@ export default function PeopleScreen() {
       }
     >
       <View className="gap-2 px-5 pb-2">
-        <SearchField value={typed} onChangeText={setTyped} />
+        <SearchField value={query} onChangeText={setQuery} />
         <Typography variant="detail" tone="caption">
           {guessed ? t("search.guesses") : count}
         </Typography>

@@ -32,7 +32,7 @@ const NOTICES = (
   </View>
 );
 
-/** The list and the bar under it. It is apart from the screen so that typing does not wait for it. */
+/** The list and the bar under it. */
 export default memo(function UpcomingList({records, today, tier, query, groupId, type}) {
   const {t} = useTranslation();
   const zone = useClock((clock) => clock.zone);

@@ -1,4 +1,4 @@
-import {useDeferredValue, useState} from "react";
+import {useState} from "react";
 import TabPage from "../../../shared/components/TabPage";
 import {useVisibleRecords} from "../../../shared/hooks/useVisibleRecords";
 import {formatDayUnbroken} from "../../../shared/i18n/format";
@@ -12,7 +12,6 @@ export default function UpcomingScreen() {
   const {t} = useTranslation();
   const {records, today, tier} = useVisibleRecords();
   const [typed, setTyped] = useState("");
-  const query = useDeferredValue(typed.trim());
   const filter = useListFilter(records.groups);
   return (
     <TabPage
@@ -25,7 +24,7 @@ export default function UpcomingScreen() {
         records={records}
         today={today}
         tier={tier}
-        query={query}
+        query={typed.trim()}
         groupId={filter.groupId}
         type={filter.type}
       />
