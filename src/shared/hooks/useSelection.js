@@ -1,4 +1,4 @@
-import {useIsFocused} from "@react-navigation/native";
+import {useNavigation} from "@react-navigation/native";
 import {useCallback, useState} from "react";
 import {useBackButton} from "./useBackButton";
 
@@ -15,7 +15,7 @@ export function useSelection() {
     });
   }, []);
 
-  useBackButton(useIsFocused() && active ? stop : null);
+  useBackButton(active ? stop : null, useNavigation().isFocused);
 
   return {chosen, active, toggle, stop, choose: (ids) => setChosen(new Set(ids))};
 }

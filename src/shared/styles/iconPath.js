@@ -1,8 +1,8 @@
 // Each SVG shape is a native view, and the cake alone has nine. One path is the same picture.
 import {memoizeWeak} from "../domain/memoize";
+import {circlePath} from "./circlePath";
 
-const ellipse = ({cx, cy, r, rx = r, ry = r}) =>
-  `M${cx - rx} ${cy}a${rx} ${ry} 0 1 0 ${2 * rx} 0a${rx} ${ry} 0 1 0 ${-2 * rx} 0z`;
+const ellipse = ({cx, cy, r, rx = r, ry = r}) => circlePath(cx, cy, rx, ry);
 
 function rect({x = 0, y = 0, width, height, ry, rx: radius = ry ?? 0}) {
   const [across, down] = [width - 2 * radius, height - 2 * radius];

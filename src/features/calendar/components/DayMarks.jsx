@@ -1,6 +1,6 @@
 import Svg, {Circle} from "react-native-svg";
 import {useTheme} from "../../../shared/styles/theme";
-import {circlePath} from "../lib/dotPaths";
+import {circlePath} from "../../../shared/styles/circlePath";
 import {NUMBER_HEIGHT, ROW_HEIGHT} from "../lib/monthLayout";
 import TypeDots from "./TypeDots";
 

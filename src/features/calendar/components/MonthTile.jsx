@@ -4,7 +4,7 @@ import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
 import {useTranslation} from "../../../shared/i18n/useTranslation";
 import {useTheme} from "../../../shared/styles/theme";
-import {circlePath} from "../lib/dotPaths";
+import {circlePath} from "../../../shared/styles/circlePath";
 import {monthTitle} from "../lib/monthTitle";
 import TypeDots from "./TypeDots";
 

@@ -11,8 +11,5 @@ export const scatter = (count, [left, top, width, height]) =>
     y: top + height * ((0.5 + at * 0.56984) % 1),
   }));
 
-export const circlePath = (x, y, radius) =>
-  `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0z`;
-
 export const sparklePath = (x, y, size) =>
   `M${x} ${y - size}Q${x} ${y} ${x + size} ${y}Q${x} ${y} ${x} ${y + size}Q${x} ${y} ${x - size} ${y}Q${x} ${y} ${x} ${y - size}z`;

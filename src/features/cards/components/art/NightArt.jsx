@@ -1,5 +1,6 @@
 import {Circle, Path} from "react-native-svg";
-import {circlePath, scatter, sparklePath} from "../../lib/drawing";
+import {circlePath} from "../../../../shared/styles/circlePath";
+import {scatter, sparklePath} from "../../lib/drawing";
 import RoundPhoto from "./RoundPhoto";
 
 const STARS = [

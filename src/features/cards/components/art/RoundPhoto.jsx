@@ -1,4 +1,4 @@
-import {circlePath} from "../../lib/drawing";
+import {circlePath} from "../../../../shared/styles/circlePath";
 import PhotoShape from "./PhotoShape";
 
 export default function RoundPhoto({x, y, radius, ...props}) {

@@ -1,5 +1,5 @@
 import {G, Path, Rect} from "react-native-svg";
-import {circlePath} from "../../lib/drawing";
+import {circlePath} from "../../../../shared/styles/circlePath";
 import PhotoShape from "./PhotoShape";
 
 const [RED, BLUE, YELLOW, BLACK, CREAM] = ["#E2412B", "#1F4FB5", "#F6B71C", "#1D1D1F", "#F7F1E5"];

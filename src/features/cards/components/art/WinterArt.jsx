@@ -1,5 +1,6 @@
 import {Circle, G, Path, Rect} from "react-native-svg";
-import {circlePath, scatter, times} from "../../lib/drawing";
+import {circlePath} from "../../../../shared/styles/circlePath";
+import {scatter, times} from "../../lib/drawing";
 import RoundPhoto from "./RoundPhoto";
 
 const GOLD = "#E9C46A";
