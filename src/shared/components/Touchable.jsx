@@ -4,7 +4,8 @@ import {hideToastWithAction} from "../stores/toastStore";
 
 /**
  * Every tappable thing: at least 44 points high, with a role, and dimmed while pressed. A double tap
- * counts once, unless the control is `repeatable`, as a stepper is.
+ * counts once, unless the control is `repeatable`, as a stepper is. Any press dismisses a toast that
+ * has a button, a press on that button included.
  */
 export default function Touchable({
   role = "button",

@@ -32,10 +32,14 @@ export default i18n;
 
 // i18next finds a string and its plural form afresh at each call, which was most of a reminder pass.
 const templates = new Map();
-const pluralRulesOf = memoize((locale) => new Intl.PluralRules(locale));
+// The phones' polyfill formats the number with Intl for each answer.
+const pluralFormsOf = memoize((locale) => {
+  const rules = new Intl.PluralRules(locale);
+  return memoize((count) => rules.select(count));
+});
 
 function templateOf(key, count) {
-  const id = `${key} ${count && pluralRulesOf(i18n.language).select(count)}`;
+  const id = `${key} ${count && pluralFormsOf(i18n.language)(count)}`;
   if (!templates.has(id)) templates.set(id, i18n.t(key, {count, skipInterpolation: true}));
   return templates.get(id);
 }
